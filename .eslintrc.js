@@ -1,0 +1,5 @@
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  rules: { 'react/react-in-jsx-scope': 'off' },
+};

@@ -1,0 +1,49 @@
+import { inks } from '../../constants/tokens';
+import { cosDeg, range, sinDeg } from '../../utils/numbers';
+
+/*
+ * Every picture is a list of shapes: plain data, so that the app, the tests and
+ * the icon script can all draw it. A shape is either a path,
+ * { d, fill, stroke, strokeWidth, opacity }, or a group,
+ * { matrix, opacity, children }. Line ends and corners are always round.
+ */
+
+export const filled = (d, fill, opacity) => ({ d, fill, opacity });
+
+export const outlined = (d, fill, strokeWidth = 3, stroke = inks.line) => ({
+  d,
+  fill,
+  stroke,
+  strokeWidth,
+});
+
+export const stroked = (d, stroke = inks.line, strokeWidth = 3, opacity) => ({
+  d,
+  fill: 'none',
+  stroke,
+  strokeWidth,
+  opacity,
+});
+
+/** Groups shapes drawn around (0, 0) and puts them somewhere else. */
+export const placed = (
+  { x = 0, y = 0, scale = 1, degrees = 0, flipped = false, opacity },
+  children,
+) => {
+  const cos = cosDeg(degrees) * scale;
+  const sin = sinDeg(degrees) * scale;
+  const across = flipped ? -1 : 1;
+  return {
+    matrix: [cos * across, sin * across, -sin, cos, x, y],
+    opacity,
+    children,
+  };
+};
+
+/** Points around (x, y), clockwise from the top, taking the radii in turn. */
+export const pointsAround = (x, y, count, ...radii) =>
+  range(count).map(index => {
+    const radius = radii[index % radii.length];
+    const degrees = (360 * index) / count;
+    return [x + radius * sinDeg(degrees), y - radius * cosDeg(degrees)];
+  });

@@ -1,0 +1,2 @@
+/** What both home-screen widgets open. */
+export const WIDGET_LINK = 'mebukubi://minute';

@@ -1,0 +1,89 @@
+/** Interface colours by role. Tailwind reads these too, as `bg-card` and so on. */
+export const palettes = {
+  light: {
+    pageTop: '#FCFBF9',
+    pageBottom: '#FAF6F0',
+    card: '#FFFFFF',
+    inset: '#F3F4F6',
+    edge: '#E5E7EB',
+    ink: '#111827',
+    inkSoft: '#4B5563',
+    inkMuted: '#636A78',
+    leaf: '#2F6F3F',
+    leafBright: '#4CAF66',
+    leafTint: '#E7F5EC',
+    onFill: '#FFFFFF',
+    coin: '#9A5B00',
+    coinBright: '#F5A623',
+    coinTint: '#FFF4E6',
+    petal: '#B03A5B',
+    petalBright: '#F2879F',
+    petalTint: '#FDE9EE',
+    water: '#2B68A8',
+    waterBright: '#62A8E5',
+    waterTint: '#E6F0FB',
+    danger: '#B91C1C',
+    dangerBright: '#EF4444',
+    dangerTint: '#FEE2E2',
+  },
+  dark: {
+    pageTop: '#0F172A',
+    pageBottom: '#1A3A2A',
+    card: '#1E293B',
+    inset: '#273549',
+    edge: '#334155',
+    ink: '#F1F5F9',
+    inkSoft: '#E2E8F0',
+    inkMuted: '#A3B0C2',
+    leaf: '#6FCF85',
+    leafBright: '#4CAF66',
+    leafTint: '#132B1C',
+    onFill: '#0B1F12',
+    coin: '#FBC565',
+    coinBright: '#F5A623',
+    coinTint: '#3A2C14',
+    petal: '#F9A8BC',
+    petalBright: '#F2879F',
+    petalTint: '#3D2030',
+    water: '#93C5F5',
+    waterBright: '#62A8E5',
+    waterTint: '#17304D',
+    danger: '#F87171',
+    dangerBright: '#EF4444',
+    dangerTint: '#3B1A1F',
+  },
+};
+
+/** Colours that the drawings share. They are the same in light and dark. */
+export const inks = {
+  line: '#5B4636',
+  cream: '#FFF6E0',
+  white: '#FFFFFF',
+  blush: '#FFB5AB',
+  mouth: '#E9797A',
+  stem: palettes.light.leaf,
+  foliage: palettes.dark.leaf,
+  arrow: '#F08A12',
+  wood: '#C99A6B',
+  woodLight: '#F0D9B5',
+};
+
+/** Each name is also the font's file name and PostScript name. */
+export const fonts = {
+  medium: 'ZenMaruGothic-Medium',
+  bold: 'ZenMaruGothic-Bold',
+};
+
+/** Font size and line height, in points. */
+export const typeScale = {
+  tiny: [11, 16],
+  caption: [13, 19],
+  body: [15, 23],
+  lead: [18, 26],
+  cue: [22, 31],
+  title: [26, 36],
+};
+
+export const radii = { control: 16, card: 24, dialog: 32 };
+
+export const cardShadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)' };

@@ -1,0 +1,1 @@
+// Jest has no use for the stylesheet that Metro compiles.
