@@ -1,0 +1,34 @@
+/** Everything that the rules know about a user, as it is at first launch. */
+export const freshRecords = {
+  progress: {
+    xp: 0,
+    level: 1,
+    coins: 0,
+    currentStreak: 0,
+    longestStreak: 0,
+    lastCareDate: null,
+    totalSessions: 0,
+    welcomeShownForDate: null,
+  },
+  settings: {
+    safetyAcknowledged: false,
+    remindersOn: false,
+    remindersPerDay: 1,
+    windowStart: '09:00',
+    windowEnd: '18:00',
+    reminderWeekdays: [0, 1, 2, 3, 4, 5, 6],
+    hapticsOn: true,
+  },
+  ownedItems: {},
+  outfit: { color: null, scarf: null, glasses: null },
+  earnedBadges: {},
+  tallies: {
+    firstCareDate: null,
+    careDays: 0,
+    careSeconds: 0,
+    eyeLevelCount: 0,
+    categoriesTried: [],
+  },
+  recentDays: [],
+  unloggedSessions: [],
+};
