@@ -1,0 +1,21 @@
+import { totalsOn } from '../rules/completion';
+import { stageAt } from '../rules/growth';
+import { isWelcomeDue, shownStreak } from '../rules/streak';
+
+export const selectRecords = state => state.records;
+
+export const selectProgress = state => state.records.progress;
+
+export const selectSettings = state => state.records.settings;
+
+export const selectOutfit = state => state.records.outfit;
+
+export const selectStage = state => stageAt(state.records.progress.level);
+
+export const selectStreak = state =>
+  shownStreak(state.records.progress, state.today);
+
+export const selectTodayTotals = state => totalsOn(state.records, state.today);
+
+export const selectIsWelcomeDue = state =>
+  isWelcomeDue(state.records.progress, state.today);

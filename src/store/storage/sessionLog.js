@@ -1,0 +1,40 @@
+import { addMonths, monthOf } from '../../utils/calendar';
+import { range } from '../../utils/numbers';
+
+const fileOf = month => `sessions-${month}`;
+
+// MMKV cannot list its files, so clearing tries each month a clock can show.
+const everyMonth = () =>
+  range(130 * 12).map(months => addMonths('1970-01', months));
+
+const parseRow = text => {
+  try {
+    const session = JSON.parse(text);
+    return Number.isNaN(Date.parse(session.completedAt)) ? [] : [session];
+  } catch {
+    return [];
+  }
+};
+
+/** History: write-once rows in one file a month, which launch never opens. */
+export const openSessionLog = storage => ({
+  add: session =>
+    storage
+      .open(fileOf(monthOf(session.localDate)))
+      .set(session.id, JSON.stringify(session)),
+
+  /** A damaged row costs that row alone. */
+  read: month => {
+    if (!storage.exists(fileOf(month))) {
+      return [];
+    }
+    const file = storage.open(fileOf(month));
+    return file.getAllKeys().flatMap(id => parseRow(file.getString(id)));
+  },
+
+  clear: () =>
+    everyMonth()
+      .map(fileOf)
+      .filter(name => storage.exists(name))
+      .forEach(name => storage.open(name).clearAll()),
+});
