@@ -19,6 +19,9 @@ export const ellipse = (x, y, radiusX, radiusY, degrees = 0) => {
 
 export const circle = (x, y, radius) => ellipse(x, y, radius, radius);
 
+export const dots = (radius, centres) =>
+  centres.map(centre => circle(centre[0], centre[1], radius)).join('');
+
 export const roundedRect = (x, y, width, height, radius) => {
   const corner = `a${pair(radius, radius)} 0 0 1 `;
   const across = short(width - 2 * radius);

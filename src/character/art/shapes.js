@@ -1,5 +1,6 @@
 import { inks } from '../../constants/tokens';
 import { cosDeg, range, sinDeg } from '../../utils/numbers';
+import { polygon } from './paths';
 
 /*
  * Every picture is a list of shapes: plain data, so that the app, the tests and
@@ -47,3 +48,18 @@ export const pointsAround = (x, y, count, ...radii) =>
     const degrees = (360 * index) / count;
     return [x + radius * sinDeg(degrees), y - radius * cosDeg(degrees)];
   });
+
+export const star = (x, y, radius, points = 5) =>
+  polygon(pointsAround(x, y, points * 2, radius, radius * points * 0.09));
+
+/** The same picture in one fill and one line colour. */
+export const silhouette = (shapes, fill, stroke = fill) =>
+  shapes.map(shape =>
+    shape.children
+      ? { ...shape, children: silhouette(shape.children, fill, stroke) }
+      : {
+          ...shape,
+          fill: shape.fill === 'none' ? 'none' : fill,
+          stroke: shape.stroke && stroke,
+        },
+  );

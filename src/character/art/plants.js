@@ -1,0 +1,49 @@
+import { inks } from '../../constants/tokens';
+import { range } from '../../utils/numbers';
+import { circle, dots, ellipse } from './paths';
+import { outlined, placed, pointsAround } from './shapes';
+
+/** A leaf growing from (x, y). At 0 degrees it points right. */
+export const leaf = (x, y, degrees, scale = 1, fill = inks.foliage) =>
+  placed({ x, y, degrees, scale }, [
+    outlined(
+      'M0 0C6-11 21-11 29 0C21 10 6 10 0 0Z',
+      fill,
+      2.8 / scale,
+      inks.stem,
+    ),
+  ]);
+
+export const leafPair = (x, y, degrees, scale) => [
+  leaf(x, y, -degrees, scale),
+  leaf(x, y, 180 + degrees, scale),
+];
+
+/** Round petals about (x, y), as one path. */
+export const petalRing = (x, y, radius, count = 5) =>
+  dots(radius * 0.42, pointsAround(x, y, count, radius * 0.6));
+
+/** An outlined flower about (0, 0). `fills` colour its petals in turn. */
+export const blossom = ({
+  radius,
+  fills,
+  count = 5,
+  heart = '#FFD45E',
+  line = inks.line,
+  lineWidth = 2.5,
+}) => {
+  const petal = ellipse(
+    0,
+    -radius * 0.58,
+    (radius * 1.9) / count,
+    radius * 0.42,
+  );
+  return [
+    ...range(count).map(index =>
+      placed({ degrees: (360 * index) / count }, [
+        outlined(petal, fills[index % fills.length], lineWidth, line),
+      ]),
+    ),
+    outlined(circle(0, 0, radius * 0.3), heart, lineWidth, line),
+  ];
+};

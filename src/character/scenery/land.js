@@ -1,0 +1,38 @@
+import { range } from '../../utils/numbers';
+import { paints } from '../art/paints';
+import { curve } from '../art/paths';
+import { filled, stroked } from '../art/shapes';
+
+const RAINBOW_STAGE = 5;
+
+export const grass = {
+  light: { far: '#CBE8C1', near: '#A8DA9F', bed: '#6DB978' },
+  dark: { far: '#35594F', near: '#3F7352', bed: '#2B5A3E' },
+};
+
+export const farHillAt = x => -100 + 9 * Math.cos(x / 52);
+
+const nearHillAt = x => -40 - 12 * Math.cos(x / 110);
+
+// Hills run well past any box, so that wide and tall scenes are filled too.
+const hill = (heightAt, color) => {
+  const ridge = range(41).map(step => step * 50 - 1000);
+  return filled(`${curve(ridge.map(x => [x, heightAt(x)]))}V400H-1000Z`, color);
+};
+
+const rainbow = opacity =>
+  [paints.coral, paints.yellow, paints.green, paints.sky].map((color, band) => {
+    const radius = 176 - band * 11;
+    return stroked(
+      `M${-radius} -60a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
+      color,
+      11,
+      opacity,
+    );
+  });
+
+export const landShapes = (stage, scheme) => [
+  ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.3 : 0.55) : []),
+  hill(farHillAt, grass[scheme].far),
+  hill(nearHillAt, grass[scheme].near),
+];
