@@ -1,13 +1,13 @@
 import Svg, { G } from 'react-native-svg';
 
-/** A drawing surface. `box` is the part in view: [x, y, width, height]. */
-const Canvas = ({ box, width = '100%', height = width, style, children }) => (
+/** A drawing surface. `box` is the part kept in view: [x, y, width, height]. */
+const Canvas = ({ box, size = '100%', children, ...props }) => (
   <Svg
     aria-hidden
     viewBox={box.join(' ')}
-    width={width}
-    height={height}
-    style={style}
+    width={size}
+    height={size}
+    {...props}
   >
     <G strokeLinecap="round" strokeLinejoin="round">
       {children}

@@ -1,12 +1,10 @@
 import { moveProps } from './art/moveProps';
 import { NO_PATH } from './art/paths';
-import { sprouts } from './art/sprouts';
+import { closeUpBox } from './framing';
 import { guideLayers, layersOf, seatLayer, shadowLayer } from './layers';
 import { UPRIGHT } from './motion/moods';
 import { guidesAt, poseAt } from './motion/performance';
 import { geometryOf } from './rig/geometry';
-import { HEAD_RADII, HEAD_SCALE } from './rig/head';
-import { skeletonOf } from './rig/skeleton';
 
 const posed = (layers, geometry) =>
   layers
@@ -20,15 +18,18 @@ const posed = (layers, geometry) =>
     })
     .filter(shape => shape.d !== NO_PATH);
 
-/** How high the middle of the head is when めぶまる stands upright. */
-export const headHeightAt = stage => skeletonOf(UPRIGHT, stage).head.origin[1];
-
-export const fullHeightAt = stage =>
-  headHeightAt(stage) + (HEAD_RADII[1] + sprouts[stage].height) * HEAD_SCALE;
-
 /** A still picture of めぶまる, standing on (0, 0). */
 export const figureShapes = (pose, stage, outfit = {}) =>
   posed(layersOf(stage, outfit), geometryOf(pose, stage));
+
+const CLOSE_UPS = { color: [200, 14], scarf: [136, 56], glasses: [126, 6] };
+const UPRIGHT_GEOMETRY = geometryOf(UPRIGHT, 1);
+
+/** A close-up of めぶまる wearing only `item`, as { shapes, box }. */
+export const itemStill = ({ id, slot }) => ({
+  shapes: posed(layersOf(1, { [slot]: id }), UPRIGHT_GEOMETRY),
+  box: closeUpBox(1, ...CLOSE_UPS[slot]),
+});
 
 export const groundLayerOf = acts =>
   acts[0].base.sit ? seatLayer : shadowLayer;

@@ -6,6 +6,7 @@ export const palettes = {
     card: '#FFFFFF',
     inset: '#F3F4F6',
     edge: '#E5E7EB',
+    ghost: '#C2C7D0',
     ink: '#111827',
     inkSoft: '#4B5563',
     inkMuted: '#636A78',
@@ -17,11 +18,10 @@ export const palettes = {
     coinBright: '#F5A623',
     coinTint: '#FFF4E6',
     petal: '#B03A5B',
-    petalBright: '#F2879F',
     petalTint: '#FDE9EE',
     water: '#2B68A8',
-    waterBright: '#62A8E5',
     waterTint: '#E6F0FB',
+    duskTint: '#F0EAFC',
     danger: '#B91C1C',
     dangerBright: '#EF4444',
     dangerTint: '#FEE2E2',
@@ -32,6 +32,7 @@ export const palettes = {
     card: '#1E293B',
     inset: '#273549',
     edge: '#334155',
+    ghost: '#566680',
     ink: '#F1F5F9',
     inkSoft: '#E2E8F0',
     inkMuted: '#A3B0C2',
@@ -43,11 +44,10 @@ export const palettes = {
     coinBright: '#F5A623',
     coinTint: '#3A2C14',
     petal: '#F9A8BC',
-    petalBright: '#F2879F',
     petalTint: '#3D2030',
     water: '#93C5F5',
-    waterBright: '#62A8E5',
     waterTint: '#17304D',
+    duskTint: '#2E2850',
     danger: '#F87171',
     dangerBright: '#EF4444',
     dangerTint: '#3B1A1F',
@@ -86,4 +86,8 @@ export const typeScale = {
 
 export const radii = { control: 16, card: 24, dialog: 32 };
 
+export const BACKDROP_OPACITY = 0.6;
+
 export const cardShadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)' };
+
+export const SHARED_CARD_PIXELS = 1200;

@@ -8,6 +8,13 @@ import { isWelcomeDue, streakAfterCare } from './streak';
 // Enough dates that no change of time zone reopens a day's cap.
 const RECENT_DAYS_KEPT = 3;
 
+export const activityOf = ({ id, category, durationSec }) => ({
+  kind: 'routine',
+  routineId: id,
+  category,
+  durationSec,
+});
+
 export const totalsOn = (records, date) =>
   records.recentDays.find(day => day.date === date);
 
@@ -53,7 +60,7 @@ const withBadges = (records, badgeIds, moment) => ({
 
 /**
  * The records after a finished session, and the outcome that Result tells.
- * `care` is { id, kind, routineId, category, durationSec, startedAt }.
+ * `care` is an activity with an `id` and `startedAt`.
  */
 export const completeCare = (before, care, moment) => {
   const date = dateOf(moment);

@@ -49,7 +49,12 @@ export const planReminders = settings => {
  * The repeating alarms that cover `times` on `weekdays`: one a time when every
  * day is chosen, otherwise one a time and weekday. That is 30 at most.
  */
-export const repeatsFor = (times, weekdays, now) => {
+export const repeatsFor = (times, weekdays, now, momentAt) => {
+  // Daylight saving may begin or end before the first alarm.
+  const localMs = (date, time) => {
+    const guess = epochMsAt(date, time, now.utcOffsetMin);
+    return epochMsAt(date, time, momentAt(guess).utcOffsetMin);
+  };
   const isDaily = weekdays.length === 7;
   return times.flatMap((time, slot) =>
     range(8)
@@ -59,7 +64,7 @@ export const repeatsFor = (times, weekdays, now) => {
         time,
         isDaily,
         weekday: weekdayOf(date),
-        firstAtMs: epochMsAt(date, time, now.utcOffsetMin),
+        firstAtMs: localMs(date, time),
       }))
       // An alarm that falls due while it is being set would be refused.
       .filter(repeat => repeat.firstAtMs > now.epochMs + 5000)

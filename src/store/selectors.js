@@ -15,7 +15,8 @@ export const selectStage = state => stageAt(state.records.progress.level);
 export const selectStreak = state =>
   shownStreak(state.records.progress, state.today);
 
-export const selectTodayTotals = state => totalsOn(state.records, state.today);
+export const selectIsDoneToday = state =>
+  totalsOn(state.records, state.today) !== undefined;
 
 export const selectIsWelcomeDue = state =>
   isWelcomeDue(state.records.progress, state.today);

@@ -1,4 +1,3 @@
-import { inks } from '../../constants/tokens';
 import { motifs } from '../motifs';
 import { paints } from './paints';
 import { blob, circle } from './paths';

@@ -4,7 +4,7 @@ import { skeletonOf } from '../rig/skeleton';
 import { between, onScreen } from '../rig/space';
 import { moves } from './moves';
 
-const FACING = { front: 0, side: 80, back: 180 };
+export const FACING = { front: 0, side: 80, back: 180 };
 const TURN_SEC = 0.9;
 const SETTLE_SEC = 0.2;
 const HOLD_EASE_SEC = 2.3;

@@ -16,7 +16,8 @@ const PHONE_IN_HAND = {
   left: { armLift: 28, armSwing: 95, forearmLift: 88, forearmSwing: 112 },
 };
 
-const RESTING = [
+/** How めぶまる stands at each stage: bowed at first, upright when grown. */
+export const RESTING = [
   { facing: 42, slouch: 16, bow: 15, glide: 0.3, ...PHONE_IN_HAND },
   { facing: 30, slouch: 13, bow: 13, glide: 0.3 },
   { facing: 22, slouch: 8, bow: 9, glide: 0.2 },
@@ -27,10 +28,7 @@ const RESTING = [
     mouthOpen: 0.8,
     both: { armLift: 82, forearmLift: 120, forearmSwing: 5 },
   },
-];
-
-/** How めぶまる stands when left alone: bowed at first, upright when grown. */
-export const restingPose = stage => poseOf(RESTING[stage]);
+].map(poseOf);
 
 export const UPRIGHT = poseOf({});
 

@@ -20,6 +20,18 @@ const hill = (heightAt, color) => {
   return filled(`${curve(ridge.map(x => [x, heightAt(x)]))}V400H-1000Z`, color);
 };
 
+const TUFTS = [
+  [-128, -14],
+  [-86, 12],
+  [104, -20],
+  [128, 10],
+  [-168, 30],
+  [16, 58],
+  [170, 44],
+]
+  .map(root => `M${root}l-3-6m7 6v-8m4 8l3-6`)
+  .join('');
+
 const rainbow = opacity =>
   [paints.coral, paints.yellow, paints.green, paints.sky].map((color, band) => {
     const radius = 176 - band * 11;
@@ -35,4 +47,5 @@ export const landShapes = (stage, scheme) => [
   ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.3 : 0.55) : []),
   hill(farHillAt, grass[scheme].far),
   hill(nearHillAt, grass[scheme].near),
+  stroked(TUFTS, grass[scheme].bed, 2.2, 0.6),
 ];

@@ -5,6 +5,8 @@ import { randomId } from '../../utils/randomId';
 // While the log refuses rows, this many wait in the records for it to recover.
 const MOST_UNLOGGED = 30;
 
+const WELCOME_READ_MS = 2000;
+
 export const careActions = ({
   device,
   log,
@@ -14,6 +16,8 @@ export const careActions = ({
   amend,
   publishDay,
 }) => {
+  let welcomedAtMs = -Infinity;
+
   const isRefusedByLog = session => {
     try {
       log.add(session);
@@ -52,8 +56,17 @@ export const careActions = ({
       return true;
     },
 
-    markWelcomeShown: () =>
-      amend('progress', { welcomeShownForDate: get().today }),
+    markWelcomeShown: () => {
+      welcomedAtMs = device.clock.monotonicMs();
+      amend('progress', { welcomeShownForDate: get().today });
+    },
+
+    /** A link can cover Home just after it appears. Result welcomes instead. */
+    deferUnreadWelcome: () => {
+      if (device.clock.monotonicMs() - welcomedAtMs < WELCOME_READ_MS) {
+        amend('progress', { welcomeShownForDate: null });
+      }
+    },
 
     /** A month's sessions, oldest first, or null if its file will not open. */
     readMonth: month => {

@@ -4,7 +4,7 @@ import { range } from '../../utils/numbers';
 const fileOf = month => `sessions-${month}`;
 
 // MMKV cannot list its files, so clearing tries each month a clock can show.
-const everyMonth = () =>
+export const everyMonth = () =>
   range(130 * 12).map(months => addMonths('1970-01', months));
 
 const parseRow = text => {

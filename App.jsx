@@ -1,0 +1,33 @@
+import { useEffect, useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import './global.css';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import { AppContext } from './src/context/AppContext';
+import { useScheme } from './src/context/theme';
+import Crash from './src/screens/trouble/Crash';
+import Root from './src/stacks/Root';
+import { followDevice } from './src/store/followDevice';
+
+const App = ({ device, store }) => {
+  const context = useMemo(() => ({ device, store }), [device, store]);
+  const barStyle = useScheme() === 'dark' ? 'light-content' : 'dark-content';
+
+  useEffect(() => followDevice(store, device), [device, store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppContext value={context}>
+          <StatusBar barStyle={barStyle} />
+          <ErrorBoundary Fallback={Crash}>
+            <Root />
+          </ErrorBoundary>
+        </AppContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,70 @@
+'worklet';
+
+import { inks } from '../../constants/tokens';
+import { cosDeg, easeInOut, range, shareOf, sinDeg } from '../../utils/numbers';
+import { paints } from '../art/paints';
+import { circle, ellipse, NO_PATH, polygon } from '../art/paths';
+
+export const BURST_SEC = 3;
+
+const CENTRE_Y = -135;
+const PETALS = ['pink', 'yellow', 'green'];
+
+export const haloLayers = [
+  { part: 'halo', fill: paints.butter, opacity: 0.55 },
+];
+
+export const confettiLayers = [
+  ...PETALS.map(part => ({ part, fill: paints[part] })),
+  { part: 'veil', fill: inks.cream },
+];
+
+const outward = (degrees, distance) => [
+  distance * sinDeg(degrees),
+  CENTRE_Y - distance * cosDeg(degrees),
+];
+
+const haloPath = (radius, spin) =>
+  range(12)
+    .map(ray => ray * 30 + spin)
+    .map(degrees =>
+      polygon([
+        outward(0, 0),
+        outward(degrees - 8, radius),
+        outward(degrees + 8, radius),
+      ]),
+    )
+    .join('');
+
+const petalPath = (index, spread, drift) => {
+  const degrees = (index % 2 ? 1 : -1) * (22 + ((index * 27) % 88));
+  const [x, y] = outward(degrees, (116 + ((index * 19) % 52)) * spread);
+  return ellipse(
+    x,
+    y + drift * 24,
+    7 * spread,
+    4 * spread,
+    index * 50 + drift * 200,
+  );
+};
+
+/** The burst `seconds` after めぶまる cheers. The veil closes before that moment. */
+export const burstAt = (seconds, { confetti, halo, hasVeil }) => {
+  const spread = 1 - (1 - shareOf(seconds, 0, 1.1)) ** 3;
+  const drift = 1 - (1 - shareOf(seconds, 0, BURST_SEC)) ** 2;
+  const veil = hasVeil ? easeInOut(shareOf(Math.abs(seconds), 0.7, 0.2)) : 0;
+  const geometry = {
+    halo: haloPath(halo * spread, drift * 60),
+    veil: veil > 0.01 ? circle(0, CENTRE_Y, 165 * veil) : NO_PATH,
+  };
+  PETALS.forEach((part, color) => {
+    const indexes = range(confetti).filter(
+      index => index % PETALS.length === color,
+    );
+    geometry[part] =
+      spread > 0.01
+        ? indexes.map(index => petalPath(index, spread, drift)).join('')
+        : NO_PATH;
+  });
+  return geometry;
+};

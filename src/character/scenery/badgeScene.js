@@ -1,0 +1,38 @@
+import { inks } from '../../constants/tokens';
+import { medalShapes } from '../art/medals';
+import { circle, roundedRect } from '../art/paths';
+import { filled, placed, star } from '../art/shapes';
+import { shadowLayer } from '../layers';
+import { CHEERING } from '../motion/moods';
+import { figureShapes } from '../stills';
+import { flowerHead, flowerStem } from './garden';
+import { landShapes } from './land';
+
+export const BADGE_SCENE_BOX = [0, 0, 360, 360];
+
+const SPARKLES = [
+  [30, 46, 9],
+  [186, 34, 7],
+  [24, 168, 6],
+  [196, 84, 5],
+  [334, 40, 8],
+];
+
+/** The picture on a shared badge, above a blank plate for its words. */
+export const badgeSceneShapes = (badge, stage, outfit) => [
+  filled(circle(106, 112, 92), inks.white, 0.35),
+  filled(SPARKLES.map(sparkle => star(...sparkle, 4)).join(''), inks.white),
+  placed({ x: 268, y: 246, scale: 0.8 - stage * 0.022 }, [
+    ...landShapes(0, 'light'),
+    shadowLayer,
+    ...figureShapes(CHEERING, stage, outfit),
+  ]),
+  ...[1, 2, 3, 4].map(number =>
+    placed({ x: number * 42 - 6, y: 226 + (number % 2) * 8 }, [
+      ...flowerStem,
+      ...flowerHead(number),
+    ]),
+  ),
+  placed({ x: 106, y: 112, scale: 1.6 }, medalShapes(badge)),
+  filled(roundedRect(14, 266, 332, 80, 20), inks.white),
+];

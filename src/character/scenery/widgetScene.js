@@ -1,0 +1,18 @@
+import { placed } from '../art/shapes';
+import { shadowLayer } from '../layers';
+import { RESTING } from '../motion/moods';
+import { figureShapes } from '../stills';
+import { landShapes } from './land';
+import { SKY_BOX, skyShapes } from './sky';
+
+export const WIDGET_BOX = SKY_BOX;
+
+/** The widget's picture, with room at the bottom for the streak. */
+export const widgetShapes = (stage, scheme) => [
+  ...skyShapes(stage, scheme),
+  placed({ x: 190, y: 304, scale: 1.08 - stage * 0.04 }, [
+    ...landShapes(stage, scheme),
+    shadowLayer,
+    ...figureShapes(RESTING[stage], stage),
+  ]),
+];

@@ -1,0 +1,18 @@
+import { common } from '../constants/wording/common';
+import Card from './Card';
+import Labelled from './Labelled';
+import Ring from './Ring';
+
+const CountdownCard = ({ leftMs, totalMs, children }) => {
+  const seconds = Math.ceil(leftMs / 1000);
+  return (
+    <Card className="flex-row items-center gap-3 px-4 py-3">
+      <Labelled role="timer" label={common.secondsLeft(seconds)}>
+        <Ring share={leftMs / totalMs} figure={seconds} size={60} />
+      </Labelled>
+      {children}
+    </Card>
+  );
+};
+
+export default CountdownCard;

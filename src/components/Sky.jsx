@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Picture from '../character/Picture';
+import { SKY_BOX, skyGradient, skyShapes } from '../character/scenery/sky';
+import { useScheme } from '../context/theme';
+import Gradient from './Gradient';
+
+/** Fills its parent with the sky of a stage. */
+const Sky = ({ stage }) => {
+  const scheme = useScheme();
+  return (
+    <>
+      <Gradient colors={skyGradient(stage, scheme)} />
+      <Picture
+        shapes={skyShapes(stage, scheme)}
+        box={SKY_BOX}
+        preserveAspectRatio="xMaxYMin slice"
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+};
+
+export default memo(Sky);

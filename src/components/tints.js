@@ -1,0 +1,17 @@
+/** The pale background that goes with each tone of text. */
+export const TINTS = {
+  leaf: 'bg-leaf-tint',
+  coin: 'bg-coin-tint',
+  petal: 'bg-petal-tint',
+  water: 'bg-water-tint',
+  dusk: 'bg-dusk-tint',
+  danger: 'bg-danger-tint',
+};
+
+export const AREA_TONES = {
+  neck: 'leaf',
+  shoulders: 'coin',
+  posture: 'water',
+  rest: 'dusk',
+  habit: 'petal',
+};

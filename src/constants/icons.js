@@ -1,0 +1,56 @@
+// One import an icon: the package root would add a megabyte to the app.
+import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
+import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faHand } from '@fortawesome/free-solid-svg-icons/faHand';
+import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
+import { faLaptop } from '@fortawesome/free-solid-svg-icons/faLaptop';
+import { faMedal } from '@fortawesome/free-solid-svg-icons/faMedal';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
+import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+import { faShirt } from '@fortawesome/free-solid-svg-icons/faShirt';
+import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
+import { faTrainSubway } from '@fortawesome/free-solid-svg-icons/faTrainSubway';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+
+export const icons = {
+  attention: faCircleExclamation,
+  bell: faBell,
+  bin: faTrashCan,
+  calendar: faCalendarDays,
+  check: faCheck,
+  coins: faCoins,
+  desk: faLaptop,
+  document: faFileLines,
+  gear: faGear,
+  hand: faHand,
+  heart: faHeart,
+  home: faHouse,
+  hourglass: faHourglassHalf,
+  info: faCircleInfo,
+  left: faChevronLeft,
+  medal: faMedal,
+  mug: faMugHot,
+  pause: faPause,
+  phone: faMobileScreen,
+  play: faPlay,
+  right: faChevronRight,
+  seedling: faSeedling,
+  share: faArrowUpFromBracket,
+  shirt: faShirt,
+  stop: faStop,
+  train: faTrainSubway,
+};

@@ -1,0 +1,17 @@
+export const routes = {
+  firstNotice: 'FirstNotice',
+  home: 'Home',
+  player: 'Player',
+  result: 'Result',
+  areas: 'Areas',
+  routines: 'Routines',
+  eyeLevel: 'EyeLevel',
+  wardrobe: 'Wardrobe',
+  badges: 'Badges',
+  badge: 'Badge',
+  records: 'Records',
+  growth: 'Growth',
+  settings: 'Settings',
+  notice: 'Notice',
+  licences: 'Licences',
+};

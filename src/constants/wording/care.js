@@ -1,0 +1,67 @@
+import { twoDigits } from '../../utils/calendar';
+
+export const home = {
+  streak: days => `れんぞく ${days}日`,
+  welcome: 'おかえりなさい。今日からまた はじめましょう。',
+  talk: 'めぶまると おはなし',
+  doneToday: '今日のケア できました',
+  toNextLevel: xp => `つぎまで ${xp} XP`,
+  topLevel: 'まんかいです',
+};
+
+export const player = {
+  leadIn: 'まもなく はじまります',
+  leadInHint: '鏡のように まねしてね',
+  next: 'つぎは',
+  last: 'これで さいご',
+  lastHint: 'ゆっくり いきましょう',
+  stepLabel: (number, total) => `${total}ステップ中 ${number}番目`,
+  timeLeft: seconds =>
+    `のこり ${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`,
+  stopTitle: 'むりせず 休みましょう',
+  goHome: 'ホームへもどる',
+  goOn: 'つづける',
+  finished: 'さいごまで できました',
+  leaveUnsaved: '記録せずに もどる',
+};
+
+export const result = {
+  title: 'おつかれさま！',
+  grown: 'めぶまるが 育ちました！',
+  levelUp: 'レベルアップ！',
+  xp: 'XP',
+  flower: number => `${number}本めの花`,
+  newLevel: level => `レベル ${level} になりました`,
+  keepsake: name => `お庭に 「${name}」が やってきました`,
+  newBadge: condition => `${condition}の バッジ`,
+  capped: '今日の成長は ここまで。たっぷり育ちました。',
+  eyeLevelSpent:
+    '目線チャレンジの ごほうびは 1日3回まで。たくさん 見あげましたね。',
+  done: 'おわる',
+  share: 'バッジをシェア',
+  shareOne: title => `「${title}」をシェア`,
+};
+
+export const areas = {
+  prompt: '気になるところだけ どうぞ',
+  seconds: seconds => `${seconds}秒`,
+  places: { desk: 'デスク', train: '電車', home: 'おうち' },
+};
+
+export const eyeLevel = {
+  hints: {
+    low: 'スマホを もうすこし立てて',
+    inside: 'いいかんじ！ そのまま',
+    high: 'スマホを すこしねかせて',
+  },
+  advice: '目の高さで あわせて15秒',
+  gauge: 'スマホのかたむき',
+  gaugeHelp: 'みどりの はんいで タイマーが すすみます',
+  unavailable: 'モーションセンサーを使えません',
+  manualHelp:
+    'かわりに 15秒のタイマーで 練習できます。ごほうびや 記録は つきません。',
+  manualStart: 'タイマーをはじめる',
+  manualRunning: 'スマホを 目の高さに',
+  manualDone: '15秒 たちました',
+  manualAgain: 'もういちど',
+};

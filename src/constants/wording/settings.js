@@ -1,0 +1,54 @@
+export const reminderWords = {
+  title: 'リマインダー',
+  count: '1日の回数',
+  perDay: count => `${count}回`,
+  window: '時間帯',
+  edges: { windowStart: 'はじまり', windowEnd: 'おわり' },
+  pickTitle: edge => `${edge}の時刻`,
+  hours: '時',
+  minutes: '分',
+  pickDone: 'きめる',
+  weekdays: '曜日',
+  times: 'お知らせする時刻',
+  clipped: ({ windowStart, windowEnd }) =>
+    `22:00〜07:00 は お休みの時間なので、${windowStart}〜${windowEnd} に しました。`,
+  problems: {
+    backwards: 'おわりは はじまりより あとの時刻に してください。',
+    short: '時間帯は 1時間以上に してください。',
+    night:
+      '夜は お知らせしません。07:00〜22:00 のあいだで 1時間以上に してください。',
+    noDays: '曜日を ひとつ以上 えらんでください。',
+  },
+  troubles: {
+    denied:
+      '通知が オフになっています。スマホの設定で、めぶくびの通知を 許可してください。',
+    refused:
+      'リマインダーを セットできませんでした。もういちど おためしください。',
+  },
+  openSystemSettings: 'スマホの設定をひらく',
+};
+
+export const settingsWords = {
+  duringCare: 'ケアのあいだ',
+  haptics: '振動でお知らせ',
+  about: 'このアプリについて',
+  version: 'バージョン',
+  recordsTitle: '記録について',
+  whereRecordsLive:
+    '記録は このスマホの中だけに あります。どこにも送らず、クラウドの バックアップにも 入りません。アプリを削除すると 記録も消えます。',
+  licencesIntro: 'めぶくびは、つぎのソフトウェアと フォントを 使っています。',
+};
+
+export const notifications = {
+  channel: 'リマインダー',
+  silentChannel: '夜のリマインダー（音なし）',
+  texts: [
+    '1分だけ、顔を上げてみませんか？',
+    'めぶまると いっしょに、ひと休みしませんか？',
+    '肩の力を ふっとぬいてみましょう。',
+    '窓の外は どんな空でしょう。',
+    'よかったら、深呼吸を ひとつ。',
+    'お茶のついでに、のびをしませんか？',
+    '手がすいたら、お庭をのぞいてみてね。',
+  ],
+};

@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+/** Holds { device, store }: the phone's, the preview's or a test's. */
+export const AppContext = createContext(null);
+
+export const useDevice = () => useContext(AppContext).device;
+
+export const useActions = () => useContext(AppContext).store.actions;
+
+export const useSelected = selector =>
+  useStore(useContext(AppContext).store, selector);

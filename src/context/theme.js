@@ -1,0 +1,9 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { palettes } from '../constants/tokens';
+
+export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const usePalette = () => palettes[useScheme()];
+
+/** Whether text is so large that rows should stack and grids lose columns. */
+export const useIsTextLarge = () => useWindowDimensions().fontScale > 1.2;

@@ -1,0 +1,31 @@
+import AppText from '../../components/AppText';
+import Phrases from '../../components/Phrases';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import { routes } from '../../constants/routes';
+import { areas } from '../../constants/wording/care';
+import { titles } from '../../constants/wording/common';
+import { categories, routineById } from '../../content/routines';
+import MoveCard from './components/MoveCard';
+
+const Areas = ({ navigation }) => (
+  <Screen header={<ScreenHeader title={titles.areas} />}>
+    <Phrases tone="inkSoft">{areas.prompt}</Phrases>
+    {categories.map(({ id, title, summary, coverRoutineId }) => (
+      <MoveCard
+        key={id}
+        label={title}
+        accessibilityHint={summary}
+        routine={routineById(coverRoutineId)}
+        onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
+      >
+        <AppText variant="cue">{title}</AppText>
+        <Phrases variant="caption" tone="inkSoft">
+          {summary}
+        </Phrases>
+      </MoveCard>
+    ))}
+  </Screen>
+);
+
+export default Areas;

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import { AREA_TONES, TINTS } from '../../../components/tints';
+import { icons } from '../../../constants/icons';
+import { useIsTextLarge } from '../../../context/theme';
+import MoveThumbnail from './MoveThumbnail';
+
+const MoveCard = ({ routine, children, ...card }) => {
+  const isStacked = useIsTextLarge();
+  return (
+    <Card
+      className={`gap-3 p-2.5 ${isStacked ? '' : 'flex-row items-center'}`}
+      {...card}
+    >
+      <MoveThumbnail
+        routine={routine}
+        className={`items-center ${TINTS[AREA_TONES[routine.category]]}`}
+      />
+      <View className="shrink grow gap-1">{children}</View>
+      {!isStacked && <Icon icon={icons.right} tone="inkMuted" size={13} />}
+    </Card>
+  );
+};
+
+export default MoveCard;

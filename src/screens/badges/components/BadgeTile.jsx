@@ -1,0 +1,55 @@
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import { useEarnedDate } from '../../../components/hooks/useEarnedDate';
+import Medal from '../../../components/Medal';
+import Phrases from '../../../components/Phrases';
+import { badgeWords } from '../../../constants/wording/collection';
+import { dates } from '../../../constants/wording/common';
+import { useSelected } from '../../../context/AppContext';
+import { countToward } from '../../../rules/badges';
+import BadgeProgress from './BadgeProgress';
+
+const BadgeTile = ({ badge, onPress }) => {
+  const date = useEarnedDate(badge);
+  const count = useSelected(state => countToward(badge, state.records));
+  const condition = badgeWords.condition(badge);
+  const status = date
+    ? dates.full(date)
+    : badgeWords.progress(count, badge.threshold);
+
+  return (
+    <Card
+      label={`${badge.title} ${condition} ${status}`}
+      className="grow items-center px-1 py-2.5"
+      onPress={onPress}
+    >
+      <Medal badge={badge} size={72} isLocked={!date} />
+      <Phrases
+        isCentered
+        variant="label"
+        tone={date ? 'ink' : 'inkMuted'}
+        className="grow content-center"
+      >
+        {badge.title}
+      </Phrases>
+      {date ? (
+        <AppText variant="tiny" tone="inkSoft">
+          {dates.short(date)}
+        </AppText>
+      ) : (
+        <>
+          <Phrases isCentered variant="tiny" tone="inkSoft">
+            {condition}
+          </Phrases>
+          <BadgeProgress
+            count={count}
+            threshold={badge.threshold}
+            variant="tiny"
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default BadgeTile;

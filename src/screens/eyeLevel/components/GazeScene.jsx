@@ -1,0 +1,25 @@
+import { moveBox } from '../../../character/framing';
+import Mebumaru from '../../../character/Mebumaru';
+import { LOOKING_DOWN, LOOKING_UP } from '../../../character/motion/moods';
+import { useIsLive } from '../../../components/hooks/useIsLive';
+import Scene from '../../../components/Scene';
+import { useLook } from '../../../context/useLook';
+
+/** `gaze` is a shared value: 0 looks down at the phone, 1 holds it at eye level. */
+const GazeScene = ({ gaze }) => {
+  const look = useLook();
+  const isLive = useIsLive();
+  return (
+    <Scene stage={look.stage} box={moveBox(look.stage)}>
+      <Mebumaru
+        {...look}
+        pose={LOOKING_DOWN}
+        toward={LOOKING_UP}
+        share={gaze}
+        isLive={isLive}
+      />
+    </Scene>
+  );
+};
+
+export default GazeScene;

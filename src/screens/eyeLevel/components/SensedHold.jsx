@@ -1,0 +1,28 @@
+import { useDerivedValue } from 'react-native-reanimated';
+import CountdownCard from '../../../components/CountdownCard';
+import Cue from '../../../components/Cue';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import Phrases from '../../../components/Phrases';
+import { eyeLevel } from '../../../constants/wording/care';
+import { gazeAt, HOLD_SEC } from '../../../rules/eyeLevel';
+import Gauge from './Gauge';
+import GazeScene from './GazeScene';
+
+const SensedHold = ({ pitch, hint, secondsLeft }) => {
+  const gaze = useDerivedValue(() => gazeAt(pitch.value));
+  useAnnouncement(eyeLevel.hints[hint]);
+  return (
+    <>
+      <GazeScene gaze={gaze} />
+      <Cue cue={eyeLevel.hints[hint]} advice={eyeLevel.advice} />
+      <CountdownCard leftMs={secondsLeft * 1000} totalMs={HOLD_SEC * 1000}>
+        <Gauge pitch={pitch} hint={hint} />
+      </CountdownCard>
+      <Phrases isCentered variant="caption" tone="inkSoft">
+        {eyeLevel.gaugeHelp}
+      </Phrases>
+    </>
+  );
+};
+
+export default SensedHold;

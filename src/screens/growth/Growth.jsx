@@ -1,0 +1,67 @@
+import Card from '../../components/Card';
+import Grid from '../../components/Grid';
+import Keepsake from '../../components/Keepsake';
+import Phrases from '../../components/Phrases';
+import PictureRow from '../../components/PictureRow';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import Section from '../../components/Section';
+import { growth } from '../../constants/wording/collection';
+import { titles } from '../../constants/wording/common';
+import { keepsakeAt, keepsakesUpTo } from '../../content/keepsakes';
+import { useSelected } from '../../context/AppContext';
+import { STAGE_COUNT, wayToNextLevel } from '../../rules/growth';
+import { selectProgress } from '../../store/selectors';
+import { range } from '../../utils/numbers';
+import StageTile from './components/StageTile';
+
+const Growth = () => {
+  const progress = useSelected(selectProgress);
+  const next = keepsakeAt(progress.level + 1);
+
+  return (
+    <Screen header={<ScreenHeader title={titles.growth} />}>
+      <Section title={growth.stagesTitle}>
+        <Grid columns={3}>
+          {range(STAGE_COUNT).map(stage => (
+            <StageTile key={stage} stage={stage} />
+          ))}
+        </Grid>
+      </Section>
+      <Section title={growth.keepsakesTitle}>
+        <Phrases variant="caption" tone="inkSoft">
+          {next ? growth.keepsakesHelp : growth.allKeepsakes}
+        </Phrases>
+        {next && (
+          <Card className="p-3">
+            <PictureRow
+              picture={<Keepsake isHidden keepsake={next} size={52} />}
+              title={growth.nextKeepsake}
+              detail={growth.nextKeepsakeAt(
+                next.level,
+                wayToNextLevel(progress).xpLeft,
+              )}
+            />
+          </Card>
+        )}
+        <Grid columns={3}>
+          {keepsakesUpTo(progress.level)
+            .reverse()
+            .map(keepsake => (
+              <Card
+                key={keepsake.level}
+                className="grow items-center gap-1 py-3"
+              >
+                <Keepsake keepsake={keepsake} size={52} />
+                <Phrases isCentered variant="label">
+                  {keepsake.name}
+                </Phrases>
+              </Card>
+            ))}
+        </Grid>
+      </Section>
+    </Screen>
+  );
+};
+
+export default Growth;

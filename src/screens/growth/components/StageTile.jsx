@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { portraitBox } from '../../../character/framing';
+import { RESTING } from '../../../character/motion/moods';
+import Picture from '../../../character/Picture';
+import { landShapes } from '../../../character/scenery/land';
+import { skyGradient } from '../../../character/scenery/sky';
+import { figureShapes } from '../../../character/stills';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Gradient from '../../../components/Gradient';
+import { growth } from '../../../constants/wording/collection';
+import { useScheme } from '../../../context/theme';
+import { useLook } from '../../../context/useLook';
+import { firstLevelOf, STAGE_COUNT } from '../../../rules/growth';
+
+const StageTile = ({ stage }) => {
+  const look = useLook();
+  const scheme = useScheme();
+  const isCurrent = stage === look.stage;
+  return (
+    <Card
+      accessible
+      className={`grow items-center overflow-hidden border-2 pb-2 ${
+        isCurrent ? 'border-leaf-bright' : 'border-card'
+      }`}
+    >
+      <View className="mb-1 h-32 self-stretch">
+        <Gradient colors={skyGradient(stage, scheme)} />
+        <Picture
+          shapes={[
+            ...landShapes(stage, scheme),
+            ...figureShapes(RESTING[stage], stage, look.outfit),
+          ]}
+          box={portraitBox(STAGE_COUNT - 1)}
+        />
+      </View>
+      <AppText variant="label">{growth.stages[stage]}</AppText>
+      <AppText variant="tiny" tone={isCurrent ? 'leaf' : 'inkSoft'}>
+        {isCurrent ? growth.current : growth.fromLevel(firstLevelOf(stage))}
+      </AppText>
+    </Card>
+  );
+};
+
+export default StageTile;

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Phrases from '../../../components/Phrases';
+import Section from '../../../components/Section';
+import { recordWords } from '../../../constants/wording/collection';
+import { dates, titles } from '../../../constants/wording/common';
+import { routineById } from '../../../content/routines';
+import { useDevice } from '../../../context/AppContext';
+import { minutesIntoDay, timeOf } from '../../../utils/calendar';
+
+const titleOf = ({ kind, routineId }) =>
+  kind === 'eyeLevel'
+    ? titles.eyeLevel
+    : routineById(routineId)?.title ?? recordWords.retiredRoutine;
+
+const DaySessions = ({ date, sessions }) => {
+  const { clock } = useDevice();
+  return (
+    <Section title={dates.day(date)}>
+      <Card className="gap-2 p-4">
+        {sessions.map(session => (
+          <View
+            accessible
+            key={session.id}
+            className="flex-row flex-wrap items-center gap-x-3"
+          >
+            <AppText variant="caption" tone="inkSoft">
+              {timeOf(
+                minutesIntoDay(clock.at(Date.parse(session.completedAt))),
+              )}
+            </AppText>
+            <Phrases variant="strong" className="shrink grow">
+              {titleOf(session)}
+            </Phrases>
+            {session.xpGained > 0 && (
+              <AppText variant="label" tone="leaf">
+                {recordWords.xp(session.xpGained)}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+};
+
+export default DaySessions;

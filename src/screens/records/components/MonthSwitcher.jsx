@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import RoundButton from '../../../components/RoundButton';
+import { icons } from '../../../constants/icons';
+import { recordWords } from '../../../constants/wording/collection';
+import { dates } from '../../../constants/wording/common';
+import { useSelected } from '../../../context/AppContext';
+import { selectRecords } from '../../../store/selectors';
+import { addMonths, monthOf } from '../../../utils/calendar';
+
+const MonthSwitcher = ({ month, today, onChange }) => {
+  const { tallies, progress } = useSelected(selectRecords);
+  const known = [tallies.firstCareDate, progress.lastCareDate, today]
+    .filter(Boolean)
+    .map(monthOf);
+
+  useAnnouncement(dates.month(month));
+
+  return (
+    <View className="flex-row items-center justify-between">
+      <RoundButton
+        label={recordWords.previousMonth}
+        icon={icons.left}
+        disabled={!known.some(other => other < month)}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <AppText role="heading" variant="heading">
+        {dates.month(month)}
+      </AppText>
+      <RoundButton
+        label={recordWords.nextMonth}
+        icon={icons.right}
+        disabled={!known.some(other => other > month)}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+    </View>
+  );
+};
+
+export default MonthSwitcher;

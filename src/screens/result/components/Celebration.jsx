@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Easing, useReducedMotion } from 'react-native-reanimated';
+import { celebrationBox } from '../../../character/framing';
+import Mebumaru from '../../../character/Mebumaru';
+import { CHEERING, RESTING } from '../../../character/motion/moods';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useIsLive } from '../../../components/hooks/useIsLive';
+import Land from '../../../components/Land';
+import Phrases from '../../../components/Phrases';
+import SkyHero from '../../../components/SkyHero';
+import { result } from '../../../constants/wording/care';
+import { useLook } from '../../../context/useLook';
+import { stageAt } from '../../../rules/growth';
+import { useReveal } from '../useReveal';
+import Burst from './Burst';
+
+const EASING = Easing.inOut(Easing.quad);
+
+const OCCASIONS = {
+  care: { title: result.title, cheerAtMs: 150, confetti: 12, halo: 0 },
+  level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, halo: 120 },
+  stage: {
+    title: result.grown,
+    cheerAtMs: 1400,
+    confetti: 36,
+    halo: 165,
+    hasVeil: true,
+  },
+};
+
+const occasionOf = (levelBefore, level) => {
+  if (stageAt(level) > stageAt(levelBefore)) {
+    return OCCASIONS.stage;
+  }
+  return level > levelBefore ? OCCASIONS.level : OCCASIONS.care;
+};
+
+const Celebration = ({ levelBefore, level }) => {
+  const { stage: newStage, outfit } = useLook();
+  const isLive = useIsLive();
+  const [stage, setStage] = useState(
+    stageAt(useReducedMotion() ? level : levelBefore),
+  );
+  const occasion = occasionOf(levelBefore, level);
+  const cheer = useReveal(occasion.cheerAtMs, 700, EASING);
+
+  // めぶまる and the sky change while the burst's veil of light hides them.
+  useEffect(() => {
+    const timer = setTimeout(setStage, occasion.cheerAtMs, newStage);
+    return () => clearTimeout(timer);
+  }, [newStage, occasion]);
+
+  useAnnouncement(occasion.title);
+
+  return (
+    <SkyHero stage={stage}>
+      <Phrases isCentered role="heading" variant="title" className="px-5 pt-4">
+        {occasion.title}
+      </Phrases>
+      <View className="min-h-32 grow">
+        <Land stage={stage} box={celebrationBox(newStage)}>
+          <Burst occasion={occasion}>
+            <Mebumaru
+              stage={stage}
+              outfit={outfit}
+              pose={RESTING[stage]}
+              toward={CHEERING}
+              share={cheer}
+              isLive={isLive}
+            />
+          </Burst>
+        </Land>
+      </View>
+    </SkyHero>
+  );
+};
+
+export default Celebration;

@@ -1,0 +1,33 @@
+import { Easing, useDerivedValue } from 'react-native-reanimated';
+import Canvas from '../../../character/Canvas';
+import LiveShapes from '../../../character/LiveShapes';
+import { matrixAt } from '../../../character/rig/space';
+import {
+  FLOWER_BOX,
+  flowerHead,
+  flowerStem,
+} from '../../../character/scenery/garden';
+import { mix } from '../../../utils/numbers';
+import { useReveal } from '../useReveal';
+
+const EASING = Easing.out(Easing.back(2));
+
+const OpeningFlower = ({ number }) => {
+  const openness = useReveal(600, 1100, EASING);
+  const geometry = useDerivedValue(() => {
+    const scale = mix(0.3, 1.15, openness.value);
+    return {
+      head: matrixAt([0, 0], mix(-70, 0, openness.value), scale, scale),
+    };
+  });
+  return (
+    <Canvas box={FLOWER_BOX} size={36}>
+      <LiveShapes
+        layers={[...flowerStem, { part: 'head', children: flowerHead(number) }]}
+        geometry={geometry}
+      />
+    </Canvas>
+  );
+};
+
+export default OpeningFlower;

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { moveBox } from '../../character/framing';
+import Mebumaru from '../../character/Mebumaru';
+import { WAVING } from '../../character/motion/moods';
+import Button from '../../components/Button';
+import Cue from '../../components/Cue';
+import { useIsLive } from '../../components/hooks/useIsLive';
+import Note from '../../components/Note';
+import Scene from '../../components/Scene';
+import Screen from '../../components/Screen';
+import { common, safety } from '../../constants/wording/common';
+import { useActions } from '../../context/AppContext';
+import { useLook } from '../../context/useLook';
+import SafetyText from './SafetyText';
+
+const FirstNotice = () => {
+  const { acknowledgeSafety } = useActions();
+  const look = useLook();
+  const isLive = useIsLive();
+  const [isUnsaved, setIsUnsaved] = useState(false);
+
+  const handleAccept = () => setIsUnsaved(!acknowledgeSafety());
+
+  // The button scrolls with the text, so nobody reaches it before the warning.
+  return (
+    <Screen>
+      <Scene
+        stage={look.stage}
+        box={moveBox(look.stage)}
+        className="mt-2 min-h-36 grow"
+      >
+        <Mebumaru {...look} pose={WAVING} isLive={isLive} />
+      </Scene>
+      <Cue cue={safety.greeting} advice={safety.invitation} />
+      <SafetyText />
+      {isUnsaved && <Note isProblem>{common.notSaved}</Note>}
+      <Button label={safety.accept} onPress={handleAccept} />
+    </Screen>
+  );
+};
+
+export default FirstNotice;

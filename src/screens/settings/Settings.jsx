@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { version } from '../../../app.json';
+import Card from '../../components/Card';
+import EraseDialog from '../../components/EraseDialog';
+import Note from '../../components/Note';
+import Phrases from '../../components/Phrases';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import Section from '../../components/Section';
+import { icons } from '../../constants/icons';
+import { routes } from '../../constants/routes';
+import { common, erasing, titles } from '../../constants/wording/common';
+import { settingsWords } from '../../constants/wording/settings';
+import { useActions, useSelected } from '../../context/AppContext';
+import { selectSettings } from '../../store/selectors';
+import Reminders from './components/Reminders';
+import Row from './components/Row';
+
+const Settings = ({ navigation }) => {
+  const { switchHaptics } = useActions();
+  const { hapticsOn } = useSelected(selectSettings);
+  const [isSaved, setIsSaved] = useState(true);
+  const [isErasing, setIsErasing] = useState(false);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={titles.settings} />}
+      footer={!isSaved && <Note isProblem>{common.notSaved}</Note>}
+    >
+      <Reminders onSaveResult={setIsSaved} />
+      <Card className="px-4 py-1">
+        <Row
+          icon={icons.phone}
+          title={settingsWords.haptics}
+          isOn={hapticsOn}
+          onPress={() => setIsSaved(switchHaptics(!hapticsOn))}
+        />
+      </Card>
+      <Section title={settingsWords.about}>
+        <Card className="px-4 py-1">
+          <Row
+            icon={icons.heart}
+            title={titles.notice}
+            onPress={() => navigation.navigate(routes.notice)}
+          />
+          <Row
+            icon={icons.document}
+            title={titles.licences}
+            onPress={() => navigation.navigate(routes.licences)}
+          />
+          <Row
+            icon={icons.info}
+            title={settingsWords.version}
+            value={version}
+          />
+        </Card>
+      </Section>
+      <Section title={settingsWords.recordsTitle}>
+        <Card className="gap-1 px-4 pb-1 pt-4">
+          <Phrases variant="caption" tone="inkSoft">
+            {settingsWords.whereRecordsLive}
+          </Phrases>
+          <Row
+            icon={icons.bin}
+            tone="danger"
+            title={erasing.label}
+            onPress={() => setIsErasing(true)}
+          />
+        </Card>
+      </Section>
+      {isErasing && <EraseDialog onCancel={() => setIsErasing(false)} />}
+    </Screen>
+  );
+};
+
+export default Settings;

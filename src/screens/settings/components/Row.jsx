@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import IconCircle from '../../../components/IconCircle';
+import Labelled from '../../../components/Labelled';
+import Phrases from '../../../components/Phrases';
+import Touchable from '../../../components/Touchable';
+import { icons } from '../../../constants/icons';
+
+const LAYOUT = 'flex-row items-center gap-3 py-2';
+
+// The whole row is the switch, so this only shows its position.
+const Knob = ({ isOn }) => (
+  <View
+    className={`w-14 rounded-full p-1 ${
+      isOn ? 'items-end bg-leaf' : 'items-start bg-ink-muted'
+    }`}
+  >
+    <View className="h-6 w-6 rounded-full bg-card" />
+  </View>
+);
+
+/** Shows a `value`, or is a switch when given `isOn`, or else leads somewhere. */
+const Row = ({ icon, tone, title, value, isOn, onPress }) => {
+  const isSwitch = isOn !== undefined;
+  const name = (
+    <>
+      <IconCircle icon={icon} tone={tone} />
+      <Phrases variant="strong" tone={tone} className="flex-1">
+        {title}
+      </Phrases>
+    </>
+  );
+
+  return value ? (
+    <Labelled label={`${title} ${value}`} className={LAYOUT}>
+      {name}
+      <AppText tone="inkSoft">{value}</AppText>
+    </Labelled>
+  ) : (
+    <Touchable
+      label={title}
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={isOn}
+      className={LAYOUT}
+      onPress={onPress}
+    >
+      {name}
+      {isSwitch ? (
+        <Knob isOn={isOn} />
+      ) : (
+        <Icon icon={icons.right} tone="inkMuted" size={13} />
+      )}
+    </Touchable>
+  );
+};
+
+export default Row;

@@ -1,0 +1,39 @@
+import { useWindowDimensions } from 'react-native';
+import Grid from '../../../components/Grid';
+import { dates } from '../../../constants/wording/common';
+import Chip from './Chip';
+
+// Narrower than this, seven in a row would be too small for a thumb.
+const ONE_ROW_FROM_WIDTH = 380;
+
+const WeekdayChips = ({ chosen, onChange }) => {
+  const { width } = useWindowDimensions();
+
+  const handlePress = weekday =>
+    onChange(
+      chosen.includes(weekday)
+        ? chosen.filter(other => other !== weekday)
+        : [...chosen, weekday].sort(),
+    );
+
+  return (
+    <Grid
+      columns={width >= ONE_ROW_FROM_WIDTH ? 7 : 4}
+      largeTextColumns={4}
+      gap="gap-0"
+    >
+      {dates.weekdays.map((name, weekday) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          text={name}
+          label={dates.weekday(name)}
+          isChosen={chosen.includes(weekday)}
+          onPress={() => handlePress(weekday)}
+        />
+      ))}
+    </Grid>
+  );
+};
+
+export default WeekdayChips;

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import EraseDialog from '../../components/EraseDialog';
+import Note from '../../components/Note';
+import { common, trouble } from '../../constants/wording/common';
+import { useActions } from '../../context/AppContext';
+import TroublePage from './TroublePage';
+
+const LoadError = () => {
+  const { refresh } = useActions();
+  const [hasRetried, setHasRetried] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
+
+  const handleRetry = () => {
+    refresh();
+    setHasRetried(true);
+  };
+
+  return (
+    <TroublePage title={trouble.notLoaded} help={trouble.notLoadedHelp}>
+      {hasRetried && <Note isProblem>{trouble.stillNotLoaded}</Note>}
+      <Button label={common.retry} onPress={handleRetry} />
+      <Button
+        kind="quiet"
+        label={trouble.startOver}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && <EraseDialog onCancel={() => setIsAsking(false)} />}
+    </TroublePage>
+  );
+};
+
+export default LoadError;

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Cue from '../../components/Cue';
+import Emblem from '../../components/Emblem';
+import Screen from '../../components/Screen';
+import { icons } from '../../constants/icons';
+import { useDevice } from '../../context/AppContext';
+
+const TroublePage = ({ title, help, children }) => {
+  const { system } = useDevice();
+
+  useEffect(() => {
+    system.hideSplash();
+  }, [system]);
+
+  return (
+    <Screen>
+      <View className="grow justify-center gap-5 py-8">
+        <Emblem icon={icons.seedling} />
+        <Cue cue={title} advice={help} />
+      </View>
+      {children}
+    </Screen>
+  );
+};
+
+export default TroublePage;

@@ -1,0 +1,28 @@
+import { useWindowDimensions, View } from 'react-native';
+import { thumbnailBox } from '../../../character/framing';
+import Mebumaru from '../../../character/Mebumaru';
+import { UPRIGHT } from '../../../character/motion/moods';
+import { useIsLive } from '../../../components/hooks/useIsLive';
+import Scene from '../../../components/Scene';
+import { useSelected } from '../../../context/AppContext';
+import { selectStage } from '../../../store/selectors';
+
+const FittingRoom = ({ outfit, isCovered }) => {
+  const stage = useSelected(selectStage);
+  const isLive = useIsLive() && !isCovered;
+  const { height } = useWindowDimensions();
+  return (
+    <View style={{ height: height * 0.27 }}>
+      <Scene stage={stage} box={thumbnailBox(stage)} className="grow">
+        <Mebumaru
+          stage={stage}
+          outfit={outfit}
+          pose={UPRIGHT}
+          isLive={isLive}
+        />
+      </Scene>
+    </View>
+  );
+};
+
+export default FittingRoom;

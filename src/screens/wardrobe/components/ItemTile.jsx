@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { itemStill } from '../../../character/stills';
+import Picture from '../../../character/Picture';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import Phrases from '../../../components/Phrases';
+import { icons } from '../../../constants/icons';
+import { wardrobe } from '../../../constants/wording/collection';
+
+const STATUS_TONES = {
+  worn: 'leaf',
+  owned: 'leaf',
+  affordable: 'coin',
+  tooDear: 'inkMuted',
+};
+
+const ItemTile = ({ item, standing, onPress }) => {
+  const still = useMemo(() => itemStill(item), [item]);
+  const isWorn = standing === 'worn';
+  const isOwned = isWorn || standing === 'owned';
+  const status = wardrobe.standings[standing];
+
+  return (
+    <Card
+      label={`${item.name} ${wardrobe.price(item.price)} ${status}`}
+      disabled={standing === 'tooDear'}
+      className={`grow items-center border-2 py-2 ${
+        isWorn ? 'border-leaf-bright' : 'border-card'
+      }`}
+      onPress={onPress}
+    >
+      <View className="mb-1 overflow-hidden rounded-full bg-water-tint">
+        <Picture {...still} size={72} />
+      </View>
+      <AppText variant="label">{item.name}</AppText>
+      <View className="flex-row items-center gap-1">
+        <Icon
+          icon={isOwned ? icons.check : icons.coins}
+          tone={isOwned ? 'leaf' : 'coinBright'}
+          size={12}
+        />
+        <AppText variant="caption" tone="inkSoft">
+          {item.price}
+        </AppText>
+      </View>
+      <Phrases isCentered variant="tiny" tone={STATUS_TONES[standing]}>
+        {status}
+      </Phrases>
+    </Card>
+  );
+};
+
+export default ItemTile;

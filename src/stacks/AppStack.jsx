@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { routes } from '../constants/routes';
+import Areas from '../screens/areas/Areas';
+import Routines from '../screens/areas/Routines';
+import BadgeDetail from '../screens/badges/BadgeDetail';
+import Badges from '../screens/badges/Badges';
+import EyeLevel from '../screens/eyeLevel/EyeLevel';
+import Growth from '../screens/growth/Growth';
+import Home from '../screens/home/Home';
+import Player from '../screens/player/Player';
+import Records from '../screens/records/Records';
+import Result from '../screens/result/Result';
+import FirstNotice from '../screens/safety/FirstNotice';
+import Notice from '../screens/safety/Notice';
+import Licences from '../screens/settings/Licences';
+import Settings from '../screens/settings/Settings';
+import Wardrobe from '../screens/wardrobe/Wardrobe';
+
+const Stack = createNativeStackNavigator();
+
+const NO_SWIPE = { gestureEnabled: false, animation: 'fade' };
+
+const AppStack = ({ isAcknowledged }) => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    {isAcknowledged ? (
+      <>
+        <Stack.Screen name={routes.home} component={Home} />
+        <Stack.Screen
+          name={routes.player}
+          component={Player}
+          options={NO_SWIPE}
+        />
+        <Stack.Screen
+          name={routes.result}
+          component={Result}
+          options={NO_SWIPE}
+        />
+        <Stack.Screen name={routes.areas} component={Areas} />
+        <Stack.Screen name={routes.routines} component={Routines} />
+        <Stack.Screen name={routes.eyeLevel} component={EyeLevel} />
+        <Stack.Screen name={routes.wardrobe} component={Wardrobe} />
+        <Stack.Screen name={routes.badges} component={Badges} />
+        <Stack.Screen name={routes.badge} component={BadgeDetail} />
+        <Stack.Screen name={routes.records} component={Records} />
+        <Stack.Screen name={routes.growth} component={Growth} />
+        <Stack.Screen name={routes.settings} component={Settings} />
+        <Stack.Screen name={routes.notice} component={Notice} />
+        <Stack.Screen name={routes.licences} component={Licences} />
+      </>
+    ) : (
+      <Stack.Screen name={routes.firstNotice} component={FirstNotice} />
+    )}
+  </Stack.Navigator>
+);
+
+export default AppStack;

@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { WIDGET_LINK } from '../constants/links';
+import { routes } from '../constants/routes';
+import { DAILY_ROUTINE_ID } from '../content/routines';
+import { useActions, useDevice } from '../context/AppContext';
+
+const DAILY_PLAYER = {
+  name: routes.player,
+  params: { routineId: DAILY_ROUTINE_ID },
+};
+const SESSIONS = [routes.player, routes.eyeLevel];
+
+/**
+ * Follows each link once. A link waits until the stack is ready and past the
+ * safety notice, so call the returned function whenever the stack changes.
+ */
+export const useWidgetLink = navigation => {
+  const { links } = useDevice();
+  const { deferUnreadWelcome } = useActions();
+  const waiting = useRef(null);
+
+  const follow = useCallback(() => {
+    const url = waiting.current;
+    const stack =
+      url && navigation.isReady() && navigation.getRootState().routes;
+    if (!stack || stack[0].name !== routes.home) {
+      return;
+    }
+    waiting.current = null;
+    if (SESSIONS.includes(stack.at(-1).name)) {
+      return;
+    }
+    const next = url === WIDGET_LINK ? [stack[0], DAILY_PLAYER] : [stack[0]];
+    navigation.reset({ index: next.length - 1, routes: next });
+    deferUnreadWelcome();
+  }, [deferUnreadWelcome, navigation]);
+
+  useEffect(
+    () =>
+      links.subscribe(url => {
+        waiting.current = url;
+        follow();
+      }),
+    [follow, links],
+  );
+
+  return follow;
+};
