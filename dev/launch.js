@@ -1,0 +1,19 @@
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name } from '../app.json';
+import { createAppStore } from '../src/store/createAppStore';
+
+/** A phone has its fonts before the app starts. */
+export const fontsLoaded = Promise.all(
+  [...document.fonts].map(font => font.load()),
+);
+
+export const launch = device => {
+  const store = createAppStore(device);
+  AppRegistry.registerComponent(name, () => App);
+  AppRegistry.runApplication(name, {
+    rootTag: document.getElementById('app'),
+    initialProps: { device, store },
+  });
+  return store;
+};

@@ -1,0 +1,34 @@
+import html2canvas from 'html2canvas-pro';
+import { SHARED_CARD_PIXELS } from '../../src/constants/tokens';
+import { storage } from '../../src/device/storage';
+import { setTextScale } from '../web/windowDimensions';
+import { pressBack } from '../web/backHandler';
+import { readPlainRecords, writePlainRecords } from './plainRecords';
+import { createStandInDevice } from './standInDevice';
+
+const capture = async view =>
+  (
+    await html2canvas(view, {
+      scale: SHARED_CARD_PIXELS / view.offsetWidth,
+      logging: false,
+    })
+  ).toDataURL();
+
+/** The stand-in device on the browser's storage, with the preview's extra controls. */
+export const createBrowserPhone = () => {
+  const { device, phone } = createStandInDevice({ storage, capture });
+  const { setPermission } = phone;
+
+  // Like a phone's, the answer outlives a restart of the app.
+  setPermission(sessionStorage.permission ?? 'granted');
+
+  Object.assign(phone, {
+    pressBack,
+    setTextScale,
+    records: () => readPlainRecords(storage),
+    load: records => writePlainRecords(storage, records),
+    setPermission: answer =>
+      setPermission((sessionStorage.permission = answer)),
+  });
+  return { device, phone };
+};

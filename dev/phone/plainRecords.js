@@ -1,0 +1,118 @@
+import { itemById } from '../../src/content/items';
+import { categoryById, routineById } from '../../src/content/routines';
+import { HOLD_SEC } from '../../src/rules/eyeLevel';
+import { freshRecords } from '../../src/rules/freshRecords';
+import { levelAt } from '../../src/rules/growth';
+import { everyMonth, openSessionLog } from '../../src/store/storage/sessionLog';
+import { openVault } from '../../src/store/storage/vault';
+import { sum } from '../../src/utils/numbers';
+
+/*
+ * Records as plain lists, which are easier to write and check than the stored
+ * form: { progress, settings, sessions, ownedItems, earnedBadges }.
+ */
+
+const unique = values => [...new Set(values)];
+const isoAt = seconds => new Date(seconds * 1000).toISOString();
+const secondsAt = iso =>
+  Math.floor((iso ? Date.parse(iso) : Date.now()) / 1000);
+const eyeLevelsIn = sessions =>
+  sessions.filter(({ kind }) => kind === 'eyeLevel').length;
+
+const summaryOf = sessions => {
+  const dates = unique(sessions.map(session => session.localDate)).sort();
+  const routines = sessions.map(session => routineById(session.routineId));
+  const totalsOn = date => {
+    const ofDay = sessions.filter(session => session.localDate === date);
+    return {
+      date,
+      xp: sum(ofDay.map(session => session.xpGained)),
+      coins: sum(ofDay.map(session => session.coinsGained)),
+      eyeLevelCount: eyeLevelsIn(ofDay),
+    };
+  };
+  return {
+    recentDays: dates.slice(-3).reverse().map(totalsOn),
+    tallies: {
+      firstCareDate: dates[0] ?? null,
+      careDays: dates.length,
+      careSeconds: sum(
+        routines.map(routine => routine?.durationSec ?? HOLD_SEC),
+      ),
+      eyeLevelCount: eyeLevelsIn(sessions),
+      categoriesTried: unique(
+        routines.map(routine => routine?.category),
+      ).filter(categoryById),
+    },
+  };
+};
+
+export const toPlainRecords = (
+  { progress, settings, outfit, ...records },
+  sessions,
+) => ({
+  progress,
+  settings,
+  sessions,
+  ownedItems: Object.entries(records.ownedItems).map(([itemId, seconds]) => ({
+    itemId,
+    purchasedAt: isoAt(seconds),
+    equipped: Object.values(outfit).includes(itemId),
+  })),
+  earnedBadges: Object.entries(records.earnedBadges).map(
+    ([badgeId, seconds]) => ({
+      badgeId,
+      earnedAt: isoAt(seconds),
+    }),
+  ),
+});
+
+export const readPlainRecords = storage => {
+  const log = openSessionLog(storage);
+  const records = openVault(storage, log).load();
+  const rows = [...everyMonth().flatMap(log.read), ...records.unloggedSessions];
+  const sessions = [...new Map(rows.map(row => [row.id, row])).values()];
+  return toPlainRecords(
+    records,
+    sessions.sort((a, b) => a.completedAt.localeCompare(b.completedAt)),
+  );
+};
+
+export const writePlainRecords = (storage, plain) => {
+  const {
+    progress = {},
+    settings,
+    sessions = [],
+    ownedItems = [],
+    earnedBadges = [],
+  } = plain;
+  const worn = ownedItems
+    .filter(item => item.equipped)
+    .map(item => itemById(item.itemId))
+    .filter(Boolean);
+  const log = openSessionLog(storage);
+  const vault = openVault(storage, log);
+
+  vault.erase();
+  sessions.slice(0, -1).forEach(log.add);
+  vault.save({
+    ...summaryOf(sessions),
+    progress: {
+      ...freshRecords.progress,
+      level: levelAt(progress.xp ?? 0),
+      ...progress,
+    },
+    settings: { ...freshRecords.settings, ...settings },
+    ownedItems: Object.fromEntries(
+      ownedItems.map(item => [item.itemId, secondsAt(item.purchasedAt)]),
+    ),
+    outfit: {
+      ...freshRecords.outfit,
+      ...Object.fromEntries(worn.map(item => [item.slot, item.id])),
+    },
+    earnedBadges: Object.fromEntries(
+      earnedBadges.map(badge => [badge.badgeId, secondsAt(badge.earnedAt)]),
+    ),
+    unloggedSessions: sessions.slice(-1),
+  });
+};

@@ -1,0 +1,103 @@
+import { WIDGET_LINK } from '../../src/constants/links';
+import { createMemoryScheduler } from '../../test/support/memoryScheduler';
+import { createScriptedPitch } from './scriptedPitch';
+
+const momentAt = epochMs => ({
+  epochMs,
+  utcOffsetMin: -new Date(epochMs).getTimezoneOffset(),
+});
+
+export const localClock = {
+  at: momentAt,
+  now: () => momentAt(Date.now()),
+  monotonicMs: () => performance.now(),
+};
+
+const subscriberOf = listeners => listener => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+};
+
+/** A `device` for the app, and the `phone` handle that plays the phone's part. */
+export const createStandInDevice = ({
+  storage,
+  capture,
+  clock = localClock,
+  launchLink,
+}) => {
+  const reminders = createMemoryScheduler();
+  const pitch = createScriptedPitch();
+  const stateListeners = new Set();
+  const linkListeners = new Set();
+  const unopenedLinks = launchLink ? [launchLink] : [];
+  let isActive = true;
+
+  const phone = {
+    pulses: 0,
+    awake: false,
+    widget: null,
+    shared: [],
+    announced: [],
+    focusMoves: 0,
+    settingsOpened: 0,
+    isSplashShown: true,
+    get reminders() {
+      return reminders.times;
+    },
+    get isSensing() {
+      return pitch.isSensing();
+    },
+    setPitch: pitch.set,
+    playDip: pitch.playDip,
+    setPermission: answer => {
+      reminders.answer = answer;
+    },
+    setAppState: state => {
+      isActive = state === 'active';
+      stateListeners.forEach(listener => listener(isActive));
+    },
+    openLink: url =>
+      linkListeners.size
+        ? linkListeners.forEach(listener => listener(url))
+        : unopenedLinks.push(url),
+    tapWidget: () => phone.openLink(WIDGET_LINK),
+  };
+
+  const device = {
+    clock,
+    storage,
+    reminders,
+    pitch,
+    appState: {
+      isActive: () => isActive,
+      subscribe: subscriberOf(stateListeners),
+    },
+    links: {
+      subscribe: listener => {
+        unopenedLinks.splice(0).forEach(listener);
+        return subscriberOf(linkListeners)(listener);
+      },
+    },
+    haptics: { pulse: () => phone.pulses++ },
+    keepAwake: {
+      hold: () => {
+        phone.awake = true;
+        return () => (phone.awake = false);
+      },
+    },
+    widget: { write: snapshot => (phone.widget = snapshot) },
+    sharing: {
+      shareView: async view => phone.shared.push(await capture(view)),
+    },
+    screenReader: {
+      announce: text => phone.announced.push(text),
+      focus: () => phone.focusMoves++,
+    },
+    system: {
+      openSettings: () => phone.settingsOpened++,
+      hideSplash: () => (phone.isSplashShown = false),
+    },
+  };
+
+  return { device, phone };
+};
