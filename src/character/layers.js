@@ -12,8 +12,8 @@ const SIDES = ['right', 'left'];
 const HEAD =
   'M0-48C35-48 59-23 59 8C59 37 35 47 0 47C-35 47-59 37-59 8C-59-23-35-48 0-48Z';
 const PHONE = [
-  outlined(roundedRect(-14, -44, 28, 48, 6), paints.slate),
-  filled(circle(-6, -36, 2.6), paints.sky),
+  outlined(roundedRect(-14, -44, 28, 48, 6), paints.blue),
+  filled(circle(-6, -36, 2.8), inks.white),
 ];
 
 /** A shape whose path data the rig supplies, under the name `part`. */

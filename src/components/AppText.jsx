@@ -1,14 +1,15 @@
 import { Text } from 'react-native';
+import { largestScaleOf } from '../constants/tokens';
 
 const VARIANTS = {
-  title: 'font-maru-bold text-title',
-  cue: 'font-maru-bold text-cue',
-  heading: 'font-maru-bold text-lead',
-  strong: 'font-maru-bold text-body',
-  body: 'font-maru text-body',
-  label: 'font-maru-bold text-caption',
-  caption: 'font-maru text-caption',
-  tiny: 'font-maru text-tiny',
+  title: { size: 'title', classes: 'font-maru-bold text-title' },
+  cue: { size: 'cue', classes: 'font-maru-bold text-cue' },
+  heading: { size: 'lead', classes: 'font-maru-bold text-lead' },
+  strong: { size: 'body', classes: 'font-maru-bold text-body' },
+  body: { size: 'body', classes: 'font-maru text-body' },
+  label: { size: 'caption', classes: 'font-maru-bold text-caption' },
+  caption: { size: 'caption', classes: 'font-maru text-caption' },
+  tiny: { size: 'tiny', classes: 'font-maru text-tiny' },
 };
 
 const TONES = {
@@ -30,8 +31,8 @@ const AppText = ({
   ...props
 }) => (
   <Text
-    className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-    maxFontSizeMultiplier={2}
+    className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
+    maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
     {...props}
   />
 );

@@ -19,7 +19,12 @@ const Phrases = ({
     {...props}
   >
     {phrasesOf(children).map((phrase, index) => (
-      <AppText key={index} variant={variant} tone={tone} className="max-w-full">
+      <AppText
+        key={index}
+        variant={variant}
+        tone={tone}
+        className={isCentered ? 'max-w-full text-center' : 'max-w-full'}
+      >
         {phrase}
       </AppText>
     ))}

@@ -84,6 +84,9 @@ export const typeScale = {
   title: [26, 36],
 };
 
+/** Text follows the user's size up to 200 %. Titles stop at 36 points. */
+export const largestScaleOf = size => Math.min(2, 36 / typeScale[size][0]);
+
 export const radii = { control: 16, card: 24, dialog: 32 };
 
 export const BACKDROP_OPACITY = 0.6;

@@ -3,7 +3,7 @@
 import { inks } from '../../constants/tokens';
 import { cosDeg, easeInOut, range, shareOf, sinDeg } from '../../utils/numbers';
 import { paints } from '../art/paints';
-import { circle, ellipse, NO_PATH, polygon } from '../art/paths';
+import { circle, ellipse, NO_PATH, polyline } from '../art/paths';
 
 export const BURST_SEC = 3;
 
@@ -11,7 +11,8 @@ const CENTRE_Y = -135;
 const PETALS = ['pink', 'yellow', 'green'];
 
 export const haloLayers = [
-  { part: 'halo', fill: paints.butter, opacity: 0.55 },
+  { part: 'halo', fill: inks.cream, opacity: 0.35 },
+  { part: 'rays', stroke: paints.yellow, strokeWidth: 6 },
 ];
 
 export const confettiLayers = [
@@ -24,15 +25,11 @@ const outward = (degrees, distance) => [
   CENTRE_Y - distance * cosDeg(degrees),
 ];
 
-const haloPath = (radius, spin) =>
-  range(12)
-    .map(ray => ray * 30 + spin)
+const raysPath = (radius, spin) =>
+  range(16)
+    .map(ray => ray * 22.5 + spin)
     .map(degrees =>
-      polygon([
-        outward(0, 0),
-        outward(degrees - 8, radius),
-        outward(degrees + 8, radius),
-      ]),
+      polyline([outward(degrees, radius * 0.92), outward(degrees, radius)]),
     )
     .join('');
 
@@ -53,8 +50,10 @@ export const burstAt = (seconds, { confetti, halo, hasVeil }) => {
   const spread = 1 - (1 - shareOf(seconds, 0, 1.1)) ** 3;
   const drift = 1 - (1 - shareOf(seconds, 0, BURST_SEC)) ** 2;
   const veil = hasVeil ? easeInOut(shareOf(Math.abs(seconds), 0.7, 0.2)) : 0;
+  const glow = halo * spread;
   const geometry = {
-    halo: haloPath(halo * spread, drift * 60),
+    halo: glow > 1 ? circle(0, CENTRE_Y, glow * 0.84) : NO_PATH,
+    rays: glow > 1 ? raysPath(glow, drift * 60) : NO_PATH,
     veil: veil > 0.01 ? circle(0, CENTRE_Y, 165 * veil) : NO_PATH,
   };
   PETALS.forEach((part, color) => {

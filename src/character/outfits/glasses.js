@@ -35,9 +35,9 @@ export const glasses = {
   }),
   oval: pairOf({ lens: ellipse(0.5, 0, 14, 10), color: paints.red }),
   'half-moon': pairOf({
-    lens: 'M-13-2H14C14 16-13 16-13-2Z',
-    color: '#B8862B',
-    rim: 2.4,
+    lens: 'M-13-3C-13 17 14 17 14-3',
+    color: paints.pine,
+    rim: 3.4,
   }),
   browline: pairOf({
     lens: 'M-13-9H14C16 17-14 17-13-9Z',

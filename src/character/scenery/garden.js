@@ -1,7 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { clamp, range } from '../../utils/numbers';
 import { paints } from '../art/paints';
-import { circle, dots } from '../art/paths';
+import { circle, dots, ellipse } from '../art/paths';
 import { petalRing } from '../art/plants';
 import { filled, outlined, placed, star, stroked } from '../art/shapes';
 import { motifs } from '../motifs';
@@ -43,19 +43,23 @@ const COLORS = [
 ];
 const colorOf = index => COLORS[index % COLORS.length];
 
-const HEADS = [
-  color => [
-    outlined(petalRing(0, 0, 9), color, 2.6),
-    filled(petalRing(0, 0, 9), color),
+const roundHead = petals => color =>
+  [
+    outlined(petals, color, 2.6),
+    filled(petals, color),
     filled(circle(0, 0, 2.8), paints.orange),
-  ],
+  ];
+
+const HEADS = [
+  roundHead(petalRing(0, 0, 9)),
   color => [
     outlined('M0 8C-9 8-9-2-7-8L-3-4L0-9L3-4L7-8C9-2 9 8 0 8Z', color, 1.4),
   ],
-  color => [
-    outlined(star(0, 0, 10, 7), color, 1.4),
-    filled(circle(0, 0, 3), paints.orange),
-  ],
+  roundHead(
+    range(4)
+      .map(turn => ellipse(0, 0, 9, 2.7, turn * 45))
+      .join(''),
+  ),
 ];
 
 export const FLOWER_BOX = [-18, -13, 36, 36];

@@ -33,18 +33,20 @@ const TUFTS = [
   .join('');
 
 const rainbow = opacity =>
-  [paints.coral, paints.yellow, paints.green, paints.sky].map((color, band) => {
-    const radius = 176 - band * 11;
-    return stroked(
-      `M${-radius} -60a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
-      color,
-      11,
-      opacity,
-    );
-  });
+  [paints.pink, paints.butter, paints.lime, paints.violet].map(
+    (color, band) => {
+      const radius = 176 - band * 11;
+      return stroked(
+        `M${-radius} -60a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
+        color,
+        11,
+        opacity,
+      );
+    },
+  );
 
 export const landShapes = (stage, scheme) => [
-  ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.3 : 0.55) : []),
+  ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.35 : 0.85) : []),
   hill(farHillAt, grass[scheme].far),
   hill(nearHillAt, grass[scheme].near),
   stroked(TUFTS, grass[scheme].bed, 2.2, 0.6),

@@ -32,7 +32,7 @@ export const result = {
   xp: 'XP',
   flower: number => `${number}本めの花`,
   newLevel: level => `レベル ${level} になりました`,
-  keepsake: name => `お庭に 「${name}」が やってきました`,
+  keepsake: name => `お庭に「${name}」が やってきました`,
   newBadge: condition => `${condition}の バッジ`,
   capped: '今日の成長は ここまで。たっぷり育ちました。',
   eyeLevelSpent:
@@ -50,11 +50,11 @@ export const areas = {
 
 export const eyeLevel = {
   hints: {
-    low: 'スマホを もうすこし立てて',
+    low: 'もうすこし 立ててみて',
     inside: 'いいかんじ！ そのまま',
-    high: 'スマホを すこしねかせて',
+    high: 'すこし ねかせてみて',
   },
-  advice: '目の高さで あわせて15秒',
+  advice: 'スマホを 目の高さで 15秒',
   gauge: 'スマホのかたむき',
   gaugeHelp: 'みどりの はんいで タイマーが すすみます',
   unavailable: 'モーションセンサーを使えません',

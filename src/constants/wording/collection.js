@@ -10,7 +10,7 @@ export const wardrobe = {
   price: coins => `${coins}コイン`,
   question: name => `「${name}」に しますか？`,
   cost: (price, left) =>
-    `${price}コインと こうかんします。のこりは ${left}コインです。`,
+    `${price}コインと こうかんします。のこり${left}コインです。`,
   confirm: 'こうかんする',
 };
 
@@ -35,7 +35,7 @@ export const growth = {
   stagesTitle: 'めぶまるの すがた',
   stages: ['めばえ', 'ふたば', 'わかば', 'つぼみ', 'ほころび', 'まんかい'],
   fromLevel: level => `レベル ${level}〜`,
-  current: 'いまの すがた',
+  current: 'いまここ',
   keepsakesTitle: 'お庭の おくりもの',
   nextKeepsake: 'つぎの おくりもの',
   nextKeepsakeAt: (level, xp) => `レベル ${level} まで あと ${xp} XP`,

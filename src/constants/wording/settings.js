@@ -30,7 +30,7 @@ export const reminderWords = {
 
 export const settingsWords = {
   duringCare: 'ケアのあいだ',
-  haptics: '振動でお知らせ',
+  haptics: '振動で お知らせ',
   about: 'このアプリについて',
   version: 'バージョン',
   recordsTitle: '記録について',

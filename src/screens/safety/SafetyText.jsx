@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
 import Phrases from '../../components/Phrases';
@@ -5,15 +6,30 @@ import { icons } from '../../constants/icons';
 import { safety } from '../../constants/wording/common';
 
 const PARAGRAPHS = [
-  { icon: icons.heart, tone: 'leaf', text: safety.notice },
-  { icon: icons.hand, tone: 'coin', text: safety.warning },
+  {
+    icon: icons.heart,
+    tone: 'leaf',
+    title: safety.noticeTitle,
+    text: safety.notice,
+  },
+  {
+    icon: icons.hand,
+    tone: 'coin',
+    title: safety.warningTitle,
+    text: safety.warning,
+  },
 ];
 
 const SafetyText = () =>
-  PARAGRAPHS.map(({ icon, tone, text }) => (
-    <Card key={tone} className="flex-row gap-3 p-4">
-      <IconCircle icon={icon} tone={tone} />
-      <Phrases className="flex-1">{text}</Phrases>
+  PARAGRAPHS.map(({ icon, tone, title, text }) => (
+    <Card key={title} className="gap-2 p-4">
+      <View className="flex-row items-center gap-2">
+        <IconCircle icon={icon} tone={tone} />
+        <Phrases role="heading" variant="strong" className="flex-1">
+          {title}
+        </Phrases>
+      </View>
+      <Phrases tone="inkSoft">{text}</Phrases>
     </Card>
   ));
 

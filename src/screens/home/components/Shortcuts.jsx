@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Grid from '../../../components/Grid';
 import IconCircle from '../../../components/IconCircle';
+import Phrases from '../../../components/Phrases';
 import { icons } from '../../../constants/icons';
 import { routes } from '../../../constants/routes';
 import { titles } from '../../../constants/wording/common';
@@ -49,9 +49,9 @@ const Shortcuts = () => {
           onPress={() => navigation.navigate(route, params)}
         >
           <IconCircle icon={icon} tone={tone} />
-          <AppText variant="label" className="text-center">
+          <Phrases isCentered variant="label">
             {label}
-          </AppText>
+          </Phrases>
         </Card>
       ))}
     </Grid>

@@ -12,7 +12,7 @@ import { useIsTextLarge } from '../../../context/theme';
 import { clamp } from '../../../utils/numbers';
 
 const PlayerHeader = ({ routine: { title, steps }, position, onStop }) => {
-  const variant = useIsTextLarge() ? 'label' : 'heading';
+  const variant = useIsTextLarge() ? 'tiny' : 'heading';
   const number = position.index + 1;
   const stepsDone =
     number - position.leftMs / 1000 / steps[position.index].durationSec;

@@ -19,7 +19,7 @@ const EASING = Easing.inOut(Easing.quad);
 
 const OCCASIONS = {
   care: { title: result.title, cheerAtMs: 150, confetti: 12, halo: 0 },
-  level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, halo: 120 },
+  level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, halo: 135 },
   stage: {
     title: result.grown,
     cheerAtMs: 1400,

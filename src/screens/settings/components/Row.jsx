@@ -6,6 +6,7 @@ import Labelled from '../../../components/Labelled';
 import Phrases from '../../../components/Phrases';
 import Touchable from '../../../components/Touchable';
 import { icons } from '../../../constants/icons';
+import { useIsTextLarge } from '../../../context/theme';
 
 const LAYOUT = 'flex-row items-center gap-3 py-2';
 
@@ -22,10 +23,11 @@ const Knob = ({ isOn }) => (
 
 /** Shows a `value`, or is a switch when given `isOn`, or else leads somewhere. */
 const Row = ({ icon, tone, title, value, isOn, onPress }) => {
+  const isTextLarge = useIsTextLarge();
   const isSwitch = isOn !== undefined;
   const name = (
     <>
-      <IconCircle icon={icon} tone={tone} />
+      {!isTextLarge && <IconCircle icon={icon} tone={tone} />}
       <Phrases variant="strong" tone={tone} className="flex-1">
         {title}
       </Phrases>

@@ -31,19 +31,21 @@ const ItemTile = ({ item, standing, onPress }) => {
       }`}
       onPress={onPress}
     >
-      <View className="mb-1 overflow-hidden rounded-full bg-water-tint">
+      <View className="mb-1 overflow-hidden rounded-control bg-water-tint">
         <Picture {...still} size={72} />
       </View>
       <AppText variant="label">{item.name}</AppText>
-      <View className="flex-row items-center gap-1">
+      <View className="min-h-5 flex-row items-center gap-1">
         <Icon
           icon={isOwned ? icons.check : icons.coins}
           tone={isOwned ? 'leaf' : 'coinBright'}
           size={12}
         />
-        <AppText variant="caption" tone="inkSoft">
-          {item.price}
-        </AppText>
+        {!isOwned && (
+          <AppText variant="caption" tone="inkSoft">
+            {item.price}
+          </AppText>
+        )}
       </View>
       <Phrases isCentered variant="tiny" tone={STATUS_TONES[standing]}>
         {status}
