@@ -1,3 +1,5 @@
+import { EVERY_WEEKDAY } from './reminderTimes';
+
 /** Everything that the rules know about a user, as it is at first launch. */
 export const freshRecords = {
   progress: {
@@ -16,7 +18,7 @@ export const freshRecords = {
     remindersPerDay: 1,
     windowStart: '09:00',
     windowEnd: '18:00',
-    reminderWeekdays: [0, 1, 2, 3, 4, 5, 6],
+    reminderWeekdays: EVERY_WEEKDAY,
     hapticsOn: true,
   },
   ownedItems: {},

@@ -9,6 +9,7 @@ import {
 import { clamp, range } from '../utils/numbers';
 
 export const REMINDER_COUNTS = [1, 3, 5];
+export const EVERY_WEEKDAY = range(7);
 
 const DAY_STARTS = minutesOf('07:00');
 const DAY_ENDS = minutesOf('22:00');
@@ -55,7 +56,7 @@ export const repeatsFor = (times, weekdays, now, momentAt) => {
     const guess = epochMsAt(date, time, now.utcOffsetMin);
     return epochMsAt(date, time, momentAt(guess).utcOffsetMin);
   };
-  const isDaily = weekdays.length === 7;
+  const isDaily = weekdays.length === EVERY_WEEKDAY.length;
   return times.flatMap((time, slot) =>
     range(8)
       .map(days => addDays(dateOf(now), days))

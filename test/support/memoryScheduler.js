@@ -1,3 +1,5 @@
+import { EVERY_WEEKDAY } from '../../src/rules/reminderTimes';
+
 /** A ReminderScheduler that keeps its plan in memory. Set `answer` to deny. */
 export const createMemoryScheduler = () => {
   const scheduler = {
@@ -6,7 +8,7 @@ export const createMemoryScheduler = () => {
     weekdays: [],
     requestPermission: async () => scheduler.answer,
     getPermission: async () => scheduler.answer,
-    schedule: async (times, weekdays = [0, 1, 2, 3, 4, 5, 6]) => {
+    schedule: async (times, weekdays = EVERY_WEEKDAY) => {
       Object.assign(scheduler, {
         times: [...scheduler.times, ...times],
         weekdays,

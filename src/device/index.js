@@ -1,0 +1,28 @@
+import { appState } from './appState';
+import { clock } from './clock';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { links } from './links';
+import { pitch } from './pitch';
+import { reminders } from './reminders';
+import { screenReader } from './screenReader';
+import { sharing } from './sharing';
+import { storage } from './storage';
+import { system } from './system';
+import { widget } from './widget';
+
+/** Everything that the app asks of a phone. */
+export const device = {
+  appState,
+  clock,
+  haptics,
+  keepAwake,
+  links,
+  pitch,
+  reminders,
+  screenReader,
+  sharing,
+  storage,
+  system,
+  widget,
+};

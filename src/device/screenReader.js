@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+
+// A dialog's window takes a moment to go, and keeps the focus until it has.
+const FOCUS_DELAY_MS = 150;
+
+export const screenReader = {
+  announce: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      queue: true,
+    }),
+
+  focus: ref => {
+    setTimeout(
+      () =>
+        ref?.current &&
+        AccessibilityInfo.sendAccessibilityEvent(ref.current, 'focus'),
+      FOCUS_DELAY_MS,
+    );
+  },
+};

@@ -1,0 +1,5 @@
+import { nativePhone } from './nativePhone';
+
+export const widget = {
+  write: snapshot => nativePhone?.writeWidgetSnapshot(JSON.stringify(snapshot)),
+};
