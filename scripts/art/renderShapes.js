@@ -12,11 +12,17 @@ const toMarkup = ({ matrix, children, strokeWidth, ...rest }) =>
       `${children.map(toMarkup).join('')}</g>`
     : `<path ${attributes({ ...rest, 'stroke-width': strokeWidth })}/>`;
 
+const gradientMarkup = ([x, y, width, height], [top, bottom]) =>
+  `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="${top}"/>` +
+  `<stop offset="1" stop-color="${bottom}"/></linearGradient>` +
+  `<rect ${attributes({ x, y, width, height })} fill="url(#sky)"/>`;
+
 /** Renders the part of `shapes` inside `box` as a PNG `width` pixels wide. */
-const renderShapes = (shapes, box, width) =>
+const renderShapes = (shapes, box, width, gradient) =>
   new Resvg(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${box.join(' ')}" ` +
       'stroke-linecap="round" stroke-linejoin="round">' +
+      (gradient ? gradientMarkup(box, gradient) : '') +
       `${shapes.map(toMarkup).join('')}</svg>`,
     {
       fitTo: { mode: 'width', value: width },

@@ -1,0 +1,81 @@
+require('../lib/loadSource');
+const { PNG } = require('pngjs');
+const { circle } = require('../../src/character/art/paths');
+const { filled, silhouette } = require('../../src/character/art/shapes');
+const { sprouts } = require('../../src/character/art/sprouts');
+const { closeUpBox } = require('../../src/character/framing');
+const { WAVING } = require('../../src/character/motion/moods');
+const { poseOf } = require('../../src/character/rig/pose');
+const { skyGradient } = require('../../src/character/scenery/sky');
+const {
+  WIDGET_BOX,
+  widgetShapes,
+} = require('../../src/character/scenery/widgetScene');
+const { figureShapes } = require('../../src/character/stills');
+const { inks, palettes } = require('../../src/constants/tokens');
+const { renderShapes } = require('./renderShapes');
+
+const STAGE = 1;
+const SKY = skyGradient(4, 'light');
+const portrait = figureShapes(poseOf({ tilt: 8, mouthOpen: 0.6 }), STAGE, {
+  scarf: 'coral',
+});
+
+const portraitBox = size => {
+  const [x, ...rest] = closeUpBox(STAGE, size, -12);
+  return [x + 7, ...rest];
+};
+
+/** A one-colour icon has only opacity to draw with, so dark lines become gaps. */
+const stencil = picture => {
+  const png = PNG.sync.read(picture);
+  for (let at = 0; at < png.data.length; at += 4) {
+    const lightness = Math.min(1, Math.max(0, (png.data[at + 1] - 80) / 30));
+    png.data.set([255, 255, 255, png.data[at + 3] * lightness], at);
+  }
+  return PNG.sync.write(png);
+};
+
+// The App Store refuses an icon that has an alpha channel.
+const opaque = picture =>
+  PNG.sync.write(PNG.sync.read(picture), { colorType: 2 });
+
+const roundIcon = width => {
+  const box = portraitBox(290);
+  const [x, y, size] = box;
+  const disc = filled(circle(x + size / 2, y + size / 2, size / 2), SKY[0]);
+  return renderShapes(
+    [disc, { matrix: [0.95, 0, 0, 0.95, 5, -58], children: portrait }],
+    box,
+    width,
+  );
+};
+
+/** Each picture as a PNG, given its width in pixels. */
+const pictures = {
+  icon: width => opaque(renderShapes(portrait, portraitBox(196), width, SKY)),
+  roundIcon,
+  // A launcher shows only the middle two thirds of these three.
+  iconBackground: width => renderShapes([], portraitBox(310), width, SKY),
+  iconForeground: width => renderShapes(portrait, portraitBox(310), width),
+  iconStencil: width => stencil(pictures.iconForeground(width)),
+  notification: width =>
+    renderShapes(
+      silhouette(sprouts[2].shapes, inks.white),
+      [-33, -56, 66, 66],
+      width,
+    ),
+  splash: width =>
+    renderShapes(figureShapes(WAVING, STAGE), [-225, -352, 450, 450], width),
+  widgets: (width, scheme) =>
+    sprouts.map((_, stage) =>
+      renderShapes(
+        widgetShapes(stage, scheme),
+        WIDGET_BOX,
+        width,
+        skyGradient(stage, scheme),
+      ),
+    ),
+};
+
+module.exports = { palettes, pictures };
