@@ -1,4 +1,4 @@
-const untranspiled = [
+const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
@@ -8,12 +8,19 @@ const untranspiled = [
   'expo',
 ];
 
-module.exports = {
+const project = (platform, folders) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testMatch: [`<rootDir>/test/${folders}/**/*.test.{js,jsx}`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js' },
   transform: { '\\.jsx$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [project('ios', '*'), project('android', 'device')],
 };

@@ -1,5 +1,6 @@
 import { itemById } from '../../src/content/items';
 import { categoryById, routineById } from '../../src/content/routines';
+import { withSessionCounted } from '../../src/rules/dayTotals';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { freshRecords } from '../../src/rules/freshRecords';
 import { levelAt } from '../../src/rules/growth';
@@ -22,19 +23,11 @@ const eyeLevelsIn = sessions =>
 const summaryOf = sessions => {
   const dates = unique(sessions.map(session => session.localDate)).sort();
   const routines = sessions.map(session => routineById(session.routineId));
-  const totalsOn = date => {
-    const ofDay = sessions.filter(session => session.localDate === date);
-    return {
-      date,
-      xp: sum(ofDay.map(session => session.xpGained)),
-      coins: sum(ofDay.map(session => session.coinsGained)),
-      eyeLevelCount: eyeLevelsIn(ofDay),
-    };
-  };
   return {
-    recentDays: dates.slice(-3).reverse().map(totalsOn),
+    recentDays: sessions.reduce(withSessionCounted, freshRecords).recentDays,
     tallies: {
       firstCareDate: dates[0] ?? null,
+      latestCareDate: dates.at(-1) ?? null,
       careDays: dates.length,
       careSeconds: sum(
         routines.map(routine => routine?.durationSec ?? HOLD_SEC),

@@ -1,21 +1,27 @@
 const TAG = 'care';
 
-// The library throws on import if its native side is missing. A session is
-// worth more than the screen staying on, so it loads late and may fail.
-const attempt = async method => {
+const warn = error => console.warn('Could not keep the screen on.', error);
+
+// The library throws on import if its native side is missing, and a session is
+// worth more than the screen staying on. This has to run during start-up: after
+// that, Metro reports a failed import as fatal before it can be caught.
+const importLibrary = () => {
   try {
-    await require('expo-keep-awake')[method](TAG);
+    return require('expo-keep-awake');
   } catch (error) {
-    console.warn('Could not keep the screen on.', error);
+    warn(error);
+    return null;
   }
 };
+
+const library = importLibrary();
 
 export const keepAwake = {
   /** Keeps the screen on until the returned function is called. */
   hold: () => {
-    attempt('activateKeepAwakeAsync');
+    library?.activateKeepAwakeAsync(TAG).catch(warn);
     return () => {
-      attempt('deactivateKeepAwake');
+      library?.deactivateKeepAwake(TAG).catch(warn);
     };
   },
 };

@@ -10,7 +10,12 @@ import { palettes } from '../constants/tokens';
 import { common } from '../constants/wording/common';
 import { notifications } from '../constants/wording/settings';
 import { EVERY_WEEKDAY, isQuietAt, repeatsFor } from '../rules/reminderTimes';
-import { minutesIntoDay, minutesOf } from '../utils/calendar';
+import {
+  dateOf,
+  minutesIntoDay,
+  minutesOf,
+  weekdayOf,
+} from '../utils/calendar';
 import { clock } from './clock';
 
 const CHANNEL = {
@@ -34,10 +39,13 @@ const MOST_CANCEL_CHECKS = 50;
 const answerOf = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
 
+const textFor = (weekday, slot) =>
+  notifications.texts[(weekday + slot) % notifications.texts.length];
+
 const notificationOf = ({ slot, time, weekday, isDaily }) => ({
   id: isDaily ? `daily-${slot}` : `weekly-${weekday}-${slot}`,
   title: common.appName,
-  body: notifications.texts[(weekday + slot) % notifications.texts.length],
+  body: textFor(isDaily ? weekdayOf(dateOf(clock.now())) : weekday, slot),
   android: {
     channelId: (isQuietAt(minutesOf(time) + LATENESS_MIN)
       ? SILENT_CHANNEL

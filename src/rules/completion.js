@@ -1,12 +1,10 @@
 import { categoryById } from '../content/routines';
 import { dateOf, epochSecondsOf, isoOf } from '../utils/calendar';
 import { badgesDue } from './badges';
+import { emptyDay, totalsOn, withSessionCounted } from './dayTotals';
 import { levelAt } from './growth';
 import { rewardFor } from './rewards';
 import { isWelcomeDue, streakAfterCare } from './streak';
-
-// Enough dates that no change of time zone reopens a day's cap.
-const RECENT_DAYS_KEPT = 3;
 
 export const activityOf = ({ id, category, durationSec }) => ({
   kind: 'routine',
@@ -14,9 +12,6 @@ export const activityOf = ({ id, category, durationSec }) => ({
   category,
   durationSec,
 });
-
-export const totalsOn = (records, date) =>
-  records.recentDays.find(day => day.date === date);
 
 const grownProgress = (progress, reward, date) => ({
   ...progress,
@@ -27,28 +22,16 @@ const grownProgress = (progress, reward, date) => ({
   totalSessions: progress.totalSessions + 1,
 });
 
-const eyeLevelsIn = care => (care.kind === 'eyeLevel' ? 1 : 0);
-
 const grownTallies = (tallies, care, date, isNewDay) => ({
   firstCareDate: [tallies.firstCareDate ?? date, date].sort()[0],
+  latestCareDate: [tallies.latestCareDate ?? date, date].sort()[1],
   careDays: tallies.careDays + (isNewDay ? 1 : 0),
   careSeconds: tallies.careSeconds + care.durationSec,
-  eyeLevelCount: tallies.eyeLevelCount + eyeLevelsIn(care),
+  eyeLevelCount: tallies.eyeLevelCount + (care.kind === 'eyeLevel' ? 1 : 0),
   categoriesTried: categoryById(care.category)
     ? [...new Set([...tallies.categoriesTried, care.category])]
     : tallies.categoriesTried,
 });
-
-const grownDays = (recentDays, day, care, reward) =>
-  [
-    {
-      date: day.date,
-      xp: day.xp + reward.xp,
-      coins: day.coins + reward.coins,
-      eyeLevelCount: day.eyeLevelCount + eyeLevelsIn(care),
-    },
-    ...recentDays.filter(other => other !== day),
-  ].slice(0, RECENT_DAYS_KEPT);
 
 const withBadges = (records, badgeIds, moment) => ({
   ...records,
@@ -65,8 +48,7 @@ const withBadges = (records, badgeIds, moment) => ({
 export const completeCare = (before, care, moment) => {
   const date = dateOf(moment);
   const knownDay = totalsOn(before, date);
-  const day = knownDay ?? { date, xp: 0, coins: 0, eyeLevelCount: 0 };
-  const reward = rewardFor(care, day);
+  const reward = rewardFor(care, knownDay ?? emptyDay(date));
   const session = {
     id: care.id,
     routineId: care.routineId,
@@ -78,10 +60,9 @@ export const completeCare = (before, care, moment) => {
     coinsGained: reward.coins,
   };
   const grown = {
-    ...before,
+    ...withSessionCounted(before, session),
     progress: grownProgress(before.progress, reward, date),
     tallies: grownTallies(before.tallies, care, date, !knownDay),
-    recentDays: grownDays(before.recentDays, day, care, reward),
     unloggedSessions: [...before.unloggedSessions, session],
   };
   const badgeIds = badgesDue(grown).map(badge => badge.id);

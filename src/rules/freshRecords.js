@@ -26,6 +26,7 @@ export const freshRecords = {
   earnedBadges: {},
   tallies: {
     firstCareDate: null,
+    latestCareDate: null,
     careDays: 0,
     careSeconds: 0,
     eyeLevelCount: 0,

@@ -6,6 +6,7 @@ import { careActions } from './actions/care';
 import { lifecycleActions } from './actions/lifecycle';
 import { settingsActions } from './actions/settings';
 import { wardrobeActions } from './actions/wardrobe';
+import { welcomeActions } from './actions/welcome';
 import { createReminderSync } from './reminderSync';
 import { openSessionLog } from './storage/sessionLog';
 import { openVault } from './storage/vault';
@@ -61,6 +62,7 @@ export const createAppStore = device => {
   const actions = {
     ...lifecycleActions(tools),
     ...careActions(tools),
+    ...welcomeActions(tools),
     ...wardrobeActions(tools),
     ...settingsActions(tools),
   };

@@ -1,4 +1,4 @@
-import { totalsOn } from '../rules/completion';
+import { totalsOn } from '../rules/dayTotals';
 import { stageAt } from '../rules/growth';
 import { isWelcomeDue, shownStreak } from '../rules/streak';
 

@@ -8,7 +8,7 @@ export const FACING = { front: 0, side: 80, back: 180 };
 const TURN_SEC = 0.9;
 const SETTLE_SEC = 0.2;
 const HOLD_EASE_SEC = 2.3;
-const READY_EASE_SEC = 1.1;
+const READY_EASE_SEC = 1.5;
 const ARROW_POINTS = 16;
 
 const arrowPointAt = ({ arc, path }, share) => {

@@ -1,89 +1,43 @@
 import { completeCare } from '../../rules/completion';
-import { isoOf, monthOf } from '../../utils/calendar';
+import { isOnlyInHistory, withSessionCounted } from '../../rules/dayTotals';
+import { dateOf, isoOf, monthOf } from '../../utils/calendar';
 import { randomId } from '../../utils/randomId';
+import { sessionsIn, withSessionsLogged } from '../history';
 
-// While the log refuses rows, this many wait in the records for it to recover.
-const MOST_UNLOGGED = 30;
+export const careActions = ({ device, log, get, set, commit, publishDay }) => {
+  const readMonth = month => sessionsIn(month, get().records, log);
 
-const WELCOME_READ_MS = 2000;
+  const recordsKnowing = date => {
+    const { records } = get();
+    const history = isOnlyInHistory(records, date)
+      ? readMonth(monthOf(date))
+      : null;
+    return (history ?? [])
+      .filter(session => session.localDate === date)
+      .reduce(withSessionCounted, records);
+  };
 
-export const careActions = ({
-  device,
-  log,
-  get,
-  set,
-  commit,
-  amend,
-  publishDay,
-}) => {
-  let welcomedAtMs = -Infinity;
+  /** Gives an activity its id and start. Nothing is saved until it finishes. */
+  const beginCare = activity => ({
+    ...activity,
+    id: randomId(),
+    startedAt: isoOf(device.clock.now()),
+  });
 
-  const isRefusedByLog = session => {
-    try {
-      log.add(session);
-      return false;
-    } catch {
+  const finishCare = care => {
+    if (get().records.unloggedSessions.some(({ id }) => id === care.id)) {
       return true;
     }
+    const now = device.clock.now();
+    const before = withSessionsLogged(recordsKnowing(dateOf(now)), log);
+    const { records, outcome } = completeCare(before, care, now);
+    if (!commit(records)) {
+      return false;
+    }
+    set({ outcome });
+    publishDay();
+    return true;
   };
 
-  return {
-    /** Gives a session its id and start. Nothing is saved until it finishes. */
-    beginCare: activity => ({
-      ...activity,
-      id: randomId(),
-      startedAt: isoOf(device.clock.now()),
-    }),
-
-    finishCare: care => {
-      const before = get().records;
-      if (before.unloggedSessions.some(session => session.id === care.id)) {
-        return true;
-      }
-      const unloggedSessions = before.unloggedSessions
-        .filter(isRefusedByLog)
-        .slice(-MOST_UNLOGGED);
-      const { records, outcome } = completeCare(
-        { ...before, unloggedSessions },
-        care,
-        device.clock.now(),
-      );
-      if (!commit(records)) {
-        return false;
-      }
-      set({ outcome });
-      publishDay();
-      return true;
-    },
-
-    markWelcomeShown: () => {
-      welcomedAtMs = device.clock.monotonicMs();
-      amend('progress', { welcomeShownForDate: get().today });
-    },
-
-    /** A link can cover Home just after it appears. Result welcomes instead. */
-    deferUnreadWelcome: () => {
-      if (device.clock.monotonicMs() - welcomedAtMs < WELCOME_READ_MS) {
-        amend('progress', { welcomeShownForDate: null });
-      }
-    },
-
-    /** A month's sessions, oldest first, or null if its file will not open. */
-    readMonth: month => {
-      const waiting = get().records.unloggedSessions.filter(
-        session => monthOf(session.localDate) === month,
-      );
-      try {
-        return log
-          .read(month)
-          .filter(row => !waiting.some(session => session.id === row.id))
-          .concat(waiting)
-          .sort(
-            (a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt),
-          );
-      } catch {
-        return null;
-      }
-    },
-  };
+  return { beginCare, finishCare, readMonth };
 };

@@ -10,8 +10,8 @@ import { selectRecords } from '../../../store/selectors';
 import { addMonths, monthOf } from '../../../utils/calendar';
 
 const MonthSwitcher = ({ month, today, onChange }) => {
-  const { tallies, progress } = useSelected(selectRecords);
-  const known = [tallies.firstCareDate, progress.lastCareDate, today]
+  const { tallies } = useSelected(selectRecords);
+  const known = [tallies.firstCareDate, tallies.latestCareDate, today]
     .filter(Boolean)
     .map(monthOf);
 

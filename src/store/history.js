@@ -1,0 +1,38 @@
+import { monthOf } from '../utils/calendar';
+
+// While the log refuses rows, this many wait in the records for it to recover.
+const MOST_UNLOGGED = 30;
+
+/** Copies the sessions riding in `records` to the log. Those it refuses ride on. */
+export const withSessionsLogged = (records, log) => {
+  const isRefused = session => {
+    try {
+      log.add(session);
+      return false;
+    } catch {
+      return true;
+    }
+  };
+  return {
+    ...records,
+    unloggedSessions: records.unloggedSessions
+      .filter(isRefused)
+      .slice(-MOST_UNLOGGED),
+  };
+};
+
+/** A month's sessions, oldest first, or null if its file will not open. */
+export const sessionsIn = (month, records, log) => {
+  const riding = records.unloggedSessions.filter(
+    session => monthOf(session.localDate) === month,
+  );
+  try {
+    return log
+      .read(month)
+      .filter(row => !riding.some(session => session.id === row.id))
+      .concat(riding)
+      .sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt));
+  } catch {
+    return null;
+  }
+};

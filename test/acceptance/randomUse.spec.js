@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { expect, life, test } from './app';
+
+const ACTIONS = 2000;
+
+/** Runs in the page. Does one thing, and gives the controls that were on offer. */
+const act = ([kind, choice]) => {
+  const layer = document.querySelector('[aria-modal]') ?? document;
+  const controls = [
+    ...layer.querySelectorAll('[role=button], [aria-checked]'),
+  ].filter(control => control.checkVisibility() && !control.ariaDisabled);
+  const control = controls[choice % controls.length];
+  const { phone } = window;
+  ({
+    tap: () => control?.click(),
+    doubleTap: () => [control, control].forEach(same => same?.click()),
+    back: phone.pressBack,
+    link: () =>
+      choice % 2 ? phone.tapWidget() : phone.openLink('mebukubi://other'),
+    leave: () => phone.setAppState(choice % 2 ? 'background' : 'inactive'),
+    wait: () => phone.setPitch([80, 80, 20, null][choice % 4]),
+  })[kind]();
+  return controls.map(({ ariaLabel }) => ariaLabel);
+};
+
+const WEIGHTS = { tap: 66, doubleTap: 8, back: 15, link: 3, leave: 5, wait: 3 };
+const KINDS = Object.entries(WEIGHTS).flatMap(([kind, weight]) =>
+  Array(weight).fill(kind),
+);
+
+test(`${ACTIONS} random actions meet no error and no dead end`, async ({
+  app,
+  page,
+}) => {
+  const steps = fc.sample(fc.tuple(fc.constantFrom(...KINDS), fc.nat(9999)), {
+    seed: 20270107,
+    numRuns: ACTIONS,
+    unbiased: true,
+  });
+  const seen = new Set();
+  await app.open(life({ days: 60 }));
+
+  for (const step of steps) {
+    const labels = await page.evaluate(act, step);
+    labels.forEach(label => seen.add(label));
+    expect(labels.join()).toMatch(/もどる|やめ|おわる|わかりました|今日の1分/);
+    await page.clock.fastForward(300);
+    if (step[0] === 'leave') {
+      await app.phone('setAppState', 'active');
+    } else if (step[0] === 'wait') {
+      await app.pass(65);
+    }
+  }
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      'おわる',
+      'こうかんする',
+      '画像でシェア',
+      'きめる',
+      '削除する',
+      '前の月',
+    ]),
+  );
+});

@@ -1,0 +1,54 @@
+import { skyGradient } from '../../src/character/scenery/sky';
+import { palettes } from '../../src/constants/tokens';
+import { range, sum } from '../../src/utils/numbers';
+
+const luminanceOf = hex =>
+  sum(
+    hex.match(/\w\w/g).map((pair, channel) => {
+      const value = parseInt(pair, 16) / 255;
+      const linear =
+        value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+      return linear * [0.2126, 0.7152, 0.0722][channel];
+    }),
+  );
+
+const contrastOf = colors => {
+  const levels = colors.map(color => luminanceOf(color) + 0.05);
+  return Math.max(...levels) / Math.min(...levels);
+};
+
+// axe-core cannot judge text on a gradient, so every pairing is checked here.
+test.each(Object.entries(palettes))(
+  'text has a contrast of 4.5 or more in %s',
+  (scheme, palette) => {
+    const {
+      ink,
+      inkSoft,
+      inkMuted,
+      leaf,
+      pageTop,
+      pageBottom,
+      card,
+      inset,
+      onFill,
+      danger,
+    } = palette;
+    const cross = (texts, grounds) =>
+      texts.flatMap(text => grounds.map(ground => [text, ground]));
+    const pairs = [
+      ...cross(
+        [ink, inkSoft, inkMuted, leaf],
+        [pageTop, pageBottom, card, inset],
+      ),
+      ...['leaf', 'coin', 'petal', 'water', 'danger'].flatMap(tone =>
+        cross([ink, inkSoft, palette[tone]], [card, palette[`${tone}Tint`]]),
+      ),
+      ...cross([onFill], [leaf, danger]),
+      ...cross(
+        [ink],
+        range(6).flatMap(stage => skyGradient(stage, scheme)),
+      ),
+    ];
+    expect(pairs.filter(pair => contrastOf(pair) < 4.5)).toEqual([]);
+  },
+);

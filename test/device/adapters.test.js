@@ -1,0 +1,138 @@
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+
+jest.unmock('react-native/Libraries/AppState/AppState');
+jest.unmock(
+  'react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo',
+);
+jest.unmock('react-native/Libraries/Linking/Linking');
+jest.unmock('react-native/Libraries/Vibration/Vibration');
+
+const calls = [];
+const recorded =
+  (name, result) =>
+  (...args) => {
+    calls.push([name, ...args]);
+    return result;
+  };
+const emitter = { addListener: () => {}, removeListeners: () => {} };
+const linking = {
+  ...emitter,
+  getInitialURL: async () => 'mebukubi://minute',
+  openSettings: recorded('openSettings'),
+};
+const CAPTURE = Platform.select({
+  android: 'file:///cache/card.png',
+  ios: '/cache/card.png',
+});
+
+Object.assign(NativeModules, {
+  MebukubiPhone: {
+    utcOffsetMinutes: () => 345,
+    writeWidgetSnapshot: recorded('writeWidgetSnapshot'),
+    ...Platform.select({
+      android: { shareImage: recorded('shareImage') },
+      ios: { pulse: recorded('pulse') },
+    }),
+  },
+  AccessibilityInfo: {
+    isReduceMotionEnabled: () => {},
+    announceForAccessibility: recorded('announce'),
+  },
+  AccessibilityManager: {
+    getCurrentReduceMotionState: () => {},
+    announceForAccessibilityWithOptions: recorded('announce'),
+  },
+  ActionSheetManager: {
+    showShareActionSheetWithOptions: (options, fail, close) =>
+      close(recorded('shareSheet', false)(options)),
+  },
+  AppState: {
+    ...emitter,
+    getConstants: () => ({ initialAppState: 'inactive' }),
+    getCurrentAppState: () => {},
+  },
+  IntentAndroid: linking,
+  LinkingManager: linking,
+  RNBootSplash: { hide: recorded('hideSplash', Promise.resolve()) },
+  RNViewShot: { captureRef: recorded('capture', Promise.resolve(CAPTURE)) },
+  Vibration: { vibrate: recorded('vibrate') },
+});
+
+const adapter = name => require(`../../src/device/${name}`)[name];
+const settle = () => new Promise(setImmediate);
+
+beforeEach(() => {
+  calls.length = 0;
+});
+
+test('the clock takes its zone from the phone', () => {
+  expect(adapter('clock').now().utcOffsetMin).toBe(345);
+});
+
+test('a pulse is short on both platforms', () => {
+  adapter('haptics').pulse();
+  expect(calls).toEqual([
+    Platform.select({ android: ['vibrate', 40], ios: ['pulse'] }),
+  ]);
+});
+
+test('the widget is handed one JSON string', () => {
+  adapter('widget').write({ streak: 3, lastCareDate: null });
+  expect(calls).toEqual([
+    ['writeWidgetSnapshot', '{"streak":3,"lastCareDate":null}'],
+  ]);
+});
+
+test('sharing sends a 1200-pixel PNG file, and dismissing the sheet is no failure', async () => {
+  await adapter('sharing').shareView(7);
+  const size = Platform.select({ android: 1200, ios: 600 });
+  expect(calls).toMatchObject([
+    [
+      'capture',
+      7,
+      { format: 'png', result: 'tmpfile', width: size, height: size },
+    ],
+    Platform.select({
+      android: ['shareImage', 'file:///cache/card.png'],
+      ios: [
+        'shareSheet',
+        {
+          url: 'file:///cache/card.png',
+          excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
+        },
+      ],
+    }),
+  ]);
+});
+
+test('only the state "active" is active', () => {
+  const listener = jest.fn();
+  expect(adapter('appState').isActive()).toBe(false);
+  adapter('appState').subscribe(listener);
+  ['active', 'inactive', 'background'].forEach(state =>
+    DeviceEventEmitter.emit('appStateDidChange', { app_state: state }),
+  );
+  expect(listener.mock.calls.flat()).toEqual([true, false, false]);
+});
+
+test('links arrive from a closed app and from a running one', async () => {
+  const listener = jest.fn();
+  adapter('links').subscribe(listener);
+  await settle();
+  DeviceEventEmitter.emit('url', { url: 'mebukubi://later' });
+  expect(listener.mock.calls.flat()).toEqual([
+    'mebukubi://minute',
+    'mebukubi://later',
+  ]);
+});
+
+test('announcements, system settings and the splash reach the phone', () => {
+  adapter('screenReader').announce('あごを かるく引く');
+  adapter('system').openSettings();
+  adapter('system').hideSplash();
+  expect(calls.map(call => call.slice(0, 2))).toEqual([
+    ['announce', 'あごを かるく引く'],
+    ['openSettings'],
+    ['hideSplash', true],
+  ]);
+});

@@ -1,0 +1,20 @@
+import { agreementChecks } from './checks/agreement';
+import { androidChecks } from './checks/android';
+import { iosChecks } from './checks/ios';
+import { syntaxChecks } from './checks/syntax';
+import { openProject } from './project';
+
+describe.each([
+  ...syntaxChecks,
+  ...androidChecks,
+  ...iosChecks,
+  ...agreementChecks,
+])('$name', ({ check, planted }) => {
+  test('holds', () => {
+    check(openProject());
+  });
+
+  test.each(planted)('fails when, in %s, %s becomes "%s"', (...alteration) => {
+    expect(() => check(openProject(...alteration))).toThrow();
+  });
+});

@@ -1,0 +1,105 @@
+import fs from 'node:fs';
+import { filesIn, readText } from '../../scripts/lib/files';
+import { licencesFor } from '../../scripts/lib/licences';
+import {
+  buildReleaseBundle,
+  reactNative,
+} from '../../scripts/lib/releaseBundle';
+import licences from '../../src/content/data/licences.json';
+
+// These share one file so that they run in turn: loading the Metro config while
+// a bundle is being built empties NativeWind's generated styles.
+
+const BUILD_TIMEOUT_MS = 15 * 60_000;
+const PLATFORMS = ['android', 'ios'];
+
+// notifee's manifest is inside a prebuilt archive. This is its list at 9.1.8.
+const NOTIFEE_PERMISSIONS =
+  'POST_NOTIFICATIONS WAKE_LOCK ACCESS_NETWORK_STATE RECEIVE_BOOT_COMPLETED VIBRATE INTERNET FOREGROUND_SERVICE SCHEDULE_EXACT_ALARM BROADCAST_CLOSE_SYSTEM_DIALOGS ACCESS_NOTIFICATION_POLICY';
+
+const bundles = {};
+let libraries;
+
+beforeAll(() => {
+  PLATFORMS.forEach(
+    platform => (bundles[platform] = buildReleaseBundle(platform)),
+  );
+  libraries = Object.values(JSON.parse(reactNative('config')).dependencies);
+}, BUILD_TIMEOUT_MS);
+
+describe.each(PLATFORMS)('%s', platform => {
+  test('the bundle holds its compiled styles', () => {
+    expect(/"rounded-card":\{/.test(bundles[platform].code)).toBe(true);
+  });
+
+  test('the bundle holds nothing from dev/, test/ or scripts/', () => {
+    const own = bundles[platform].sources.map(source =>
+      source.replace(`${process.cwd()}/`, ''),
+    );
+    expect(own).toContain('src/device/reminders.js');
+    expect(own.filter(source => /^(dev|test|scripts)\//.test(source))).toEqual(
+      [],
+    );
+  });
+
+  test('autolinking finds every native library', () => {
+    const linked = libraries
+      .filter(library => library.platforms[platform])
+      .map(({ name }) => name.replace('react-native-', ''));
+    expect(linked.sort().join(' ')).toBe(
+      '@notifee/react-native bootsplash expo gesture-handler linear-gradient mmkv nitro-modules reanimated safe-area-context screens sensors svg view-shot worklets',
+    );
+  });
+
+  test('codegen runs', () => {
+    const folder = `.output/codegen-${platform}`;
+    fs.rmSync(folder, { recursive: true, force: true });
+    reactNative('codegen', `--platform=${platform}`, `--outputPath=${folder}`);
+    expect(filesIn(folder, /rnsvg\/Props\.h$/)).toHaveLength(1);
+  });
+});
+
+test('the Android bytecode is within its budget', () => {
+  expect(bundles.android.bytecodeBytes).toBeLessThanOrEqual(3_450_000);
+});
+
+test('Settings lists the licence of everything bundled (if not, npm run licences)', () => {
+  expect(licences).toEqual(
+    licencesFor(PLATFORMS.flatMap(platform => bundles[platform].sources)),
+  );
+});
+
+test('no library brings a network or runtime permission into an Android release', () => {
+  const permissionsIn = manifest =>
+    (fs.existsSync(manifest) &&
+      readText(manifest).match(/(?<=android\.permission\.)\w+/g)) ||
+    [];
+  const folders = [
+    'android/app',
+    ...libraries.map(library => library.platforms.android.sourceDir),
+  ];
+  const asked = [
+    ...NOTIFEE_PERMISSIONS.split(' '),
+    ...folders.flatMap(folder =>
+      permissionsIn(`${folder}/src/main/AndroidManifest.xml`),
+    ),
+  ];
+  const removed = permissionsIn('android/app/src/release/AndroidManifest.xml');
+  expect(
+    new Set(asked.filter(permission => !removed.includes(permission))),
+  ).toEqual(
+    new Set([
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    ]),
+  );
+});
+
+test("the sensor library's Gradle file is patched", () => {
+  expect(
+    readText('node_modules/react-native-sensors/android/build.gradle'),
+  ).not.toMatch(/jcenter|abiFilters/);
+});

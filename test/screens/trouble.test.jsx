@@ -1,0 +1,46 @@
+import { press, renderApp, words } from '../support/renderApp';
+
+const NOT_LOADED = '記録を読みこめませんでした';
+
+test('records that would not open are all there after a retry', async () => {
+  const { storage, phone } = await renderApp({
+    records: { progress: { xp: 160 } },
+    prepare: test =>
+      jest.spyOn(test.storage, 'open').mockImplementation(() => {
+        throw new Error('The file is locked.');
+      }),
+  });
+  expect(words()).toContain(NOT_LOADED);
+  expect(phone.isSplashShown).toBe(false);
+  await press('もういちど ためす');
+  expect(words()).toContain('まだ 読みこめません');
+  storage.open.mockRestore();
+  await press('もういちど ためす');
+  expect(words()).toContain('レベル 3');
+});
+
+test('damaged records are given up only after a confirmation', async () => {
+  const { storage } = await renderApp({
+    records: null,
+    files: { 'records-b': { document: 'damaged' } },
+  });
+  await press('はじめから やりなおす');
+  expect(storage.files).toEqual({ 'records-b': { document: 'damaged' } });
+  await press('削除する');
+  expect(words()).toContain('わかりました');
+});
+
+test('a screen that throws gives way to a page that leads back Home', async () => {
+  const { device } = await renderApp({
+    records: { earnedBadges: [{ badgeId: 'care-1' }] },
+  });
+  device.clock.at = null;
+  await console.error.withImplementation(
+    () => {},
+    () => Promise.resolve(press('バッジ')),
+  );
+  console.error.mockClear();
+  expect(words()).toContain('画面を ひらけませんでした');
+  await press('もういちど ためす');
+  expect(words()).toContain('れんぞく');
+});

@@ -1,0 +1,123 @@
+import { range } from '../../src/utils/numbers';
+import {
+  beginCare,
+  createTestPhone,
+  doCare,
+  failWrites,
+} from '../support/testPhone';
+
+const start = options => {
+  const testPhone = createTestPhone(options);
+  return { ...testPhone, store: testPhone.launch() };
+};
+
+test('a session spanning midnight counts once, on the date it ends', () => {
+  const { store, stored, setClock, phone } = start();
+  setClock('2027-03-31T23:59:30');
+  const care = beginCare(store);
+  setClock('2027-04-01T00:00:33');
+  store.actions.finishCare(care);
+
+  expect(stored().sessions).toEqual([
+    {
+      id: expect.stringMatching(
+        /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+      ),
+      routineId: 'daily-minute',
+      kind: 'routine',
+      startedAt: '2027-03-31T14:59:30.000Z',
+      completedAt: '2027-03-31T15:00:33.000Z',
+      localDate: '2027-04-01',
+      xpGained: 10,
+      coinsGained: 5,
+    },
+  ]);
+  expect(phone.widget).toMatchObject({ streak: 1, lastCareDate: '2027-04-01' });
+});
+
+test('a repeated completion is recorded and rewarded once', () => {
+  const { store, stored } = start();
+  const care = beginCare(store);
+  store.actions.finishCare(care);
+  store.actions.finishCare(care);
+  expect(stored().progress).toMatchObject({ xp: 10, totalSessions: 1 });
+});
+
+test('returning to a recent date does not open its cap again', () => {
+  const { store, stored, setClock } = start();
+  range(3).forEach(() => doCare(store, 'thorough'));
+  setClock('2027-03-11T01:00');
+  doCare(store);
+  setClock('2027-03-10T08:00', -600);
+  doCare(store);
+  expect(stored().progress).toMatchObject({
+    xp: 70,
+    totalSessions: 5,
+    currentStreak: 2,
+    lastCareDate: '2027-03-11',
+  });
+  expect(store.getState().records.tallies.careDays).toBe(2);
+});
+
+test('eye-level successes past the third still count for badges', () => {
+  const { store, stored } = start();
+  range(10).forEach(() => doCare(store, 'eye-level'));
+  expect(stored().progress).toMatchObject({
+    xp: 15,
+    coins: 9,
+    totalSessions: 10,
+  });
+  expect(store.getState().outcome.badgeIds).toEqual(['gaze-10']);
+});
+
+test('the Home routines are not one of the five areas', () => {
+  const { store } = start();
+  [
+    'daily-minute',
+    'thorough',
+    'neck-desk',
+    'neck-train',
+    'shoulders-desk',
+    'posture-desk',
+    'rest-desk',
+  ].forEach(id => doCare(store, id));
+  expect(store.getState().records.earnedBadges).not.toHaveProperty('areas-5');
+  doCare(store, 'habit-desk');
+  expect(store.getState().outcome.badgeIds).toEqual(['areas-5']);
+});
+
+test('a log that refuses rows stops no progress, and gets them when it recovers', () => {
+  const { store, storage } = start();
+  const mend = failWrites(storage, /sessions/);
+  expect(range(3).map(() => doCare(store))).toEqual([true, true, true]);
+  expect(store.actions.readMonth('2027-03')).toHaveLength(3);
+  mend();
+  doCare(store);
+  expect(Object.keys(storage.files['sessions-2027-03'])).toHaveLength(3);
+  expect(store.actions.readMonth('2027-03')).toHaveLength(4);
+});
+
+test('a damaged row of history costs that row alone', () => {
+  const { store, storage } = start();
+  range(3).forEach(() => doCare(store));
+  Object.assign(storage.files['sessions-2027-03'], {
+    torn: '{"id":',
+    empty: 'null',
+    odd: '7',
+  });
+  expect(store.actions.readMonth('2027-03')).toHaveLength(3);
+});
+
+test('launch opens no history, and a month opens only its own file', () => {
+  const { store, storage, launch, setClock } = start();
+  for (const month of ['01', '02', '03', '04']) {
+    setClock(`2027-${month}-10T09:00`);
+    doCare(store);
+  }
+  const open = jest.spyOn(storage, 'open');
+  const relaunched = launch();
+  expect(open.mock.calls.flat()).toEqual(['records-a', 'records-b']);
+  open.mockClear();
+  relaunched.actions.readMonth('2027-02');
+  expect(open.mock.calls.flat()).toEqual(['sessions-2027-02']);
+});

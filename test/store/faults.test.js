@@ -1,0 +1,97 @@
+import { itemById } from '../../src/content/items';
+import { range } from '../../src/utils/numbers';
+import {
+  beginCare,
+  copyOf,
+  createTestPhone,
+  doCare,
+} from '../support/testPhone';
+
+const CARE = beginCare(createTestPhone().launch());
+
+const ACTIONS = {
+  finishCare: [CARE],
+  purchase: [itemById('coral')],
+  toggleWorn: [itemById('sakura')],
+  acknowledgeSafety: [],
+  markWelcomeShown: [],
+  switchHaptics: [false],
+  switchReminders: [true],
+  changeReminders: [{ remindersPerDay: 5 }],
+  eraseEverything: [],
+};
+
+// What the struck write does, and whether the process lives to try another.
+const FAULTS = {
+  fails: { effect: null, survives: true },
+  'is torn': { effect: 'tear', survives: true },
+  'is torn by a crash': { effect: 'tear', survives: false },
+  'is cut off before it': { effect: null, survives: false },
+  'is cut off after it': { effect: 'apply', survives: false },
+};
+
+const filesAfter = sessions => {
+  const { launch, storage } = createTestPhone();
+  const store = launch();
+  range(sessions).forEach(() => doCare(store));
+  store.actions.purchase(itemById('sakura'));
+  return storage.files;
+};
+
+const stateOf = store => ({
+  isLoaded: store.getState().isLoaded,
+  records: { ...store.getState().records, unloggedSessions: null },
+  history: store.actions.readMonth('2027-03'),
+});
+
+const relaunchedState = files =>
+  stateOf(createTestPhone({ files: copyOf(files) }).launch());
+
+const run = async (files, action, struck = -1, fault = {}) => {
+  const { launch, storage } = createTestPhone({ files: copyOf(files) });
+  const store = launch();
+  let writes = 0;
+  let isDead = false;
+  storage.onWrite = write => {
+    const isStruck = writes++ === struck;
+    if (isStruck) {
+      write[fault.effect]?.();
+      isDead = !fault.survives;
+    }
+    if (isStruck || isDead) {
+      throw new Error('The write did not finish.');
+    }
+    write.apply();
+  };
+  const isSaved = await store.actions[action](...ACTIONS[action]);
+  return { store, isSaved, writes, state: relaunchedState(storage.files) };
+};
+
+// With six sessions the newest copy is one file, and with seven the other.
+describe.each([6, 7])('after %i sessions', sessions => {
+  const files = filesAfter(sessions);
+  const before = relaunchedState(files);
+
+  describe.each(Object.keys(ACTIONS))('%s', action => {
+    test.each(Object.entries(FAULTS))(
+      'is whole or absent when any one write %s',
+      async (_, fault) => {
+        const { state: after, writes } = await run(files, action);
+        expect(after).not.toEqual(before);
+
+        for (const struck of range(writes)) {
+          const { store, isSaved, state } = await run(
+            files,
+            action,
+            struck,
+            fault,
+          );
+          expect(isSaved ? [after] : [before, after]).toContainEqual(state);
+          if (fault.survives) {
+            expect(stateOf(store)).toEqual(state);
+          }
+        }
+      },
+    );
+  });
+});

@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { createTestPhone } from './testPhone';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const FRAME_MS = 100;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  // The preset's frames take no time, which makes a thousand of them a second.
+  global.requestAnimationFrame = draw =>
+    setTimeout(() => draw(performance.now()), FRAME_MS);
+  global.cancelAnimationFrame = clearTimeout;
+  jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
+
+export const pass = async seconds => {
+  for (let left = seconds; left > 0; left--) {
+    await act(async () => jest.advanceTimersByTime(Math.min(1, left) * 1000));
+  }
+};
+
+/** Opens the real App on a test phone, past the safety notice unless told not to. */
+export const renderApp = async ({ records = {}, prepare, ...options } = {}) => {
+  const testPhone = createTestPhone({
+    records: records && {
+      ...records,
+      settings: { safetyAcknowledged: true, ...records.settings },
+    },
+    ...options,
+  });
+  prepare?.(testPhone);
+  render(<App device={testPhone.device} store={testPhone.launch()} />);
+  await pass(0.01);
+  return testPhone;
+};
+
+export const press = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+/** All the words in view, joined, since a sentence is drawn phrase by phrase. */
+export const words = () =>
+  screen
+    .queryAllByText(/./)
+    .map(text => text.props.children)
+    .join('');
