@@ -4,5 +4,5 @@ require('@babel/register')({
   configFile: false,
   only: [/[\\/](src|dev|test)[\\/]/],
   ignore: [/node_modules/],
-  presets: ['module:@react-native/babel-preset'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
 });

@@ -1,4 +1,6 @@
 import { common } from '../constants/wording/common';
+import { useIsTextLarge } from '../context/theme';
+import AppText from './AppText';
 import Card from './Card';
 import Labelled from './Labelled';
 import Ring from './Ring';
@@ -8,7 +10,9 @@ const CountdownCard = ({ leftMs, totalMs, children }) => {
   return (
     <Card className="flex-row items-center gap-3 px-4 py-3">
       <Labelled role="timer" label={common.secondsLeft(seconds)}>
-        <Ring share={leftMs / totalMs} figure={seconds} size={60} />
+        <Ring share={leftMs / totalMs} size={useIsTextLarge() ? 76 : 60}>
+          <AppText variant="heading">{seconds}</AppText>
+        </Ring>
       </Labelled>
       {children}
     </Card>

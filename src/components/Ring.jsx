@@ -1,12 +1,11 @@
 import { CircularProgress } from 'react-native-circular-progress';
-import { useIsTextLarge, usePalette } from '../context/theme';
-import AppText from './AppText';
+import { usePalette } from '../context/theme';
 
-const Ring = ({ share, figure, size }) => {
+const Ring = ({ share, size, children }) => {
   const palette = usePalette();
   return (
     <CircularProgress
-      size={useIsTextLarge() ? 76 : size}
+      size={size}
       width={6}
       rotation={0}
       lineCap="round"
@@ -14,7 +13,7 @@ const Ring = ({ share, figure, size }) => {
       tintColor={palette.leafBright}
       backgroundColor={palette.edge}
     >
-      {() => <AppText variant="heading">{figure}</AppText>}
+      {() => children}
     </CircularProgress>
   );
 };

@@ -74,7 +74,7 @@ test('4. after a gap the welcome shows once, and the streak starts again at 1', 
   await app.restart();
   await app.lacks(WELCOME);
   await doDailyMinute(app);
-  await app.shows('おつかれさま！');
+  await app.reads('XP +10');
   await app.lacks(WELCOME);
   await app.press('おわる');
   await app.reads('れんぞく 1日');

@@ -72,10 +72,8 @@ const layoutFaults = () => {
       }
     }
   };
-  // Seven days across a 320-point screen leave 40 points for each.
   const isSmall = control =>
-    control.offsetHeight < 44 ||
-    control.offsetWidth < (/日 ケア/.test(control.ariaLabel) ? 40 : 44);
+    control.offsetHeight < 44 || control.offsetWidth < 44;
   return [
     ...shown('[dir=auto]')
       .filter(spills)

@@ -3,13 +3,29 @@ import { expect, life, test } from './app';
 
 const ACTIONS = 2000;
 
+// A run that never reached these would have shown little.
+const DEEP_CONTROLS = [
+  'おわる',
+  'こうかんする',
+  '画像でシェア',
+  'きめる',
+  '削除する',
+  '前の月',
+];
+
 /** Runs in the page. Does one thing, and gives the controls that were on offer. */
 const act = ([kind, choice]) => {
   const layer = document.querySelector('[aria-modal]') ?? document;
   const controls = [
     ...layer.querySelectorAll('[role=button], [aria-checked]'),
   ].filter(control => control.checkVisibility() && !control.ariaDisabled);
-  const control = controls[choice % controls.length];
+  // Half the time it prefers the least used, so that it strays far from Home.
+  const uses = (window.uses ??= {});
+  const usesOf = ({ ariaLabel }) => uses[ariaLabel] ?? 0;
+  const pick = choice % (controls.length * 2);
+  const control =
+    controls[pick] ?? controls.toSorted((a, b) => usesOf(a) - usesOf(b))[0];
+  uses[control?.ariaLabel] = usesOf(control ?? {}) + 1;
   const { phone } = window;
   ({
     tap: () => control?.click(),
@@ -51,14 +67,5 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
       await app.pass(65);
     }
   }
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      'おわる',
-      'こうかんする',
-      '画像でシェア',
-      'きめる',
-      '削除する',
-      '前の月',
-    ]),
-  );
+  expect(DEEP_CONTROLS.filter(label => !seen.has(label))).toEqual([]);
 });

@@ -22,7 +22,7 @@ export const tour = async (app, page, visit) => {
   });
   await visit('welcome');
   await enter('areas', 'ケアをえらぶ');
-  await enter('routines', '肩');
+  await enter('routines', /^肩/);
   await enter('Player', /^会議のあいまに/);
   await enter('Stop', 'やめる');
   await app.press('ホームへもどる');

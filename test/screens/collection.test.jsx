@@ -62,7 +62,7 @@ test('a badge that fails to render offers a retry, and a locked one cannot be sh
   expect(words()).not.toContain('シェア');
 
   await press('もどる');
-  await press('はじめの いっぽ ケア 1回 2027年3月8日');
+  await press('はじめの いっぽ ケア 1回 2027/3/8');
   await press('画像でシェア');
   expect(words()).toContain('画像を つくれませんでした');
   await press('画像でシェア');

@@ -25,7 +25,7 @@ export const badgeWords = {
   countLabel: (earned, total) => `バッジ ${total}個のうち ${earned}個`,
   empty: 'ケアを ひとつ おえると、さいしょのバッジが とどきます。',
   condition: badge => conditions[badge.conditionType](badge.threshold),
-  progress: (count, threshold) => `これから ${threshold}のうち ${count}`,
+  locked: progress => `${progress} これからのバッジ`,
   arrivesAt: condition => `${condition}で とどきます`,
   share: '画像でシェア',
   shareFailed: '画像を つくれませんでした。もういちど おためしください。',

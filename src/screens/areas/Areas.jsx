@@ -14,8 +14,7 @@ const Areas = ({ navigation }) => (
     {categories.map(({ id, title, summary, coverRoutineId }) => (
       <MoveCard
         key={id}
-        label={title}
-        accessibilityHint={summary}
+        label={`${title} ${summary}`}
         routine={routineById(coverRoutineId)}
         onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
       >

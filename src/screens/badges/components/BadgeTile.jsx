@@ -4,7 +4,7 @@ import { useEarnedDate } from '../../../components/hooks/useEarnedDate';
 import Medal from '../../../components/Medal';
 import Phrases from '../../../components/Phrases';
 import { badgeWords } from '../../../constants/wording/collection';
-import { dates } from '../../../constants/wording/common';
+import { common, dates } from '../../../constants/wording/common';
 import { useSelected } from '../../../context/AppContext';
 import { countToward } from '../../../rules/badges';
 import BadgeProgress from './BadgeProgress';
@@ -14,8 +14,8 @@ const BadgeTile = ({ badge, onPress }) => {
   const count = useSelected(state => countToward(badge, state.records));
   const condition = badgeWords.condition(badge);
   const status = date
-    ? dates.full(date)
-    : badgeWords.progress(count, badge.threshold);
+    ? dates.short(date)
+    : badgeWords.locked(common.fraction(count, badge.threshold));
 
   return (
     <Card
@@ -32,21 +32,19 @@ const BadgeTile = ({ badge, onPress }) => {
       >
         {badge.title}
       </Phrases>
+      <Phrases isCentered variant="tiny" tone="inkSoft">
+        {condition}
+      </Phrases>
       {date ? (
         <AppText variant="tiny" tone="inkSoft">
-          {dates.short(date)}
+          {status}
         </AppText>
       ) : (
-        <>
-          <Phrases isCentered variant="tiny" tone="inkSoft">
-            {condition}
-          </Phrases>
-          <BadgeProgress
-            count={count}
-            threshold={badge.threshold}
-            variant="tiny"
-          />
-        </>
+        <BadgeProgress
+          count={count}
+          threshold={badge.threshold}
+          variant="tiny"
+        />
       )}
     </Card>
   );

@@ -25,7 +25,9 @@ const LevelCard = ({ onPress }) => {
       className="flex-row items-center gap-3 px-4 py-2.5"
       onPress={onPress}
     >
-      <Ring share={share} figure={progress.level} size={50} />
+      <Ring share={share} size={48}>
+        <Icon icon={icons.seedling} tone="leaf" size={18} />
+      </Ring>
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="strong">{level}</AppText>

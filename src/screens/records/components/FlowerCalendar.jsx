@@ -8,6 +8,7 @@ import { countBy } from '../../../utils/lists';
 import CalendarDay from './CalendarDay';
 
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
 const WEEKEND_TONES = { 0: 'petal', 6: 'water' };
 
 const Weekdays = () => (
@@ -38,12 +39,14 @@ const FlowerCalendar = ({ month, today, sessions, chosen, onChoose }) => {
     ]),
   );
   return (
-    <Card className="py-3">
+    // Seven days of 44 points, even if that takes some of the margin.
+    <Card className="w-full min-w-[308px] self-center py-3">
       <Calendar
         hideExtraDays
         disableMonthChange
         current={`${month}-15`}
         theme={THEME}
+        style={EDGE_TO_EDGE}
         markedDates={markedDates}
         customHeader={Weekdays}
         dayComponent={CalendarDay}

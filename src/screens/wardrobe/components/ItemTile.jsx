@@ -20,11 +20,12 @@ const ItemTile = ({ item, standing, onPress }) => {
   const still = useMemo(() => itemStill(item), [item]);
   const isWorn = standing === 'worn';
   const isOwned = isWorn || standing === 'owned';
+  const price = !isOwned && wardrobe.price(item.price);
   const status = wardrobe.standings[standing];
 
   return (
     <Card
-      label={`${item.name} ${wardrobe.price(item.price)} ${status}`}
+      label={[item.name, price, status].filter(Boolean).join(' ')}
       disabled={standing === 'tooDear'}
       className={`grow items-center border-2 py-2 ${
         isWorn ? 'border-leaf-bright' : 'border-card'
@@ -35,15 +36,15 @@ const ItemTile = ({ item, standing, onPress }) => {
         <Picture {...still} size={72} />
       </View>
       <AppText variant="label">{item.name}</AppText>
-      <View className="min-h-5 flex-row items-center gap-1">
+      <View className="min-h-5 flex-row flex-wrap items-center justify-center gap-x-1">
         <Icon
           icon={isOwned ? icons.check : icons.coins}
           tone={isOwned ? 'leaf' : 'coinBright'}
           size={12}
         />
-        {!isOwned && (
+        {price && (
           <AppText variant="caption" tone="inkSoft">
-            {item.price}
+            {price}
           </AppText>
         )}
       </View>
