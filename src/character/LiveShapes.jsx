@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import Shapes from './Shapes';
@@ -41,4 +42,4 @@ const LiveShapes = ({ layers, geometry }) =>
     );
   });
 
-export default LiveShapes;
+export default memo(LiveShapes);

@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -22,6 +22,10 @@ const IDLE_TIMING = { duration: IDLE_LOOP_SEC * 1000, easing: Easing.linear };
  */
 const Mebumaru = ({ stage, outfit, pose, toward, share, isLive }) => {
   const isStill = useReducedMotion() || !isLive;
+  const layers = useMemo(
+    () => [shadowLayer, ...layersOf(stage, outfit)],
+    [stage, outfit],
+  );
   const seconds = useSharedValue(0);
 
   useEffect(() => {
@@ -37,12 +41,7 @@ const Mebumaru = ({ stage, outfit, pose, toward, share, isLive }) => {
     return geometryOf(alive(shown, seconds.value), stage);
   });
 
-  return (
-    <LiveShapes
-      layers={[shadowLayer, ...layersOf(stage, outfit)]}
-      geometry={geometry}
-    />
-  );
+  return <LiveShapes layers={layers} geometry={geometry} />;
 };
 
 export default memo(Mebumaru);

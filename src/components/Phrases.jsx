@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { phrasesOf } from '../utils/phrases';
 import AppText from './AppText';
+import { IsLabelled } from './Labelled';
 
 /** Text that wraps between phrases. Phones would break Japanese mid-word. */
 const Phrases = ({
@@ -12,7 +14,7 @@ const Phrases = ({
   ...props
 }) => (
   <View
-    accessible
+    accessible={!useContext(IsLabelled)}
     className={`flex-row flex-wrap ${
       isCentered ? 'justify-center' : ''
     } ${className}`}

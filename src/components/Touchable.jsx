@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
+import { IsLabelled } from './Labelled';
 import { lastPressed } from './lastPressed';
 
 const PRESSED = { transform: [{ scale: 0.97 }] };
@@ -22,17 +23,19 @@ const Touchable = ({
   };
 
   return (
-    <Pressable
-      ref={ref}
-      role={role}
-      aria-label={label}
-      className={`min-h-11 ${className}`}
-      style={[style, isPressed && PRESSED]}
-      onPress={handlePress}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      {...props}
-    />
+    <IsLabelled value>
+      <Pressable
+        ref={ref}
+        role={role}
+        aria-label={label}
+        className={`min-h-11 ${className}`}
+        style={[style, isPressed && PRESSED]}
+        onPress={handlePress}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        {...props}
+      />
+    </IsLabelled>
   );
 };
 

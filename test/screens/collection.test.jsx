@@ -26,6 +26,7 @@ test('a double tap buys once, and a tap on the item takes it off', async () => {
   await act(async () =>
     [confirm, confirm].forEach(button => fireEvent.press(button)),
   );
+  await press(/^さくら/);
   expect(stored()).toMatchObject({
     progress: { coins: 90 },
     ownedItems: [{ itemId: 'sakura', equipped: true }],

@@ -1,5 +1,4 @@
 import { inks } from '../../constants/tokens';
-import { range } from '../../utils/numbers';
 import { circle, dots, ellipse } from './paths';
 import { outlined, placed, pointsAround } from './shapes';
 
@@ -32,17 +31,15 @@ export const blossom = ({
   line = inks.line,
   lineWidth = 2.5,
 }) => {
-  const petal = ellipse(
-    0,
-    -radius * 0.58,
-    (radius * 1.9) / count,
-    radius * 0.42,
-  );
+  const petalRadii = [(radius * 1.9) / count, radius * 0.42];
   return [
-    ...range(count).map(index =>
-      placed({ degrees: (360 * index) / count }, [
-        outlined(petal, fills[index % fills.length], lineWidth, line),
-      ]),
+    ...pointsAround(0, 0, count, radius * 0.58).map((centre, index) =>
+      outlined(
+        ellipse(...centre, ...petalRadii, (360 * index) / count),
+        fills[index % fills.length],
+        lineWidth,
+        line,
+      ),
     ),
     outlined(circle(0, 0, radius * 0.3), heart, lineWidth, line),
   ];

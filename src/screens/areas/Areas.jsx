@@ -11,19 +11,23 @@ import MoveCard from './components/MoveCard';
 const Areas = ({ navigation }) => (
   <Screen header={<ScreenHeader title={titles.areas} />}>
     <Phrases tone="inkSoft">{areas.prompt}</Phrases>
-    {categories.map(({ id, title, summary, coverRoutineId }) => (
-      <MoveCard
-        key={id}
-        label={`${title} ${summary}`}
-        routine={routineById(coverRoutineId)}
-        onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
-      >
-        <AppText variant="cue">{title}</AppText>
-        <Phrases variant="caption" tone="inkSoft">
-          {summary}
-        </Phrases>
-      </MoveCard>
-    ))}
+    <Grid columns={1} firstRows={2} gap="gap-3">
+      {categories.map(({ id, title, summary, coverRoutineId }) => (
+        <MoveCard
+          key={id}
+          label={`${title} ${summary}`}
+          routine={routineById(coverRoutineId)}
+          onPress={() =>
+            navigation.navigate(routes.routines, { categoryId: id })
+          }
+        >
+          <AppText variant="cue">{title}</AppText>
+          <Phrases variant="caption" tone="inkSoft">
+            {summary}
+          </Phrases>
+        </MoveCard>
+      ))}
+    </Grid>
   </Screen>
 );
 

@@ -30,7 +30,7 @@ const Badges = ({ navigation }) => {
   return (
     <Screen header={header}>
       {earned.length === 0 && <Note>{badgeWords.empty}</Note>}
-      <Grid columns={3}>
+      <Grid columns={3} firstRows={3}>
         {[...earned, ...locked].map(badge => (
           <BadgeTile
             key={badge.id}

@@ -44,7 +44,7 @@ const Growth = () => {
             />
           </Card>
         )}
-        <Grid columns={3}>
+        <Grid columns={3} firstRows={1}>
           {keepsakesUpTo(progress.level)
             .reverse()
             .map(keepsake => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import CoinPill from '../../components/CoinPill';
 import Grid from '../../components/Grid';
@@ -9,24 +9,40 @@ import Segments from '../../components/Segments';
 import { wardrobe } from '../../constants/wording/collection';
 import { common, titles } from '../../constants/wording/common';
 import { itemsIn, SLOTS } from '../../content/items';
-import { useActions, useSelected } from '../../context/AppContext';
+import { useActions, useDevice, useSelected } from '../../context/AppContext';
 import { standingOf } from '../../rules/wardrobe';
 import { selectRecords } from '../../store/selectors';
 import FittingRoom from './components/FittingRoom';
 import ItemTile from './components/ItemTile';
 import PurchaseDialog from './components/PurchaseDialog';
 
+const DOUBLE_TAP_MS = 300;
+
 const Wardrobe = () => {
+  const { clock } = useDevice();
   const { toggleWorn } = useActions();
   const records = useSelected(selectRecords);
   const [slot, setSlot] = useState(SLOTS[0]);
   const [wanted, setWanted] = useState(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
+  const closedAtMs = useRef(-Infinity);
 
-  const handlePress = item =>
-    item.id in records.ownedItems
-      ? setIsUnsaved(!toggleWorn(item))
-      : setWanted(item);
+  const handleClose = () => {
+    closedAtMs.current = clock.monotonicMs();
+    setWanted(null);
+  };
+
+  const handlePress = item => {
+    // The second half of a double tap in the dialog lands on a tile beneath it.
+    if (clock.monotonicMs() - closedAtMs.current < DOUBLE_TAP_MS) {
+      return;
+    }
+    if (item.id in records.ownedItems) {
+      setIsUnsaved(!toggleWorn(item));
+    } else {
+      setWanted(item);
+    }
+  };
 
   const header = (
     <>
@@ -51,7 +67,7 @@ const Wardrobe = () => {
         value={slot}
         onChange={setSlot}
       />
-      <Grid key={slot} columns={3}>
+      <Grid key={slot} columns={3} firstRows={2}>
         {itemsIn(slot).map(item => (
           <ItemTile
             key={item.id}
@@ -61,9 +77,7 @@ const Wardrobe = () => {
           />
         ))}
       </Grid>
-      {wanted && (
-        <PurchaseDialog item={wanted} onClose={() => setWanted(null)} />
-      )}
+      {wanted && <PurchaseDialog item={wanted} onClose={handleClose} />}
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   useSharedValue,
@@ -32,9 +32,12 @@ const Garden = () => {
   const careDays = useSelected(state => state.records.tallies.careDays);
   const [line, sayNext] = useSpeech();
   const cheer = useSharedValue(0);
+  // The garden follows the first paint, so that a full one cannot slow the launch.
+  const isPlanted = useDeferredValue(true, false);
   const scenery = useMemo(
-    () => gardenShapes(careDays, keepsakesUpTo(level), scheme),
-    [careDays, level, scheme],
+    () =>
+      isPlanted ? gardenShapes(careDays, keepsakesUpTo(level), scheme) : null,
+    [careDays, isPlanted, level, scheme],
   );
 
   const box = gardenBox(look.stage);

@@ -21,7 +21,6 @@ const DaySessions = ({ date, sessions }) => {
       <Card className="gap-2 p-4">
         {sessions.map(session => (
           <View
-            accessible
             key={session.id}
             className="flex-row flex-wrap items-center gap-x-3"
           >
