@@ -1,3 +1,13 @@
+const BENEATH_COMPONENTS = [
+  'character',
+  'context',
+  'store',
+  'rules',
+  'content',
+  'constants',
+  'utils',
+];
+
 // What each folder of src/ may import from the others.
 const MAY_IMPORT = {
   utils: [],
@@ -8,25 +18,8 @@ const MAY_IMPORT = {
   device: ['rules', 'constants', 'utils'],
   context: ['store', 'constants'],
   character: ['constants', 'utils'],
-  components: [
-    'character',
-    'context',
-    'store',
-    'rules',
-    'content',
-    'constants',
-    'utils',
-  ],
-  screens: [
-    'components',
-    'character',
-    'context',
-    'store',
-    'rules',
-    'content',
-    'constants',
-    'utils',
-  ],
+  components: BENEATH_COMPONENTS,
+  screens: ['components', ...BENEATH_COMPONENTS],
   stacks: ['screens', 'context', 'content', 'constants'],
 };
 

@@ -51,7 +51,7 @@ img {
 
   /* The transform keeps dialogs, which are fixed, inside the frame. */
   body:not(.gallery) {
-    position: absolute;
+    position: fixed;
     top: 50%;
     left: 50%;
     width: 390px;

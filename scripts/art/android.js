@@ -1,5 +1,7 @@
+require('../lib/loadSource');
+const { palettes } = require('../../src/constants/tokens');
 const { writeFile } = require('../lib/files');
-const { palettes, pictures } = require('./pictures');
+const { pictures } = require('./pictures');
 
 const write = (file, contents) =>
   writeFile(`android/app/src/main/res/${file}`, contents);

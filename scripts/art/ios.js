@@ -1,5 +1,7 @@
+require('../lib/loadSource');
+const { palettes } = require('../../src/constants/tokens');
 const { writeFile, writeJson } = require('../lib/files');
-const { palettes, pictures } = require('./pictures');
+const { pictures } = require('./pictures');
 
 const APP = 'ios/Mebukubi/Images.xcassets';
 const WIDGET = 'ios/MebukubiWidget/Images.xcassets';

@@ -1,7 +1,10 @@
-require('../lib/loadSource');
 const { PNG } = require('pngjs');
 const { circle } = require('../../src/character/art/paths');
-const { filled, silhouette } = require('../../src/character/art/shapes');
+const {
+  filled,
+  placed,
+  silhouette,
+} = require('../../src/character/art/shapes');
 const { sprouts } = require('../../src/character/art/sprouts');
 const { closeUpBox } = require('../../src/character/framing');
 const { WAVING } = require('../../src/character/motion/moods');
@@ -12,7 +15,7 @@ const {
   widgetShapes,
 } = require('../../src/character/scenery/widgetScene');
 const { figureShapes } = require('../../src/character/stills');
-const { inks, palettes } = require('../../src/constants/tokens');
+const { inks } = require('../../src/constants/tokens');
 const { renderShapes } = require('./renderShapes');
 
 const STAGE = 1;
@@ -45,7 +48,7 @@ const roundIcon = width => {
   const [x, y, size] = box;
   const disc = filled(circle(x + size / 2, y + size / 2, size / 2), SKY[0]);
   return renderShapes(
-    [disc, { matrix: [0.95, 0, 0, 0.95, 5, -58], children: portrait }],
+    [disc, placed({ x: 5, y: -58, scale: 0.95 }, portrait)],
     box,
     width,
   );
@@ -78,4 +81,4 @@ const pictures = {
     ),
 };
 
-module.exports = { palettes, pictures };
+module.exports = { pictures };

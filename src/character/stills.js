@@ -22,7 +22,7 @@ const posed = (layers, geometry) =>
 export const figureShapes = (pose, stage, outfit = {}) =>
   posed(layersOf(stage, outfit), geometryOf(pose, stage));
 
-const CLOSE_UPS = { color: [206, 4], scarf: [176, 30], glasses: [146, 4] };
+const CLOSE_UPS = { color: [206, 4], scarf: [176, 30], glasses: [162, -14] };
 const UPRIGHT_GEOMETRY = geometryOf(UPRIGHT, 1);
 
 /** A close-up of めぶまる wearing only `item`, as { shapes, box }. */

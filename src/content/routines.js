@@ -11,7 +11,7 @@ export const categories = categoryRows;
 export const categoryById = findById(categories);
 
 export const steps = stepRows;
-export const stepById = findById(steps);
+const stepById = findById(steps);
 
 export const routines = routineRows.map(routine => ({
   ...routine,

@@ -1,10 +1,10 @@
 import { shareOf } from '../utils/numbers';
 
-export const MAX_LEVEL = 30;
+const MAX_LEVEL = 30;
 export const STAGE_COUNT = 6;
 const LEVELS_PER_STAGE = 5;
 
-export const xpToReach = level => (50 * (level - 1) * level) / 2;
+const xpToReach = level => (50 * (level - 1) * level) / 2;
 
 export const levelAt = xp => {
   let level = 1;

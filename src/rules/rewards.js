@@ -1,5 +1,5 @@
-export const DAILY_CAP = { xp: 60, coins: 30 };
-export const EYE_LEVEL_REWARDS_PER_DAY = 3;
+const DAILY_CAP = { xp: 60, coins: 30 };
+const EYE_LEVEL_REWARDS_PER_DAY = 3;
 
 const EYE_LEVEL_REWARD = { xp: 5, coins: 3 };
 const NOTHING = { xp: 0, coins: 0 };

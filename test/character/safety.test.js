@@ -132,6 +132,16 @@ describe.each(routines)('$id', routine => {
     });
   });
 
+  test('keeps any phone in a hand', () => {
+    const distanceFromHand = pose => {
+      const { right, left } = skeletonOf(pose, STAGE_COUNT - 1);
+      return (gap(right.hand, left.hand) * (1 - Math.abs(pose.phoneSide))) / 2;
+    };
+    expect(most(pose => pose.phone && distanceFromHand(pose))).toBeLessThan(
+      HAND_RADIUS,
+    );
+  });
+
   test('gives each hold 8 s or more', () => {
     expect(
       routine.steps.filter(

@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { createTestPhone } from '../support/testPhone';
 
 jest.unmock('react-native/Libraries/AppState/AppState');
 jest.unmock(
@@ -6,6 +7,8 @@ jest.unmock(
 );
 jest.unmock('react-native/Libraries/Linking/Linking');
 jest.unmock('react-native/Libraries/Vibration/Vibration');
+
+jest.mock('react-native-nitro-modules', () => ({}));
 
 const calls = [];
 const recorded =
@@ -53,12 +56,17 @@ Object.assign(NativeModules, {
   },
   IntentAndroid: linking,
   LinkingManager: linking,
+  NotifeeApiModule: emitter,
+  RNSensorsAccelerometer: emitter,
   RNBootSplash: { hide: recorded('hideSplash', Promise.resolve()) },
   RNViewShot: { captureRef: recorded('capture', Promise.resolve(CAPTURE)) },
   Vibration: { vibrate: recorded('vibrate') },
 });
 
-const adapter = name => require(`../../src/device/${name}`)[name];
+global.expo = { modules: { ExpoKeepAwake: {} }, EventEmitter: class {} };
+
+const { device } = require('../../src/device');
+
 const settle = () => new Promise(setImmediate);
 
 beforeEach(() => {
@@ -66,25 +74,25 @@ beforeEach(() => {
 });
 
 test('the clock takes its zone from the phone', () => {
-  expect(adapter('clock').now().utcOffsetMin).toBe(345);
+  expect(device.clock.now().utcOffsetMin).toBe(345);
 });
 
 test('a pulse is short on both platforms', () => {
-  adapter('haptics').pulse();
+  device.haptics.pulse();
   expect(calls).toEqual([
     Platform.select({ android: ['vibrate', 40], ios: ['pulse'] }),
   ]);
 });
 
 test('the widget is handed one JSON string', () => {
-  adapter('widget').write({ streak: 3, lastCareDate: null });
+  device.widget.write({ streak: 3, lastCareDate: null });
   expect(calls).toEqual([
     ['writeWidgetSnapshot', '{"streak":3,"lastCareDate":null}'],
   ]);
 });
 
 test('sharing sends a 1200-pixel PNG file, and dismissing the sheet is no failure', async () => {
-  await adapter('sharing').shareView(7);
+  await device.sharing.shareView(7);
   const size = Platform.select({ android: 1200, ios: 600 });
   expect(calls).toMatchObject([
     [
@@ -107,8 +115,8 @@ test('sharing sends a 1200-pixel PNG file, and dismissing the sheet is no failur
 
 test('only the state "active" is active', () => {
   const listener = jest.fn();
-  expect(adapter('appState').isActive()).toBe(false);
-  adapter('appState').subscribe(listener);
+  expect(device.appState.isActive()).toBe(false);
+  device.appState.subscribe(listener);
   ['active', 'inactive', 'background'].forEach(state =>
     DeviceEventEmitter.emit('appStateDidChange', { app_state: state }),
   );
@@ -117,7 +125,7 @@ test('only the state "active" is active', () => {
 
 test('links arrive from a closed app and from a running one', async () => {
   const listener = jest.fn();
-  adapter('links').subscribe(listener);
+  device.links.subscribe(listener);
   await settle();
   DeviceEventEmitter.emit('url', { url: 'mebukubi://later' });
   expect(listener.mock.calls.flat()).toEqual([
@@ -127,12 +135,22 @@ test('links arrive from a closed app and from a running one', async () => {
 });
 
 test('announcements, system settings and the splash reach the phone', () => {
-  adapter('screenReader').announce('あごを かるく引く');
-  adapter('system').openSettings();
-  adapter('system').hideSplash();
+  device.screenReader.announce('あごを かるく引く');
+  device.system.openSettings();
+  device.system.hideSplash();
   expect(calls.map(call => call.slice(0, 2))).toEqual([
     ['announce', 'あごを かるく引く'],
     ['openSettings'],
     ['hideSplash', true],
   ]);
+});
+
+test('the stand-in device has every method of the real one', () => {
+  const methodsOf = adapters =>
+    Object.entries(adapters).flatMap(([name, adapter]) =>
+      Object.keys(adapter).map(method => `${name}.${method}`),
+    );
+  const standIn = createTestPhone().device;
+  expect(Object.keys(standIn).sort()).toEqual(Object.keys(device).sort());
+  expect(methodsOf(standIn)).toEqual(expect.arrayContaining(methodsOf(device)));
 });

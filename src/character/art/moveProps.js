@@ -31,8 +31,5 @@ export const moveProps = {
       2.4,
     ),
   ),
-  plumbLine: ([, headY]) => [
-    stroked(`M0 4${'v-7m0-9'.repeat((104 - headY) / 16)}`, inks.arrow, 3, 0.7),
-  ],
   mat: () => [outlined(ellipse(46, 1, 36, 7), paints.coral, 2.4)],
 };

@@ -1,4 +1,5 @@
 import { inks } from '../../constants/tokens';
+import { range } from '../../utils/numbers';
 import { paints } from '../art/paints';
 import { circle, ellipse, polyline } from '../art/paths';
 import { blossom, leaf, leafPair } from '../art/plants';
@@ -16,7 +17,7 @@ const acornIn = (nut, cap) => [
 ];
 
 const aroundCentre = (count, shape) =>
-  Array.from({ length: count }, (_, index) =>
+  range(count).map(index =>
     placed({ degrees: (360 * index) / count }, [shape]),
   );
 

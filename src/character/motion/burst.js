@@ -8,7 +8,7 @@ import { circle, ellipse, NO_PATH, polyline } from '../art/paths';
 export const BURST_SEC = 3;
 
 const CENTRE_Y = -135;
-const PETALS = ['pink', 'yellow', 'green'];
+const PETALS = ['pink', 'violet', 'green'];
 
 export const haloLayers = [
   { part: 'halo', fill: inks.cream, opacity: 0.35 },

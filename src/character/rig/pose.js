@@ -7,7 +7,7 @@
  * A bone's lift is 0 hanging, 90 level and 180 raised. Its swing is 0 out to
  * the side, 90 forward and 180 across the body.
  */
-export const NEUTRAL = {
+const NEUTRAL = {
   facing: 0, // 0 from the front, 180 from behind
   sit: 0,
   hinge: 0, // forward from the hips
@@ -34,7 +34,7 @@ export const NEUTRAL = {
   phoneTilt: 0,
 };
 
-export const NEUTRAL_SIDE = {
+const NEUTRAL_SIDE = {
   shrug: 0,
   shoulderForward: 0,
   shoulderGlow: 0,

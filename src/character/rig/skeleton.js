@@ -82,8 +82,8 @@ const legOf = (spine, pose, limb, side) => {
     return pointIn(spine.ground, x * side, y, z);
   };
   return {
-    hip: joint([21, 27, 0], [26, 31, -2], [2, 4, 4], [0, 0, 0]),
-    knee: joint([21, 20, 0], [26, 34, 28], [2, 22, 24], [0, 0, 0]),
+    hip: joint([21, 27, 0], [26, 29, 0], [2, 4, 4], [0, 0, 0]),
+    knee: joint([21, 20, 0], [26, 35, 28], [2, 22, 24], [0, 0, 0]),
     ankle: joint([21, 8, 0], [26, 10, 32], [2, 18, 20], [0, 15, 20]),
   };
 };

@@ -29,7 +29,6 @@ export const reminderWords = {
 };
 
 export const settingsWords = {
-  duringCare: 'ケアのあいだ',
   haptics: '振動で お知らせ',
   about: 'このアプリについて',
   version: 'バージョン',

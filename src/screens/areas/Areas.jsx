@@ -1,4 +1,5 @@
 import AppText from '../../components/AppText';
+import Grid from '../../components/Grid';
 import Phrases from '../../components/Phrases';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';

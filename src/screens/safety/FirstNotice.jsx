@@ -27,7 +27,7 @@ const FirstNotice = () => {
       <Scene
         stage={look.stage}
         box={moveBox(look.stage)}
-        className="mt-2 min-h-36 grow"
+        className="mt-2 min-h-24 grow"
       >
         <Mebumaru {...look} pose={WAVING} isLive={isLive} />
       </Scene>

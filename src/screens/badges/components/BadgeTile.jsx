@@ -28,7 +28,7 @@ const BadgeTile = ({ badge, onPress }) => {
         isCentered
         variant="label"
         tone={date ? 'ink' : 'inkMuted'}
-        className="grow content-center"
+        className="grow justify-center"
       >
         {badge.title}
       </Phrases>
