@@ -119,9 +119,10 @@ const hillRows = count =>
     const depth = 6 + Math.floor(index / 2) * 7;
     const spots = range(size).map(place => {
       const x = (index % 2 ? 1 : -1) * (40 + ((place * 19) % ROW_LENGTH) * 4);
-      return [x, farHillAt(x) + depth + (place % 2) * 2.4];
+      return `M${x} ${Math.round(farHillAt(x) + depth + (place % 2) * 2.4)}h.1`;
     });
-    return filled(dots(2.2, spots), colorOf(Math.floor(index / 2)));
+    // A round-ended dash is a dot, at a fifth of a circle's path data.
+    return stroked(spots.join(''), colorOf(Math.floor(index / 2)), 4.4);
   });
 
 /** `keepsakes` are rows of keepsakes.json, drawn from the back to the front. */

@@ -67,7 +67,7 @@ const Wardrobe = () => {
         value={slot}
         onChange={setSlot}
       />
-      <Grid key={slot} columns={3} firstRows={2}>
+      <Grid key={slot} columns={3} firstRows={1}>
         {itemsIn(slot).map(item => (
           <ItemTile
             key={item.id}

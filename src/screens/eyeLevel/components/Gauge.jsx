@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { circle, roundedRect } from '../../../character/art/paths';
 import { filled, placed, stroked } from '../../../character/art/shapes';
@@ -56,4 +57,4 @@ const Gauge = ({ pitch, hint }) => {
   );
 };
 
-export default Gauge;
+export default memo(Gauge);

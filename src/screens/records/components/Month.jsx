@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import Grid from '../../../components/Grid';
 import Note from '../../../components/Note';
 import { recordWords } from '../../../constants/wording/collection';
 import { useActions } from '../../../context/AppContext';
@@ -15,7 +17,7 @@ const Month = ({ month, today }) => {
     return <Note isProblem>{recordWords.unreadableMonth}</Note>;
   }
   return (
-    <>
+    <Grid columns={1} firstRows={1} gap="gap-3">
       <FlowerCalendar
         month={month}
         today={today}
@@ -24,17 +26,18 @@ const Month = ({ month, today }) => {
         onChoose={setChosen}
       />
       {chosen ? (
-        <>
+        <View className="gap-3">
+          {' '}
           <DaySessions
             date={chosen}
             sessions={sessions.filter(session => session.localDate === chosen)}
           />
           <AreaShares sessions={sessions} />
-        </>
+        </View>
       ) : (
         <Note>{recordWords.emptyMonth}</Note>
       )}
-    </>
+    </Grid>
   );
 };
 
