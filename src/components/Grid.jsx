@@ -1,7 +1,8 @@
-import { Children, useDeferredValue } from 'react';
+import { Children } from 'react';
 import { View } from 'react-native';
 import { useIsTextLarge } from '../context/theme';
 import { range } from '../utils/numbers';
+import { useIsPainted } from './hooks/useIsPainted';
 
 /** A long grid paints its `firstRows` at once, and the rest straight after. */
 const Grid = ({
@@ -14,7 +15,7 @@ const Grid = ({
   const across = useIsTextLarge() ? largeTextColumns : columns;
   const cells = Children.toArray(children);
   const rows = Math.ceil(cells.length / across);
-  const mostRows = useDeferredValue(Infinity, firstRows);
+  const mostRows = useIsPainted() ? rows : firstRows;
   return (
     <View className={gap}>
       {range(Math.min(rows, mostRows)).map(row => (

@@ -35,10 +35,8 @@ test('a screen that throws gives way to a page that leads back Home', async () =
     records: { earnedBadges: [{ badgeId: 'care-1' }] },
   });
   device.clock.at = null;
-  await console.error.withImplementation(
-    () => {},
-    () => Promise.resolve(press('バッジ')),
-  );
+  await press('バッジ');
+  expect(console.error).toHaveBeenCalledTimes(1);
   console.error.mockClear();
   expect(words()).toContain('画面を ひらけませんでした');
   await press('もういちど ためす');

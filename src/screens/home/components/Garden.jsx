@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   useSharedValue,
@@ -11,6 +11,7 @@ import Mebumaru from '../../../character/Mebumaru';
 import { CHEERING, RESTING } from '../../../character/motion/moods';
 import { gardenShapes } from '../../../character/scenery/garden';
 import { useIsLive } from '../../../components/hooks/useIsLive';
+import { useIsPainted } from '../../../components/hooks/useIsPainted';
 import Land from '../../../components/Land';
 import SkyHero from '../../../components/SkyHero';
 import Touchable from '../../../components/Touchable';
@@ -33,11 +34,11 @@ const Garden = () => {
   const [line, sayNext] = useSpeech();
   const cheer = useSharedValue(0);
   // The garden follows the first paint, so that a full one cannot slow the launch.
-  const isPlanted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   const scenery = useMemo(
     () =>
-      isPlanted ? gardenShapes(careDays, keepsakesUpTo(level), scheme) : null,
-    [careDays, isPlanted, level, scheme],
+      isPainted ? gardenShapes(careDays, keepsakesUpTo(level), scheme) : null,
+    [careDays, isPainted, level, scheme],
   );
 
   const box = gardenBox(look.stage);

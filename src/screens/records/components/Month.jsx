@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import Grid from '../../../components/Grid';
+import { useIsPainted } from '../../../components/hooks/useIsPainted';
 import Note from '../../../components/Note';
 import { recordWords } from '../../../constants/wording/collection';
 import { useActions } from '../../../context/AppContext';
@@ -10,6 +9,7 @@ import FlowerCalendar from './FlowerCalendar';
 
 const Month = ({ month, today }) => {
   const { readMonth } = useActions();
+  const isPainted = useIsPainted();
   const [sessions] = useState(() => readMonth(month));
   const [chosen, setChosen] = useState(sessions?.at(-1)?.localDate);
 
@@ -17,7 +17,8 @@ const Month = ({ month, today }) => {
     return <Note isProblem>{recordWords.unreadableMonth}</Note>;
   }
   return (
-    <Grid columns={1} firstRows={1} gap="gap-3">
+    <>
+      {!chosen && <Note>{recordWords.emptyMonth}</Note>}
       <FlowerCalendar
         month={month}
         today={today}
@@ -25,19 +26,16 @@ const Month = ({ month, today }) => {
         chosen={chosen}
         onChoose={setChosen}
       />
-      {chosen ? (
-        <View className="gap-3">
-          {' '}
+      {chosen && isPainted && (
+        <>
           <DaySessions
             date={chosen}
             sessions={sessions.filter(session => session.localDate === chosen)}
           />
           <AreaShares sessions={sessions} />
-        </View>
-      ) : (
-        <Note>{recordWords.emptyMonth}</Note>
+        </>
       )}
-    </Grid>
+    </>
   );
 };
 
