@@ -20,9 +20,9 @@ export const moveBox = stage => boxOf(stage, 146, 40, 22);
 
 export const thumbnailBox = stage => boxOf(stage, 134, 22, 14);
 
-export const celebrationBox = stage => boxOf(stage, 170, 44, 54);
+export const celebrationBox = stage => boxOf(stage, 170, 44, 32);
 
-export const gardenBox = stage => boxOf(stage, 198, 4, 106);
+export const gardenBox = stage => boxOf(stage, 198, 4, 80);
 
 /** A square of `size`, centred `drop` below the middle of the head. */
 export const closeUpBox = (stage, size, drop) => [

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { grass } from '../character/scenery/land';
+import { useScheme } from '../context/theme';
 import Sky from './Sky';
 
 /** The top of Home and Result: sky behind the status bar, content below it. */
@@ -10,6 +12,11 @@ const SkyHero = ({ stage, children }) => (
   >
     <Sky stage={stage} />
     {children}
+    {/* The first card overlaps this strip, and so hides no flower or foot. */}
+    <View
+      className="-mt-px h-6"
+      style={{ backgroundColor: grass[useScheme()].near }}
+    />
   </View>
 );
 

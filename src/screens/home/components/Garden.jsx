@@ -56,7 +56,7 @@ const Garden = () => {
       <TopBar />
       <SpeechBubble>{line}</SpeechBubble>
       <View
-        className="min-h-44 grow-[999] items-center"
+        className="min-h-40 grow-[999] items-center"
         style={{ maxHeight: (width * box[3]) / box[2] }}
       >
         <Land stage={look.stage} box={box} scenery={scenery}>

@@ -58,7 +58,7 @@ const Celebration = ({ levelBefore, level }) => {
       <Phrases isCentered role="heading" variant="title" className="px-5 pt-4">
         {occasion.title}
       </Phrases>
-      <View className="min-h-32 grow">
+      <View className="min-h-28 grow">
         <Land stage={stage} box={celebrationBox(newStage)}>
           <Burst occasion={occasion}>
             <Mebumaru
