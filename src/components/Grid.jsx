@@ -1,8 +1,7 @@
-import { Children } from 'react';
+import { Children, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useIsTextLarge } from '../context/theme';
 import { range } from '../utils/numbers';
-import { useIsPainted } from './hooks/useIsPainted';
 
 /** A long grid paints its `firstRows` at once, and the rest straight after. */
 const Grid = ({
@@ -15,7 +14,8 @@ const Grid = ({
   const across = useIsTextLarge() ? largeTextColumns : columns;
   const cells = Children.toArray(children);
   const rows = Math.ceil(cells.length / across);
-  const mostRows = useIsPainted() ? rows : firstRows;
+  // Unlike useIsPainted, this renders only once when nothing is held back.
+  const mostRows = useDeferredValue(Infinity, firstRows);
   return (
     <View className={gap}>
       {range(Math.min(rows, mostRows)).map(row => (

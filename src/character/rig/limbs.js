@@ -42,6 +42,9 @@ const around = (degrees, radius) => [
 const roundTip = radius =>
   [-90, -45, 0, 45, 90].map(degrees => around(degrees, radius));
 
+const KNEE_TIP = roundTip(KNEE);
+const ELBOW_TIP = roundTip(ELBOW);
+
 // Finger tips and the dips between them, in turn.
 const HAND_ANGLES = [-84, -58, -30, 0, 30, 58, 84];
 
@@ -94,13 +97,9 @@ const sideGeometry = (bones, pose, name, side) => {
     geometry[`far.${name}.${part}`] = isNear ? NO_PATH : path;
   };
 
-  put('thigh', isLegNear, boneOutline(hip, knee, 14, roundTip(KNEE)));
+  put('thigh', isLegNear, boneOutline(hip, knee, 14, KNEE_TIP));
   put('shin', isLegNear, boneOutline(knee, ankle, KNEE, footTip(toes)));
-  put(
-    'arm',
-    isArmNear,
-    boneOutline(shoulder, elbow, SHOULDER, roundTip(ELBOW)),
-  );
+  put('arm', isArmNear, boneOutline(shoulder, elbow, SHOULDER, ELBOW_TIP));
   put(
     'forearm',
     isArmNear,
