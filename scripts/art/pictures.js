@@ -16,6 +16,7 @@ const {
 } = require('../../src/character/scenery/widgetScene');
 const { figureShapes } = require('../../src/character/stills');
 const { inks } = require('../../src/constants/tokens');
+const { shareOf } = require('../../src/utils/numbers');
 const { renderShapes } = require('./renderShapes');
 
 const STAGE = 1;
@@ -33,7 +34,7 @@ const portraitBox = size => {
 const stencil = picture => {
   const png = PNG.sync.read(picture);
   for (let at = 0; at < png.data.length; at += 4) {
-    const lightness = Math.min(1, Math.max(0, (png.data[at + 1] - 80) / 30));
+    const lightness = shareOf(png.data[at + 1], 80, 110);
     png.data.set([255, 255, 255, png.data[at + 3] * lightness], at);
   }
   return PNG.sync.write(png);

@@ -3,7 +3,7 @@ import { cardShadow } from '../constants/tokens';
 import Touchable from './Touchable';
 
 /** A raised surface. With `onPress` and `label` it is a button. */
-const Card = ({ className = 'p-5', ...props }) => {
+const Card = ({ className, ...props }) => {
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface

@@ -7,11 +7,3 @@ export const TINTS = {
   dusk: 'bg-dusk-tint',
   danger: 'bg-danger-tint',
 };
-
-export const AREA_TONES = {
-  neck: 'leaf',
-  shoulders: 'coin',
-  posture: 'water',
-  rest: 'dusk',
-  habit: 'petal',
-};

@@ -4,6 +4,7 @@ import {
   SensorTypes,
   setUpdateIntervalForType,
 } from 'react-native-sensors';
+import { angleOf } from '../utils/numbers';
 
 // The library's default of 0 is a rate that Android 12 and later refuse.
 const SAMPLE_MS = 50;
@@ -12,8 +13,7 @@ const SAMPLE_MS = 50;
 const UPWARD = Platform.OS === 'ios' ? -1 : 1;
 
 // The angle wraps where the phone is upside down, far from the target band.
-const pitchOf = ({ y, z }) =>
-  90 - (Math.atan2(z * UPWARD, y * UPWARD) * 180) / Math.PI;
+const pitchOf = ({ y, z }) => 90 - angleOf(z * UPWARD, y * UPWARD);
 
 export const pitch = {
   /** Reports degrees, 0 flat and 90 upright, until the result is called. */

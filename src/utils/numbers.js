@@ -14,6 +14,9 @@ export const sinDeg = degrees => Math.sin((degrees * Math.PI) / 180);
 
 export const cosDeg = degrees => Math.cos((degrees * Math.PI) / 180);
 
+export const angleOf = (across, along) =>
+  (Math.atan2(across, along) * 180) / Math.PI;
+
 export const sum = values => values.reduce((total, value) => total + value, 0);
 
 export const range = length => Array.from({ length }, (_, index) => index);

@@ -1,3 +1,5 @@
+import { inks } from '../../constants/tokens';
+
 /** The paint box for outfits, keepsakes and medals. */
 export const paints = {
   red: '#E8645A',
@@ -6,7 +8,7 @@ export const paints = {
   yellow: '#FFD45E',
   butter: '#FFEDB0',
   lime: '#BFE38A',
-  green: '#6FCF85',
+  green: inks.foliage,
   pine: '#3F9463',
   aqua: '#8FDCD6',
   sky: '#8CC4EE',

@@ -1,5 +1,7 @@
 'worklet';
 
+import { cosDeg, sinDeg } from '../../utils/numbers';
+
 /* Builders of SVG path data. A point is [x, y], with y growing downward. */
 
 const short = value => Math.round(value * 100) / 100;
@@ -9,9 +11,15 @@ const pair = (x, y) => `${short(x)} ${short(y)}`;
 /** Draws nothing, for a layer that is hidden in this frame. */
 export const NO_PATH = 'M0 0';
 
+/** The point `radius` from (x, y), `degrees` clockwise from the top. */
+export const pointAround = (x, y, radius, degrees) => [
+  x + radius * sinDeg(degrees),
+  y - radius * cosDeg(degrees),
+];
+
 export const ellipse = (x, y, radiusX, radiusY, degrees = 0) => {
-  const dx = radiusX * Math.cos((degrees * Math.PI) / 180);
-  const dy = radiusX * Math.sin((degrees * Math.PI) / 180);
+  const dx = radiusX * cosDeg(degrees);
+  const dy = radiusX * sinDeg(degrees);
   const start = pair(x - dx, y - dy);
   const arc = `A${pair(radiusX, radiusY)} ${short(degrees)} 0 1 `;
   return `M${start}${arc}${pair(x + dx, y + dy)}${arc}${start}Z`;

@@ -1,13 +1,14 @@
 import { inks } from '../../constants/tokens';
+import { paints } from './paints';
 import { circle, dots, ellipse } from './paths';
 import { outlined, placed, pointsAround } from './shapes';
 
 /** A leaf growing from (x, y). At 0 degrees it points right. */
-export const leaf = (x, y, degrees, scale = 1, fill = inks.foliage) =>
+export const leaf = (x, y, degrees, scale = 1) =>
   placed({ x, y, degrees, scale }, [
     outlined(
       'M0 0C6-11 21-11 29 0C21 10 6 10 0 0Z',
-      fill,
+      inks.foliage,
       2.8 / scale,
       inks.stem,
     ),
@@ -18,16 +19,16 @@ export const leafPair = (x, y, degrees, scale) => [
   leaf(x, y, 180 + degrees, scale),
 ];
 
-/** Round petals about (x, y), as one path. */
-export const petalRing = (x, y, radius, count = 5) =>
-  dots(radius * 0.42, pointsAround(x, y, count, radius * 0.6));
+/** Five round petals about (x, y), as one path. */
+export const petalRing = (x, y, radius) =>
+  dots(radius * 0.42, pointsAround(x, y, 5, radius * 0.6));
 
 /** An outlined flower about (0, 0). `fills` colour its petals in turn. */
 export const blossom = ({
   radius,
   fills,
   count = 5,
-  heart = '#FFD45E',
+  heart = paints.yellow,
   line = inks.line,
   lineWidth = 2.5,
 }) => {

@@ -1,6 +1,6 @@
 import { inks } from '../../constants/tokens';
 import { cosDeg, range, sinDeg } from '../../utils/numbers';
-import { polygon } from './paths';
+import { pointAround, polygon } from './paths';
 
 /*
  * Every picture is a list of shapes: plain data, so that the app, the tests and
@@ -43,11 +43,9 @@ export const placed = (
 
 /** Points around (x, y), clockwise from the top, taking the radii in turn. */
 export const pointsAround = (x, y, count, ...radii) =>
-  range(count).map(index => {
-    const radius = radii[index % radii.length];
-    const degrees = (360 * index) / count;
-    return [x + radius * sinDeg(degrees), y - radius * cosDeg(degrees)];
-  });
+  range(count).map(index =>
+    pointAround(x, y, radii[index % radii.length], (360 * index) / count),
+  );
 
 export const star = (x, y, radius, points = 5) =>
   polygon(pointsAround(x, y, points * 2, radius, radius * points * 0.09));

@@ -1,8 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { paints } from './paints';
 import { blossom, leaf, leafPair } from './plants';
 import { outlined, placed, stroked } from './shapes';
 
-const PETAL = '#FFB3C2';
+const PETAL = paints.pink;
 const PETAL_LINE = '#B5516A';
 
 const stem = height =>

@@ -1,9 +1,9 @@
 'worklet';
 
 import { inks } from '../../constants/tokens';
-import { cosDeg, easeInOut, range, shareOf, sinDeg } from '../../utils/numbers';
+import { easeInOut, range, shareOf } from '../../utils/numbers';
 import { paints } from '../art/paints';
-import { circle, ellipse, NO_PATH, polyline } from '../art/paths';
+import { circle, ellipse, NO_PATH, pointAround, polyline } from '../art/paths';
 
 export const BURST_SEC = 3;
 
@@ -20,10 +20,8 @@ export const confettiLayers = [
   { part: 'veil', fill: inks.cream },
 ];
 
-const outward = (degrees, distance) => [
-  distance * sinDeg(degrees),
-  CENTRE_Y - distance * cosDeg(degrees),
-];
+const outward = (degrees, distance) =>
+  pointAround(0, CENTRE_Y, distance, degrees);
 
 const raysPath = (radius, spin) =>
   range(16)

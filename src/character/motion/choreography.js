@@ -1,4 +1,5 @@
-import { cosDeg, mix, range, sinDeg } from '../../utils/numbers';
+import { mix, range } from '../../utils/numbers';
+import { pointAround } from '../art/paths';
 import { poseOf } from '../rig/pose';
 import { skeletonOf } from '../rig/skeleton';
 import { between, onScreen } from '../rig/space';
@@ -14,8 +15,7 @@ const ARROW_POINTS = 16;
 const arrowPointAt = ({ arc, path }, share) => {
   if (arc) {
     const [x, y, radius, from, to] = arc;
-    const degrees = mix(from, to, share);
-    return [x + radius * sinDeg(degrees), y - radius * cosDeg(degrees)];
+    return pointAround(x, y, radius, mix(from, to, share));
   }
   const [from, next, last] = path;
   const along = between(from, next, share);

@@ -1,8 +1,8 @@
 'worklet';
 
-import { cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
+import { angleOf, cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
 import { bend, circle, ellipse, NO_PATH, polyline } from '../art/paths';
-import { angleOf, matrixAt, onScreen, slantOf } from './space';
+import { matrixAt, onScreen, slantOf } from './space';
 
 /** The head is drawn with these radii, then scaled onto the body. */
 export const HEAD_RADII = [59, 48];

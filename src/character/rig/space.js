@@ -1,6 +1,6 @@
 'worklet';
 
-import { cosDeg, mix, sinDeg } from '../../utils/numbers';
+import { angleOf, cosDeg, mix, sinDeg } from '../../utils/numbers';
 
 /*
  * The rig lives in three dimensions: x to the screen's right, y up from the
@@ -55,9 +55,6 @@ export const between = (from, to, share) =>
   from.map((value, axis) => mix(value, to[axis], share));
 
 export const onScreen = point => [point[0], point[2] * VIEW_SLOPE - point[1]];
-
-export const angleOf = (across, along) =>
-  (Math.atan2(across, along) * 180) / Math.PI;
 
 /** How far a frame leans clockwise on screen, in degrees. */
 export const slantOf = frame => angleOf(frame.up[0], frame.up[1]);

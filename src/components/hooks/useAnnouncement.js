@@ -5,8 +5,6 @@ import { useDevice } from '../../context/AppContext';
 export const useAnnouncement = text => {
   const { screenReader } = useDevice();
   useEffect(() => {
-    if (text) {
-      screenReader.announce(text);
-    }
+    screenReader.announce(text);
   }, [screenReader, text]);
 };

@@ -1,10 +1,18 @@
 import { View } from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
-import { AREA_TONES, TINTS } from '../../../components/tints';
+import { TINTS } from '../../../components/tints';
 import { icons } from '../../../constants/icons';
 import { useIsTextLarge } from '../../../context/theme';
 import MoveThumbnail from './MoveThumbnail';
+
+const AREA_TONES = {
+  neck: 'leaf',
+  shoulders: 'coin',
+  posture: 'water',
+  rest: 'dusk',
+  habit: 'petal',
+};
 
 const MoveCard = ({ routine, children, ...card }) => {
   const isStacked = useIsTextLarge();

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { circle, roundedRect } from '../../../character/art/paths';
+import { circle, pointAround, roundedRect } from '../../../character/art/paths';
 import { filled, placed, stroked } from '../../../character/art/shapes';
 import Canvas from '../../../character/Canvas';
 import LiveShapes from '../../../character/LiveShapes';
@@ -10,7 +10,7 @@ import { inks } from '../../../constants/tokens';
 import { eyeLevel } from '../../../constants/wording/care';
 import { usePalette } from '../../../context/theme';
 import { BAND } from '../../../rules/eyeLevel';
-import { clamp, cosDeg, sinDeg } from '../../../utils/numbers';
+import { clamp } from '../../../utils/numbers';
 
 const BOX = [-88, -88, 176, 98];
 const RADIUS = 78;
@@ -21,8 +21,7 @@ const POINTERS = {
   high: [placed({ x: 44, degrees: 180 }, ARROW)],
 };
 
-const rimAt = degrees =>
-  `${RADIUS * cosDeg(degrees)} ${-RADIUS * sinDeg(degrees)}`;
+const rimAt = degrees => pointAround(0, 0, RADIUS, 90 - degrees).join(' ');
 
 const rim = (from, to) =>
   `M${rimAt(from)}A${RADIUS} ${RADIUS} 0 0 0 ${rimAt(to)}`;
