@@ -1,12 +1,6 @@
-const BENEATH_COMPONENTS = [
-  'character',
-  'context',
-  'store',
-  'rules',
-  'content',
-  'constants',
-  'utils',
-];
+const PICTURES = ['scenery', 'character', 'drawing'];
+const BASICS = ['constants', 'utils'];
+const STATE = ['context', 'store', 'rules', 'content'];
 
 // What each folder of src/ may import from the others.
 const MAY_IMPORT = {
@@ -15,12 +9,16 @@ const MAY_IMPORT = {
   content: ['utils'],
   rules: ['content', 'utils'],
   store: ['rules', 'content', 'utils'],
-  device: ['rules', 'constants', 'utils'],
+  device: ['rules', ...BASICS],
   context: ['store', 'constants'],
-  character: ['constants', 'utils'],
-  components: BENEATH_COMPONENTS,
-  screens: ['components', ...BENEATH_COMPONENTS],
-  stacks: ['screens', 'context', 'content', 'constants'],
+  hooks: [...STATE, ...BASICS],
+  drawing: ['constants/tokens.js', 'utils'],
+  character: ['drawing', 'content', ...BASICS],
+  scenery: ['character', 'drawing', 'content', ...BASICS],
+  'components/ui': ['hooks', 'context', ...BASICS],
+  components: ['hooks', ...PICTURES, ...STATE, ...BASICS],
+  screens: ['components', 'hooks', ...PICTURES, ...STATE, ...BASICS],
+  stacks: ['screens', 'components/ui', 'context', 'content', 'constants'],
 };
 
 const AREAS = require('node:fs').readdirSync(`${__dirname}/src/screens`);
@@ -111,7 +109,9 @@ module.exports = {
       rules: { 'no-restricted-imports': ['error', ...HEAVY_ROOTS] },
     },
     {
-      files: ['src/{rules,content,utils,store,character}/**/*.js'],
+      files: [
+        'src/{rules,content,utils,store,drawing,character,scenery}/**/*.js',
+      ],
       rules: {
         'no-restricted-imports': [
           'error',

@@ -1,4 +1,4 @@
-import Picture from '../../src/character/Picture';
+import Picture from '../../src/drawing/Picture';
 import { sheets } from './sheets';
 
 const Gallery = () =>

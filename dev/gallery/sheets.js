@@ -1,13 +1,10 @@
-import { MEDAL_BOX, medalShapes } from '../../src/character/art/medals';
+import { MEDAL_BOX, medalShapes } from '../../src/scenery/medals';
 import { moveBox, portraitBox } from '../../src/character/framing';
 import { choreograph, FACING } from '../../src/character/motion/choreography';
-import { moves } from '../../src/character/motion/moves';
-import { MOTIF_BOX, motifs } from '../../src/character/motifs';
+import { moves } from '../../src/content/moves';
+import { MOTIF_BOX, motifs } from '../../src/scenery/motifs';
 import { poseOf } from '../../src/character/rig/pose';
-import {
-  WIDGET_BOX,
-  widgetShapes,
-} from '../../src/character/scenery/widgetScene';
+import { WIDGET_BOX, widgetShapes } from '../../src/scenery/widgetScene';
 import { actShapes, figureShapes } from '../../src/character/stills';
 import { badges } from '../../src/content/badges';
 import { items } from '../../src/content/items';

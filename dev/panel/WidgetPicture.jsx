@@ -1,9 +1,6 @@
-import Picture from '../../src/character/Picture';
-import { skyGradient } from '../../src/character/scenery/sky';
-import {
-  WIDGET_BOX,
-  widgetShapes,
-} from '../../src/character/scenery/widgetScene';
+import Picture from '../../src/drawing/Picture';
+import { skyGradient } from '../../src/scenery/sky';
+import { WIDGET_BOX, widgetShapes } from '../../src/scenery/widgetScene';
 import { home } from '../../src/constants/wording/care';
 
 const WidgetPicture = ({ snapshot: { neckStage, streak }, onTap }) => (

@@ -1,19 +1,12 @@
 const { PNG } = require('pngjs');
-const { circle } = require('../../src/character/art/paths');
-const {
-  filled,
-  placed,
-  silhouette,
-} = require('../../src/character/art/shapes');
-const { sprouts } = require('../../src/character/art/sprouts');
+const { circle } = require('../../src/drawing/paths');
+const { filled, placed, silhouette } = require('../../src/drawing/shapes');
+const { sprouts } = require('../../src/character/sprouts');
 const { closeUpBox } = require('../../src/character/framing');
 const { WAVING } = require('../../src/character/motion/moods');
 const { poseOf } = require('../../src/character/rig/pose');
-const { skyGradient } = require('../../src/character/scenery/sky');
-const {
-  WIDGET_BOX,
-  widgetShapes,
-} = require('../../src/character/scenery/widgetScene');
+const { skyGradient } = require('../../src/scenery/sky');
+const { WIDGET_BOX, widgetShapes } = require('../../src/scenery/widgetScene');
 const { figureShapes } = require('../../src/character/stills');
 const { inks } = require('../../src/constants/tokens');
 const { shareOf } = require('../../src/utils/numbers');

@@ -6,10 +6,10 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import LiveShapes from '../drawing/LiveShapes';
 import { guideLayers, layersOf } from './layers';
-import LiveShapes from './LiveShapes';
 import { alive } from './motion/moods';
-import { guidesAt, poseAt } from './motion/performance';
+import { guidesAt, poseAt } from './motion/timeline';
 import { geometryOf } from './rig/geometry';
 import { groundLayerOf } from './stills';
 

@@ -8,8 +8,8 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import LiveShapes from '../drawing/LiveShapes';
 import { layersOf, shadowLayer } from './layers';
-import LiveShapes from './LiveShapes';
 import { alive, IDLE_LOOP_SEC } from './motion/moods';
 import { geometryOf } from './rig/geometry';
 import { blended } from './rig/pose';

@@ -1,7 +1,7 @@
-import { sprouts } from './art/sprouts';
 import { UPRIGHT } from './motion/moods';
 import { HEAD_RADII, HEAD_SCALE } from './rig/head';
 import { skeletonOf } from './rig/skeleton';
+import { sprouts } from './sprouts';
 
 /* Boxes around めぶまる, who stands on (0, 0) and is taller at each stage. */
 

@@ -1,11 +1,11 @@
 import { inks } from '../constants/tokens';
-import { paints } from './art/paints';
-import { circle, ellipse, NO_PATH, roundedRect } from './art/paths';
-import { filled, outlined, stroked } from './art/shapes';
-import { sprouts } from './art/sprouts';
+import { paints } from '../drawing/paints';
+import { circle, ellipse, NO_PATH, roundedRect } from '../drawing/paths';
+import { filled, outlined, stroked } from '../drawing/shapes';
 import { bodyColors } from './outfits/colors';
 import { glasses } from './outfits/glasses';
 import { scarves } from './outfits/scarves';
+import { sprouts } from './sprouts';
 
 const LINE_WIDTH = 3.4;
 const SIDES = ['right', 'left'];

@@ -1,9 +1,9 @@
-import { moveProps } from './art/moveProps';
-import { NO_PATH } from './art/paths';
+import { NO_PATH } from '../drawing/paths';
 import { closeUpBox } from './framing';
 import { guideLayers, layersOf, seatLayer, shadowLayer } from './layers';
 import { UPRIGHT } from './motion/moods';
-import { guidesAt, poseAt } from './motion/performance';
+import { moveProps } from './motion/moveProps';
+import { guidesAt, poseAt } from './motion/timeline';
 import { geometryOf } from './rig/geometry';
 
 const posed = (layers, geometry) =>

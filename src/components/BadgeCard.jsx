@@ -1,14 +1,11 @@
 import { Text, useWindowDimensions, View } from 'react-native';
-import Picture from '../character/Picture';
-import {
-  BADGE_SCENE_BOX,
-  badgeSceneShapes,
-} from '../character/scenery/badgeScene';
-import { skyGradient } from '../character/scenery/sky';
 import { fonts, palettes } from '../constants/tokens';
 import { badgeWords } from '../constants/wording/collection';
 import { common, dates } from '../constants/wording/common';
 import { useLook } from '../context/useLook';
+import Picture from '../drawing/Picture';
+import { BADGE_SCENE_BOX, badgeSceneShapes } from '../scenery/badgeScene';
+import { skyGradient } from '../scenery/sky';
 import Gradient from './Gradient';
 import { useEarnedDate } from './hooks/useEarnedDate';
 import Labelled from './Labelled';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { silhouette } from '../character/art/shapes';
-import { MOTIF_BOX, motifs } from '../character/motifs';
-import Picture from '../character/Picture';
 import { palettes } from '../constants/tokens';
+import Picture from '../drawing/Picture';
+import { silhouette } from '../drawing/shapes';
+import { MOTIF_BOX, motifs } from '../scenery/motifs';
 
 // The brown line needs a light ground, in dark mode too.
 const { leafTint, inkMuted } = palettes.light;

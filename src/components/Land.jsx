@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Canvas from '../character/Canvas';
-import Picture from '../character/Picture';
-import { landShapes } from '../character/scenery/land';
 import { useScheme } from '../context/theme';
+import Canvas from '../drawing/Canvas';
+import Picture from '../drawing/Picture';
+import { landShapes } from '../scenery/land';
 
 /**
  * Fills its parent with the hills and any `scenery`. What moves goes in as

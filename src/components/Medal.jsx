@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { MEDAL_BOX, medalShapes } from '../character/art/medals';
-import { silhouette } from '../character/art/shapes';
-import Picture from '../character/Picture';
 import { usePalette } from '../context/theme';
+import Picture from '../drawing/Picture';
+import { silhouette } from '../drawing/shapes';
+import { MEDAL_BOX, medalShapes } from '../scenery/medals';
 
 const Medal = ({ badge, size, isLocked }) => {
   const palette = usePalette();

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Picture from '../character/Picture';
-import { SKY_BOX, skyGradient, skyShapes } from '../character/scenery/sky';
 import { useScheme } from '../context/theme';
+import Picture from '../drawing/Picture';
+import { SKY_BOX, skyGradient, skyShapes } from '../scenery/sky';
 import Gradient from './Gradient';
 
 /** Fills its parent with the sky of a stage. */

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { grass } from '../character/scenery/land';
 import { useScheme } from '../context/theme';
+import { grass } from '../scenery/land';
 import Sky from './Sky';
 
 /** The top of Home and Result: sky behind the status bar, content below it. */

@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { paints } from '../../src/character/art/paints';
+import { paints } from '../../src/drawing/paints';
 import { bodyColors } from '../../src/character/outfits/colors';
 import { palettes } from '../../src/constants/tokens';
 import { doDailyMinute, expect, sharedImage, test } from './app';

@@ -1,14 +1,14 @@
 import { PNG } from 'pngjs';
 import { liveThrough } from '../../dev/samples';
 import { renderShapes } from '../../scripts/art/renderShapes';
-import { NO_PATH } from '../../src/character/art/paths';
+import { NO_PATH } from '../../src/drawing/paths';
 import { gardenBox, moveBox, portraitBox } from '../../src/character/framing';
 import { choreograph, FACING } from '../../src/character/motion/choreography';
 import { RESTING } from '../../src/character/motion/moods';
-import { moves } from '../../src/character/motion/moves';
-import { guidesAt } from '../../src/character/motion/performance';
+import { moves } from '../../src/content/moves';
+import { guidesAt } from '../../src/character/motion/timeline';
 import { poseOf } from '../../src/character/rig/pose';
-import { gardenShapes } from '../../src/character/scenery/garden';
+import { gardenShapes } from '../../src/scenery/garden';
 import { actShapes, figureShapes } from '../../src/character/stills';
 import { items } from '../../src/content/items';
 import { keepsakesUpTo } from '../../src/content/keepsakes';

@@ -1,6 +1,6 @@
 import { choreograph } from '../../src/character/motion/choreography';
-import { moves } from '../../src/character/motion/moves';
-import { poseAt } from '../../src/character/motion/performance';
+import { moves } from '../../src/content/moves';
+import { poseAt } from '../../src/character/motion/timeline';
 import { HEAD_RADII, HEAD_SCALE } from '../../src/character/rig/head';
 import { poseOf } from '../../src/character/rig/pose';
 import { skeletonOf } from '../../src/character/rig/skeleton';

@@ -1,8 +1,8 @@
 import vm from 'node:vm';
-import { burstAt } from '../../src/character/motion/burst';
+import { burstAt } from '../../src/scenery/burst';
 import { choreograph } from '../../src/character/motion/choreography';
 import { alive, CHEERING, RESTING } from '../../src/character/motion/moods';
-import { guidesAt, poseAt } from '../../src/character/motion/performance';
+import { guidesAt, poseAt } from '../../src/character/motion/timeline';
 import { geometryOf } from '../../src/character/rig/geometry';
 import { routineById } from '../../src/content/routines';
 import { gazeAt } from '../../src/rules/eyeLevel';

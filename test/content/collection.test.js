@@ -1,5 +1,5 @@
 import { liveThrough } from '../../dev/samples';
-import { motifs } from '../../src/character/motifs';
+import { motifs } from '../../src/scenery/motifs';
 import { bodyColors } from '../../src/character/outfits/colors';
 import { glasses } from '../../src/character/outfits/glasses';
 import { scarves } from '../../src/character/outfits/scarves';

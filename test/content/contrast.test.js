@@ -1,4 +1,4 @@
-import { skyGradient } from '../../src/character/scenery/sky';
+import { skyGradient } from '../../src/scenery/sky';
 import { palettes } from '../../src/constants/tokens';
 import { range, sum } from '../../src/utils/numbers';
 

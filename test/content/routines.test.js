@@ -1,4 +1,4 @@
-import { moves } from '../../src/character/motion/moves';
+import { moves } from '../../src/content/moves';
 import {
   categories,
   routineById,

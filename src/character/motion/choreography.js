@@ -1,9 +1,9 @@
+import { moves } from '../../content/moves';
+import { pointAround } from '../../drawing/paths';
 import { mix, range } from '../../utils/numbers';
-import { pointAround } from '../art/paths';
 import { poseOf } from '../rig/pose';
 import { skeletonOf } from '../rig/skeleton';
 import { between, onScreen } from '../rig/space';
-import { moves } from './moves';
 
 export const FACING = { front: 0, side: 80, back: 180 };
 const TURN_SEC = 0.9;
@@ -56,7 +56,7 @@ const timingOf = (move, readySec, endSec) => {
   };
 };
 
-/** Lays a routine's steps out in time, as acts for `performance.js` to play. */
+/** Lays a routine's steps out in time, as acts for `timeline.js` to play. */
 export const choreograph = ({ steps, stance }, stage) => {
   const acts = [];
   for (const step of steps) {

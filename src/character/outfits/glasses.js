@@ -1,7 +1,13 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle, ellipse, polygon, roundedRect } from '../art/paths';
-import { filled, outlined, placed, pointsAround, stroked } from '../art/shapes';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, polygon, roundedRect } from '../../drawing/paths';
+import {
+  filled,
+  outlined,
+  placed,
+  pointsAround,
+  stroked,
+} from '../../drawing/shapes';
 import { EYE_SPREAD } from '../rig/head';
 
 /** A pair from one right-hand `lens`, drawn about the eye. */

@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle } from '../art/paths';
-import { blossom, leaf } from '../art/plants';
-import { filled, outlined, placed, star, stroked } from '../art/shapes';
-import { puffs, specks } from '../motifs/pen';
+import { paints } from '../../drawing/paints';
+import { circle } from '../../drawing/paths';
+import { puffs, specks } from '../../drawing/pen';
+import { blossom, leaf } from '../../drawing/plants';
+import { filled, outlined, placed, star, stroked } from '../../drawing/shapes';
 
 const BAND = 'M-28-7Q0 1 28-7Q34 0 30 8Q0 18-30 8Q-34 0-28-7Z';
 const THIN_BAND = 'M-24-3Q0 5 24-3Q28 1 27 5Q0 14-27 5Q-28 1-24-3Z';

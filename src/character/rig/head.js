@@ -1,8 +1,9 @@
 'worklet';
 
+import { matrixAt } from '../../drawing/matrices';
+import { bend, circle, ellipse, NO_PATH, polyline } from '../../drawing/paths';
 import { angleOf, cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
-import { bend, circle, ellipse, NO_PATH, polyline } from '../art/paths';
-import { matrixAt, onScreen, slantOf } from './space';
+import { onScreen, slantOf } from './space';
 
 /** The head is drawn with these radii, then scaled onto the body. */
 export const HEAD_RADII = [59, 48];

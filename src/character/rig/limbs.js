@@ -1,8 +1,9 @@
 'worklet';
 
+import { matrixAt } from '../../drawing/matrices';
+import { circle, curve, NO_PATH } from '../../drawing/paths';
 import { clamp, cosDeg, sinDeg } from '../../utils/numbers';
-import { circle, curve, NO_PATH } from '../art/paths';
-import { between, matrixAt, onScreen } from './space';
+import { between, onScreen } from './space';
 
 const SHOULDER = 12;
 const ELBOW = 10.5;

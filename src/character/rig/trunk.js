@@ -1,9 +1,10 @@
 'worklet';
 
+import { matrixAt } from '../../drawing/matrices';
+import { bend, blob, circle, ellipse, NO_PATH } from '../../drawing/paths';
 import { cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
-import { bend, blob, circle, ellipse, NO_PATH } from '../art/paths';
 import { SEAT_BEHIND } from './skeleton';
-import { matrixAt, moved, onScreen, pointIn, slantOf } from './space';
+import { moved, onScreen, pointIn, slantOf } from './space';
 
 /** The left and right ends, on screen, of an oval slice through the body. */
 const edgesOf = (frame, width, depth) => {

@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { thumbnailBox } from '../../../character/framing';
 import { choreograph } from '../../../character/motion/choreography';
-import Picture from '../../../character/Picture';
 import { actShapes } from '../../../character/stills';
 import { useLook } from '../../../context/useLook';
+import Picture from '../../../drawing/Picture';
 
 /** A still of the first move of `routine`. */
 const MoveThumbnail = ({ routine, className }) => {

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { circle, pointAround, roundedRect } from '../../../character/art/paths';
-import { filled, placed, stroked } from '../../../character/art/shapes';
-import Canvas from '../../../character/Canvas';
-import LiveShapes from '../../../character/LiveShapes';
-import { matrixAt } from '../../../character/rig/space';
 import Labelled from '../../../components/Labelled';
 import { inks } from '../../../constants/tokens';
 import { eyeLevel } from '../../../constants/wording/care';
 import { usePalette } from '../../../context/theme';
+import Canvas from '../../../drawing/Canvas';
+import LiveShapes from '../../../drawing/LiveShapes';
+import { matrixAt } from '../../../drawing/matrices';
+import { circle, pointAround, roundedRect } from '../../../drawing/paths';
+import { filled, placed, stroked } from '../../../drawing/shapes';
 import { BAND } from '../../../rules/eyeLevel';
 import { clamp } from '../../../utils/numbers';
 

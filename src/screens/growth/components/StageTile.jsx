@@ -1,9 +1,6 @@
 import { View } from 'react-native';
 import { portraitBox } from '../../../character/framing';
 import { RESTING } from '../../../character/motion/moods';
-import Picture from '../../../character/Picture';
-import { landShapes } from '../../../character/scenery/land';
-import { skyGradient } from '../../../character/scenery/sky';
 import { figureShapes } from '../../../character/stills';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -11,7 +8,10 @@ import Gradient from '../../../components/Gradient';
 import { growth } from '../../../constants/wording/collection';
 import { useScheme } from '../../../context/theme';
 import { useLook } from '../../../context/useLook';
+import Picture from '../../../drawing/Picture';
 import { firstLevelOf, STAGE_COUNT } from '../../../rules/growth';
+import { landShapes } from '../../../scenery/land';
+import { skyGradient } from '../../../scenery/sky';
 
 const StageTile = ({ stage }) => {
   const look = useLook();

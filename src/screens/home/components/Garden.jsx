@@ -9,7 +9,6 @@ import {
 import { gardenBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
 import { CHEERING, RESTING } from '../../../character/motion/moods';
-import { gardenShapes } from '../../../character/scenery/garden';
 import { useIsLive } from '../../../components/hooks/useIsLive';
 import { useIsPainted } from '../../../components/hooks/useIsPainted';
 import Land from '../../../components/Land';
@@ -20,6 +19,7 @@ import { keepsakesUpTo } from '../../../content/keepsakes';
 import { useSelected } from '../../../context/AppContext';
 import { useScheme } from '../../../context/theme';
 import { useLook } from '../../../context/useLook';
+import { gardenShapes } from '../../../scenery/garden';
 import { useSpeech } from '../useSpeech';
 import SpeechBubble from './SpeechBubble';
 import TopBar from './TopBar';

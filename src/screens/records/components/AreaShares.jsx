@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { paints } from '../../../character/art/paints';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Section from '../../../components/Section';
 import { recordWords } from '../../../constants/wording/collection';
 import { categoryById, routineById } from '../../../content/routines';
+import { paints } from '../../../drawing/paints';
 import { countBy } from '../../../utils/lists';
 
 const COLORS = {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import Picture from '../../../character/Picture';
-import { flowerHead } from '../../../character/scenery/garden';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
+import Picture from '../../../drawing/Picture';
+import { flowerHead } from '../../../scenery/garden';
 
 const HEAD_BOX = [-12, -12, 24, 24];
 

@@ -1,11 +1,11 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import LiveShapes from '../../../character/LiveShapes';
+import LiveShapes from '../../../drawing/LiveShapes';
 import {
   BURST_SEC,
   burstAt,
   confettiLayers,
   haloLayers,
-} from '../../../character/motion/burst';
+} from '../../../scenery/burst';
 import { useReveal } from '../useReveal';
 
 /** Light behind its children and confetti in front of them. */

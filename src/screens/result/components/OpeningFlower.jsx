@@ -1,12 +1,8 @@
 import { Easing, useDerivedValue } from 'react-native-reanimated';
-import Canvas from '../../../character/Canvas';
-import LiveShapes from '../../../character/LiveShapes';
-import { matrixAt } from '../../../character/rig/space';
-import {
-  FLOWER_BOX,
-  flowerHead,
-  flowerStem,
-} from '../../../character/scenery/garden';
+import Canvas from '../../../drawing/Canvas';
+import LiveShapes from '../../../drawing/LiveShapes';
+import { matrixAt } from '../../../drawing/matrices';
+import { FLOWER_BOX, flowerHead, flowerStem } from '../../../scenery/garden';
 import { mix } from '../../../utils/numbers';
 import { useReveal } from '../useReveal';
 

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { itemStill } from '../../../character/stills';
-import Picture from '../../../character/Picture';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Phrases from '../../../components/Phrases';
 import { icons } from '../../../constants/icons';
 import { wardrobe } from '../../../constants/wording/collection';
+import Picture from '../../../drawing/Picture';
 
 const STATUS_TONES = {
   worn: 'leaf',

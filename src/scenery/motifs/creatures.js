@@ -1,8 +1,8 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle, ellipse, polygon } from '../art/paths';
-import { filled, placed, pointsAround } from '../art/shapes';
-import { eyes, line, puffs, solid, specks } from './pen';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, polygon } from '../../drawing/paths';
+import { eyes, line, puffs, solid, specks } from '../../drawing/pen';
+import { filled, placed, pointsAround } from '../../drawing/shapes';
 
 const wing = [
   solid('M1 2C14 0 23 10 16 17C10 22 2 14 1 2Z', paints.pink),

@@ -1,11 +1,11 @@
-import { inks } from '../../constants/tokens';
-import { clamp, range } from '../../utils/numbers';
-import { paints } from '../art/paints';
-import { circle, dots, ellipse } from '../art/paths';
-import { petalRing } from '../art/plants';
-import { filled, outlined, placed, star, stroked } from '../art/shapes';
-import { motifs } from '../motifs';
+import { inks } from '../constants/tokens';
+import { paints } from '../drawing/paints';
+import { circle, dots, ellipse } from '../drawing/paths';
+import { petalRing } from '../drawing/plants';
+import { filled, outlined, placed, star, stroked } from '../drawing/shapes';
+import { clamp, range } from '../utils/numbers';
 import { farHillAt, grass } from './land';
+import { motifs } from './motifs';
 
 /*
  * One flower for each day of care. The newest stand along the front. Each new

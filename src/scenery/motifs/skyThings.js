@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle, ellipse, polyline, roundedRect } from '../art/paths';
-import { leaf } from '../art/plants';
-import { filled, pointsAround, star } from '../art/shapes';
-import { eyes, line, puffs, solid, specks } from './pen';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, polyline, roundedRect } from '../../drawing/paths';
+import { eyes, line, puffs, solid, specks } from '../../drawing/pen';
+import { leaf } from '../../drawing/plants';
+import { filled, pointsAround, star } from '../../drawing/shapes';
 
 export const raysPath = (count, inner, outer) => {
   const tips = pointsAround(0, 0, count, outer);

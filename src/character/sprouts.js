@@ -1,7 +1,7 @@
-import { inks } from '../../constants/tokens';
-import { paints } from './paints';
-import { blossom, leaf, leafPair } from './plants';
-import { outlined, placed, stroked } from './shapes';
+import { inks } from '../constants/tokens';
+import { paints } from '../drawing/paints';
+import { blossom, leaf, leafPair } from '../drawing/plants';
+import { outlined, placed, stroked } from '../drawing/shapes';
 
 const PETAL = paints.pink;
 const PETAL_LINE = '#B5516A';

@@ -1,7 +1,7 @@
 'worklet';
 
+import { NO_PATH, polygon, polyline } from '../../drawing/paths';
 import { clamp, easeInOut, mix, shareOf } from '../../utils/numbers';
-import { NO_PATH, polygon, polyline } from '../art/paths';
 import { blended, layered, mirrored } from '../rig/pose';
 import { between } from '../rig/space';
 

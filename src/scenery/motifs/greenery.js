@@ -1,10 +1,10 @@
 import { inks } from '../../constants/tokens';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, polyline } from '../../drawing/paths';
+import { line, puffs, solid, specks } from '../../drawing/pen';
+import { blossom, leaf, leafPair } from '../../drawing/plants';
+import { placed, pointsAround, star } from '../../drawing/shapes';
 import { range } from '../../utils/numbers';
-import { paints } from '../art/paints';
-import { circle, ellipse, polyline } from '../art/paths';
-import { blossom, leaf, leafPair } from '../art/plants';
-import { placed, pointsAround, star } from '../art/shapes';
-import { line, puffs, solid, specks } from './pen';
 
 const stalk = top => line(`M0 23V${top}`, inks.stem, 3);
 const mound = solid('M-16 22Q0 6 16 22Z', paints.brown);

@@ -1,6 +1,6 @@
 'worklet';
 
-import { cosDeg, sinDeg } from '../../utils/numbers';
+import { cosDeg, sinDeg } from '../utils/numbers';
 
 /* Builders of SVG path data. A point is [x, y], with y growing downward. */
 

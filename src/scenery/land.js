@@ -1,7 +1,7 @@
-import { range } from '../../utils/numbers';
-import { paints } from '../art/paints';
-import { curve } from '../art/paths';
-import { filled, stroked } from '../art/shapes';
+import { paints } from '../drawing/paints';
+import { curve } from '../drawing/paths';
+import { filled, stroked } from '../drawing/shapes';
+import { range } from '../utils/numbers';
 
 const RAINBOW_STAGE = 5;
 

@@ -1,8 +1,8 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle, ellipse, roundedRect } from '../art/paths';
-import { placed } from '../art/shapes';
-import { line, solid, specks } from './pen';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, roundedRect } from '../../drawing/paths';
+import { line, solid, specks } from '../../drawing/pen';
+import { placed } from '../../drawing/shapes';
 
 const footprint = [
   solid(ellipse(0, 3, 7, 10), inks.wood),

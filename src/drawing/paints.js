@@ -1,4 +1,4 @@
-import { inks } from '../../constants/tokens';
+import { inks } from '../constants/tokens';
 
 /** The paint box for outfits, keepsakes and medals. */
 export const paints = {

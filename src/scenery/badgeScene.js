@@ -1,12 +1,12 @@
-import { inks } from '../../constants/tokens';
-import { medalShapes } from '../art/medals';
-import { circle, roundedRect } from '../art/paths';
-import { filled, placed, star } from '../art/shapes';
-import { shadowLayer } from '../layers';
-import { CHEERING } from '../motion/moods';
-import { figureShapes } from '../stills';
+import { shadowLayer } from '../character/layers';
+import { CHEERING } from '../character/motion/moods';
+import { figureShapes } from '../character/stills';
+import { inks } from '../constants/tokens';
+import { circle, roundedRect } from '../drawing/paths';
+import { filled, placed, star } from '../drawing/shapes';
 import { flowerHead, flowerStem } from './garden';
 import { landShapes } from './land';
+import { medalShapes } from './medals';
 
 export const BADGE_SCENE_BOX = [0, 0, 360, 360];
 

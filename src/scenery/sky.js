@@ -1,9 +1,9 @@
-import { inks } from '../../constants/tokens';
-import { range } from '../../utils/numbers';
-import { paints } from '../art/paints';
-import { circle } from '../art/paths';
-import { filled, placed, star, stroked } from '../art/shapes';
-import { raysPath } from '../motifs/skyThings';
+import { inks } from '../constants/tokens';
+import { paints } from '../drawing/paints';
+import { circle } from '../drawing/paths';
+import { filled, placed, star, stroked } from '../drawing/shapes';
+import { range } from '../utils/numbers';
+import { raysPath } from './motifs/skyThings';
 
 export const SKY_BOX = [0, 0, 390, 390];
 

@@ -1,7 +1,7 @@
 import { inks } from '../../constants/tokens';
-import { paints } from './paints';
-import { circle, ellipse } from './paths';
-import { filled, outlined, placed, stroked } from './shapes';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse } from '../../drawing/paths';
+import { filled, outlined, placed, stroked } from '../../drawing/shapes';
 
 const seed = (x, y, degrees) =>
   placed({ x, y, degrees }, [

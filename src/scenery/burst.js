@@ -1,9 +1,15 @@
 'worklet';
 
-import { inks } from '../../constants/tokens';
-import { easeInOut, range, shareOf } from '../../utils/numbers';
-import { paints } from '../art/paints';
-import { circle, ellipse, NO_PATH, pointAround, polyline } from '../art/paths';
+import { inks } from '../constants/tokens';
+import { paints } from '../drawing/paints';
+import {
+  circle,
+  ellipse,
+  NO_PATH,
+  pointAround,
+  polyline,
+} from '../drawing/paths';
+import { easeInOut, range, shareOf } from '../utils/numbers';
 
 export const BURST_SEC = 3;
 

@@ -1,6 +1,6 @@
-import { inks } from '../../constants/tokens';
-import { dots } from '../art/paths';
-import { filled, outlined, stroked } from '../art/shapes';
+import { inks } from '../constants/tokens';
+import { dots } from './paths';
+import { filled, outlined, stroked } from './shapes';
 
 const WIDTH = 2.2;
 

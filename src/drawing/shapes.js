@@ -1,5 +1,5 @@
-import { inks } from '../../constants/tokens';
-import { cosDeg, range, sinDeg } from '../../utils/numbers';
+import { inks } from '../constants/tokens';
+import { cosDeg, range, sinDeg } from '../utils/numbers';
 import { pointAround, polygon } from './paths';
 
 /*

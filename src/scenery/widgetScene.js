@@ -1,7 +1,7 @@
-import { placed } from '../art/shapes';
-import { shadowLayer } from '../layers';
-import { RESTING } from '../motion/moods';
-import { figureShapes } from '../stills';
+import { shadowLayer } from '../character/layers';
+import { RESTING } from '../character/motion/moods';
+import { figureShapes } from '../character/stills';
+import { placed } from '../drawing/shapes';
 import { landShapes } from './land';
 import { SKY_BOX, skyShapes } from './sky';
 

@@ -1,4 +1,4 @@
-import { inks } from '../../constants/tokens';
+import { inks } from '../constants/tokens';
 import { paints } from './paints';
 import { circle, dots, ellipse } from './paths';
 import { outlined, placed, pointsAround } from './shapes';

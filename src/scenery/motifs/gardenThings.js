@@ -1,8 +1,8 @@
 import { inks } from '../../constants/tokens';
-import { paints } from '../art/paints';
-import { circle, ellipse, roundedRect } from '../art/paths';
-import { filled, placed } from '../art/shapes';
-import { eyes, line, solid, specks } from './pen';
+import { paints } from '../../drawing/paints';
+import { circle, ellipse, roundedRect } from '../../drawing/paths';
+import { eyes, line, solid, specks } from '../../drawing/pen';
+import { filled, placed } from '../../drawing/shapes';
 
 const post = top => solid(roundedRect(-2, top, 4, 24 - top, 1), inks.wood);
 

@@ -1,7 +1,7 @@
-import { motifs } from '../motifs';
-import { paints } from './paints';
-import { blob, circle } from './paths';
-import { outlined, placed, pointsAround } from './shapes';
+import { paints } from '../drawing/paints';
+import { blob, circle } from '../drawing/paths';
+import { outlined, placed, pointsAround } from '../drawing/shapes';
+import { motifs } from './motifs';
 
 export const MEDAL_BOX = [-56, -52, 112, 112];
 
