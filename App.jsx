@@ -3,7 +3,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './global.css';
-import ErrorBoundary from './src/components/ErrorBoundary';
+import ErrorBoundary from './src/components/ui/ErrorBoundary';
 import { AppContext } from './src/context/AppContext';
 import { useScheme } from './src/context/theme';
 import Crash from './src/screens/trouble/Crash';

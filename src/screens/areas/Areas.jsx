@@ -1,8 +1,8 @@
-import AppText from '../../components/AppText';
-import Grid from '../../components/Grid';
-import Phrases from '../../components/Phrases';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import AppText from '../../components/ui/AppText';
+import Grid from '../../components/ui/Grid';
+import Phrases from '../../components/ui/Phrases';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { routes } from '../../constants/routes';
 import { areas } from '../../constants/wording/care';
 import { titles } from '../../constants/wording/common';

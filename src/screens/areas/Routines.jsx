@@ -1,5 +1,5 @@
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { routes } from '../../constants/routes';
 import { categoryById, routinesIn } from '../../content/routines';
 import RoutineCard from './components/RoutineCard';

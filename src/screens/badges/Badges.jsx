@@ -1,8 +1,8 @@
-import Grid from '../../components/Grid';
-import Note from '../../components/Note';
-import Pill from '../../components/Pill';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import Grid from '../../components/ui/Grid';
+import Note from '../../components/ui/Note';
+import Pill from '../../components/ui/Pill';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { icons } from '../../constants/icons';
 import { routes } from '../../constants/routes';
 import { badgeWords } from '../../constants/wording/collection';

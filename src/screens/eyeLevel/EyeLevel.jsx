@@ -1,9 +1,9 @@
-import { useCare } from '../../components/hooks/useCare';
-import { usePulse } from '../../components/hooks/usePulse';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
-import UnsavedCareDialog from '../../components/UnsavedCareDialog';
+import UnsavedCareDialog from '../../components/care/UnsavedCareDialog';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { titles } from '../../constants/wording/common';
+import { useCare } from '../../hooks/useCare';
+import { usePulse } from '../../hooks/usePulse';
 import { EYE_LEVEL_ACTIVITY } from '../../rules/eyeLevel';
 import ManualPractice from './components/ManualPractice';
 import SensedHold from './components/SensedHold';

@@ -6,9 +6,9 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { shallow } from 'zustand/vanilla/shallow';
-import { useIsLive } from '../../components/hooks/useIsLive';
-import { useStayAwake } from '../../components/hooks/useStayAwake';
 import { useDevice } from '../../context/AppContext';
+import { useIsLive } from '../../hooks/useIsLive';
+import { useStayAwake } from '../../hooks/useStayAwake';
 import {
   afterSample,
   interrupted,

@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
+import Button from '../../components/ui/Button';
+import Screen from '../../components/ui/Screen';
 import { icons } from '../../constants/icons';
 import { routes } from '../../constants/routes';
 import { DAILY_ROUTINE_ID, routineById } from '../../content/routines';

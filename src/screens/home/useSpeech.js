@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useIsLive } from '../../components/hooks/useIsLive';
 import { home } from '../../constants/wording/care';
 import { useActions, useDevice, useSelected } from '../../context/AppContext';
+import { useIsLive } from '../../hooks/useIsLive';
 import { lineFor } from '../../rules/talk';
 import {
   selectIsDoneToday,

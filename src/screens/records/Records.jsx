@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { titles } from '../../constants/wording/common';
 import { useSelected } from '../../context/AppContext';
 import { monthOf } from '../../utils/calendar';

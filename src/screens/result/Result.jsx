@@ -1,14 +1,14 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import Button from '../../components/Button';
-import { useCardSharing } from '../../components/hooks/useCardSharing';
-import Note from '../../components/Note';
-import Screen from '../../components/Screen';
+import Button from '../../components/ui/Button';
+import Note from '../../components/ui/Note';
+import Screen from '../../components/ui/Screen';
 import { icons } from '../../constants/icons';
 import { home, result } from '../../constants/wording/care';
 import { badgeWords } from '../../constants/wording/collection';
 import { badgeById } from '../../content/badges';
 import { useSelected } from '../../context/AppContext';
+import { useCardSharing } from '../../hooks/useCardSharing';
 import Celebration from './components/Celebration';
 import Gains from './components/Gains';
 import News from './components/News';

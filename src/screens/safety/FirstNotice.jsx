@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { moveBox } from '../../character/framing';
 import Mebumaru from '../../character/Mebumaru';
 import { WAVING } from '../../character/motion/moods';
-import Button from '../../components/Button';
-import Cue from '../../components/Cue';
-import { useIsLive } from '../../components/hooks/useIsLive';
-import Note from '../../components/Note';
-import Scene from '../../components/Scene';
-import Screen from '../../components/Screen';
+import Scene from '../../components/scene/Scene';
+import Button from '../../components/ui/Button';
+import Cue from '../../components/ui/Cue';
+import Note from '../../components/ui/Note';
+import Screen from '../../components/ui/Screen';
 import { common, safety } from '../../constants/wording/common';
 import { useActions } from '../../context/AppContext';
-import { useLook } from '../../context/useLook';
+import { useIsLive } from '../../hooks/useIsLive';
+import { useLook } from '../../hooks/useLook';
 import SafetyText from './SafetyText';
 
 const FirstNotice = () => {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Card from '../../components/Card';
-import IconCircle from '../../components/IconCircle';
-import Phrases from '../../components/Phrases';
+import Card from '../../components/ui/Card';
+import IconCircle from '../../components/ui/IconCircle';
+import Phrases from '../../components/ui/Phrases';
 import { icons } from '../../constants/icons';
 import { safety } from '../../constants/wording/common';
 

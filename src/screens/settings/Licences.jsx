@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Phrases from '../../components/Phrases';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
+import AppText from '../../components/ui/AppText';
+import Card from '../../components/ui/Card';
+import Phrases from '../../components/ui/Phrases';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
 import { icons } from '../../constants/icons';
 import { titles } from '../../constants/wording/common';
 import { settingsWords } from '../../constants/wording/settings';

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/ui/Button';
 import { common, trouble } from '../../constants/wording/common';
 import TroublePage from './TroublePage';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import Button from '../../components/Button';
-import EraseDialog from '../../components/EraseDialog';
-import Note from '../../components/Note';
+import EraseDialog from '../../components/records/EraseDialog';
+import Button from '../../components/ui/Button';
+import Note from '../../components/ui/Note';
 import { common, trouble } from '../../constants/wording/common';
 import { useActions } from '../../context/AppContext';
 import TroublePage from './TroublePage';

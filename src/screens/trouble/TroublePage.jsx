@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Cue from '../../components/Cue';
-import Emblem from '../../components/Emblem';
-import Screen from '../../components/Screen';
+import Cue from '../../components/ui/Cue';
+import Emblem from '../../components/ui/Emblem';
+import Screen from '../../components/ui/Screen';
 import { icons } from '../../constants/icons';
 import { useDevice } from '../../context/AppContext';
 

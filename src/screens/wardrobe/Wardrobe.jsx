@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import CoinPill from '../../components/CoinPill';
-import Grid from '../../components/Grid';
-import Note from '../../components/Note';
-import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
-import Segments from '../../components/Segments';
+import CoinPill from '../../components/rewards/CoinPill';
+import Grid from '../../components/ui/Grid';
+import Note from '../../components/ui/Note';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import Segments from '../../components/ui/Segments';
 import { wardrobe } from '../../constants/wording/collection';
 import { common, titles } from '../../constants/wording/common';
 import { itemsIn, SLOTS } from '../../content/items';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import { TINTS } from '../../../components/tints';
+import Card from '../../../components/ui/Card';
+import Icon from '../../../components/ui/Icon';
+import { TINTS } from '../../../components/ui/tints';
 import { icons } from '../../../constants/icons';
 import { useIsTextLarge } from '../../../context/theme';
 import MoveThumbnail from './MoveThumbnail';

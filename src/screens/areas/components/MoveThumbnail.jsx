@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { thumbnailBox } from '../../../character/framing';
 import { choreograph } from '../../../character/motion/choreography';
 import { actShapes } from '../../../character/stills';
-import { useLook } from '../../../context/useLook';
 import Picture from '../../../drawing/Picture';
+import { useLook } from '../../../hooks/useLook';
 
 /** A still of the first move of `routine`. */
 const MoveThumbnail = ({ routine, className }) => {

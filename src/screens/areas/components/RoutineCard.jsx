@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Phrases from '../../../components/Phrases';
+import AppText from '../../../components/ui/AppText';
+import Icon from '../../../components/ui/Icon';
+import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { areas } from '../../../constants/wording/care';
 import MoveCard from './MoveCard';

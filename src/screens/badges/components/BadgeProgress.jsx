@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Meter from '../../../components/Meter';
+import AppText from '../../../components/ui/AppText';
+import Meter from '../../../components/ui/Meter';
 import { common } from '../../../constants/wording/common';
 
 const BadgeProgress = ({ count, threshold, variant }) => (

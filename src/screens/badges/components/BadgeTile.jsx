@@ -1,11 +1,11 @@
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import { useEarnedDate } from '../../../components/hooks/useEarnedDate';
-import Medal from '../../../components/Medal';
-import Phrases from '../../../components/Phrases';
+import Medal from '../../../components/rewards/Medal';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Phrases from '../../../components/ui/Phrases';
 import { badgeWords } from '../../../constants/wording/collection';
 import { common, dates } from '../../../constants/wording/common';
 import { useSelected } from '../../../context/AppContext';
+import { useEarnedDate } from '../../../hooks/useEarnedDate';
 import { countToward } from '../../../rules/badges';
 import BadgeProgress from './BadgeProgress';
 

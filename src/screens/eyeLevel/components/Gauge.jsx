@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import Labelled from '../../../components/Labelled';
+import Labelled from '../../../components/ui/Labelled';
 import { inks } from '../../../constants/tokens';
 import { eyeLevel } from '../../../constants/wording/care';
 import { usePalette } from '../../../context/theme';

@@ -1,9 +1,9 @@
 import { moveBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
 import { LOOKING_DOWN, LOOKING_UP } from '../../../character/motion/moods';
-import { useIsLive } from '../../../components/hooks/useIsLive';
-import Scene from '../../../components/Scene';
-import { useLook } from '../../../context/useLook';
+import Scene from '../../../components/scene/Scene';
+import { useIsLive } from '../../../hooks/useIsLive';
+import { useLook } from '../../../hooks/useLook';
 
 /** `gaze` is a shared value: 0 looks down at the phone, 1 holds it at eye level. */
 const GazeScene = ({ gaze }) => {

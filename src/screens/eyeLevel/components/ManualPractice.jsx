@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import Button from '../../../components/Button';
-import Cue from '../../../components/Cue';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import Button from '../../../components/ui/Button';
+import Cue from '../../../components/ui/Cue';
 import { icons } from '../../../constants/icons';
 import { eyeLevel } from '../../../constants/wording/care';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import GazeScene from './GazeScene';
 import ManualTimer from './ManualTimer';
 

@@ -1,11 +1,11 @@
-import Button from '../../../components/Button';
-import CountdownCard from '../../../components/CountdownCard';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
-import { usePlayback } from '../../../components/hooks/usePlayback';
-import { usePulse } from '../../../components/hooks/usePulse';
-import PauseButton from '../../../components/PauseButton';
-import Phrases from '../../../components/Phrases';
+import CountdownCard from '../../../components/care/CountdownCard';
+import PauseButton from '../../../components/care/PauseButton';
+import Button from '../../../components/ui/Button';
+import Phrases from '../../../components/ui/Phrases';
 import { eyeLevel } from '../../../constants/wording/care';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { usePlayback } from '../../../hooks/usePlayback';
+import { usePulse } from '../../../hooks/usePulse';
 import { HOLD_SEC } from '../../../rules/eyeLevel';
 
 const ManualTimer = ({ onAgain }) => {

@@ -1,9 +1,9 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import CountdownCard from '../../../components/CountdownCard';
-import Cue from '../../../components/Cue';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
-import Phrases from '../../../components/Phrases';
+import CountdownCard from '../../../components/care/CountdownCard';
+import Cue from '../../../components/ui/Cue';
+import Phrases from '../../../components/ui/Phrases';
 import { eyeLevel } from '../../../constants/wording/care';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { gazeAt, HOLD_SEC } from '../../../rules/eyeLevel';
 import Gauge from './Gauge';
 import GazeScene from './GazeScene';

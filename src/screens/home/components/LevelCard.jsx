@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Meter from '../../../components/Meter';
-import Phrases from '../../../components/Phrases';
-import Ring from '../../../components/Ring';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Icon from '../../../components/ui/Icon';
+import Meter from '../../../components/ui/Meter';
+import Phrases from '../../../components/ui/Phrases';
+import Ring from '../../../components/ui/Ring';
 import { icons } from '../../../constants/icons';
 import { home } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Card from '../../../components/Card';
-import Grid from '../../../components/Grid';
-import IconCircle from '../../../components/IconCircle';
-import Phrases from '../../../components/Phrases';
+import Card from '../../../components/ui/Card';
+import Grid from '../../../components/ui/Grid';
+import IconCircle from '../../../components/ui/IconCircle';
+import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { routes } from '../../../constants/routes';
 import { titles } from '../../../constants/wording/common';

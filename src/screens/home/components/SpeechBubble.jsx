@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Card from '../../../components/Card';
-import Phrases from '../../../components/Phrases';
+import Card from '../../../components/ui/Card';
+import Phrases from '../../../components/ui/Phrases';
 
 const TAIL = { transform: [{ rotate: '45deg' }] };
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import CoinPill from '../../../components/CoinPill';
-import Pill from '../../../components/Pill';
-import RoundButton from '../../../components/RoundButton';
+import CoinPill from '../../../components/rewards/CoinPill';
+import Pill from '../../../components/ui/Pill';
+import RoundButton from '../../../components/ui/RoundButton';
 import { icons } from '../../../constants/icons';
 import { routes } from '../../../constants/routes';
 import { home } from '../../../constants/wording/care';

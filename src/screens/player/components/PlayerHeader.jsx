@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Labelled from '../../../components/Labelled';
-import Meter from '../../../components/Meter';
-import Phrases from '../../../components/Phrases';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Icon from '../../../components/ui/Icon';
+import Labelled from '../../../components/ui/Labelled';
+import Meter from '../../../components/ui/Meter';
+import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';

@@ -1,6 +1,6 @@
-import Dialog from '../../../components/Dialog';
-import Emblem from '../../../components/Emblem';
-import Phrases from '../../../components/Phrases';
+import Dialog from '../../../components/ui/Dialog';
+import Emblem from '../../../components/ui/Emblem';
+import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { player } from '../../../constants/wording/care';
 import { safety } from '../../../constants/wording/common';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import CountdownCard from '../../../components/CountdownCard';
-import Phrases from '../../../components/Phrases';
+import CountdownCard from '../../../components/care/CountdownCard';
+import AppText from '../../../components/ui/AppText';
+import Phrases from '../../../components/ui/Phrases';
 import { player } from '../../../constants/wording/care';
 import { LEAD_IN_MS } from '../../../rules/playback';
 

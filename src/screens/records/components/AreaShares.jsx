@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Section from '../../../components/Section';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Section from '../../../components/ui/Section';
 import { recordWords } from '../../../constants/wording/collection';
 import { categoryById, routineById } from '../../../content/routines';
 import { paints } from '../../../drawing/paints';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import AppText from '../../../components/ui/AppText';
+import Touchable from '../../../components/ui/Touchable';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
 import Picture from '../../../drawing/Picture';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Phrases from '../../../components/Phrases';
-import Section from '../../../components/Section';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Phrases from '../../../components/ui/Phrases';
+import Section from '../../../components/ui/Section';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates, titles } from '../../../constants/wording/common';
 import { routineById } from '../../../content/routines';

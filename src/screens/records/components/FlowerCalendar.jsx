@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 // The package root would bring its agenda and timeline along.
 import Calendar from 'react-native-calendars/src/calendar';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
 import { dates } from '../../../constants/wording/common';
 import { countBy } from '../../../utils/lists';
 import CalendarDay from './CalendarDay';

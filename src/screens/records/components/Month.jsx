@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useIsPainted } from '../../../components/hooks/useIsPainted';
-import Note from '../../../components/Note';
+import Note from '../../../components/ui/Note';
 import { recordWords } from '../../../constants/wording/collection';
 import { useActions } from '../../../context/AppContext';
+import { useIsPainted } from '../../../hooks/useIsPainted';
 import AreaShares from './AreaShares';
 import DaySessions from './DaySessions';
 import FlowerCalendar from './FlowerCalendar';

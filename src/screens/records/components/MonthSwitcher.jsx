@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
-import RoundButton from '../../../components/RoundButton';
+import AppText from '../../../components/ui/AppText';
+import RoundButton from '../../../components/ui/RoundButton';
 import { icons } from '../../../constants/icons';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
 import { useSelected } from '../../../context/AppContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectRecords } from '../../../store/selectors';
 import { addMonths, monthOf } from '../../../utils/calendar';
 

@@ -1,6 +1,6 @@
-import Card from '../../../components/Card';
-import Grid from '../../../components/Grid';
-import Tally from '../../../components/Tally';
+import Card from '../../../components/ui/Card';
+import Grid from '../../../components/ui/Grid';
+import Tally from '../../../components/ui/Tally';
 import { recordWords } from '../../../constants/wording/collection';
 import { useSelected } from '../../../context/AppContext';
 import { selectRecords } from '../../../store/selectors';

@@ -1,8 +1,8 @@
-import Card from '../../../components/Card';
-import Keepsake from '../../../components/Keepsake';
-import Medal from '../../../components/Medal';
-import PictureRow from '../../../components/PictureRow';
-import RoundButton from '../../../components/RoundButton';
+import Keepsake from '../../../components/rewards/Keepsake';
+import Medal from '../../../components/rewards/Medal';
+import Card from '../../../components/ui/Card';
+import PictureRow from '../../../components/ui/PictureRow';
+import RoundButton from '../../../components/ui/RoundButton';
 import { icons } from '../../../constants/icons';
 import { result } from '../../../constants/wording/care';
 import { badgeWords } from '../../../constants/wording/collection';

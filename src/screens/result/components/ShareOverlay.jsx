@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import BadgeCard from '../../../components/BadgeCard';
+import BadgeCard from '../../../components/rewards/BadgeCard';
 import { BACKDROP_OPACITY } from '../../../constants/tokens';
 
 // Long enough for the card to be drawn before it is captured.

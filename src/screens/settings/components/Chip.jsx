@@ -1,5 +1,5 @@
-import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import AppText from '../../../components/ui/AppText';
+import Touchable from '../../../components/ui/Touchable';
 
 const Chip = ({ text, isChosen, ...props }) => (
   <Touchable

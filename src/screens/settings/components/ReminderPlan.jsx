@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Grid from '../../../components/Grid';
-import Note from '../../../components/Note';
-import Phrases from '../../../components/Phrases';
-import Section from '../../../components/Section';
-import Segments from '../../../components/Segments';
+import Grid from '../../../components/ui/Grid';
+import Note from '../../../components/ui/Note';
+import Phrases from '../../../components/ui/Phrases';
+import Section from '../../../components/ui/Section';
+import Segments from '../../../components/ui/Segments';
 import { reminderWords } from '../../../constants/wording/settings';
 import { REMINDER_COUNTS } from '../../../rules/reminderTimes';
 import { useReminderDraft } from '../useReminderDraft';

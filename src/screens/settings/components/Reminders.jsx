@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Note from '../../../components/Note';
+import Button from '../../../components/ui/Button';
+import Card from '../../../components/ui/Card';
+import Note from '../../../components/ui/Note';
 import { icons } from '../../../constants/icons';
 import { reminderWords } from '../../../constants/wording/settings';
 import {

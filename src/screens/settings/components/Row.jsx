@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import IconCircle from '../../../components/IconCircle';
-import Labelled from '../../../components/Labelled';
-import Phrases from '../../../components/Phrases';
-import Touchable from '../../../components/Touchable';
+import AppText from '../../../components/ui/AppText';
+import Icon from '../../../components/ui/Icon';
+import IconCircle from '../../../components/ui/IconCircle';
+import Labelled from '../../../components/ui/Labelled';
+import Phrases from '../../../components/ui/Phrases';
+import Touchable from '../../../components/ui/Touchable';
 import { icons } from '../../../constants/icons';
 import { useIsTextLarge } from '../../../context/theme';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Dialog from '../../../components/Dialog';
-import Grid from '../../../components/Grid';
+import AppText from '../../../components/ui/AppText';
+import Dialog from '../../../components/ui/Dialog';
+import Grid from '../../../components/ui/Grid';
 import { reminderWords } from '../../../constants/wording/settings';
 import { minutesOf, timeOf } from '../../../utils/calendar';
 import { range } from '../../../utils/numbers';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import AppText from '../../../components/AppText';
-import Touchable from '../../../components/Touchable';
+import AppText from '../../../components/ui/AppText';
+import Touchable from '../../../components/ui/Touchable';
 import TimeDialog from './TimeDialog';
 
 const TimeField = ({ name, time, onChange }) => {

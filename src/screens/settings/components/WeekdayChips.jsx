@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import Grid from '../../../components/Grid';
+import Grid from '../../../components/ui/Grid';
 import { dates } from '../../../constants/wording/common';
 import Chip from './Chip';
 

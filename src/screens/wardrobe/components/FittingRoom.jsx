@@ -2,9 +2,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { thumbnailBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
 import { UPRIGHT } from '../../../character/motion/moods';
-import { useIsLive } from '../../../components/hooks/useIsLive';
-import Scene from '../../../components/Scene';
+import Scene from '../../../components/scene/Scene';
 import { useSelected } from '../../../context/AppContext';
+import { useIsLive } from '../../../hooks/useIsLive';
 import { selectStage } from '../../../store/selectors';
 
 const FittingRoom = ({ outfit, isCovered }) => {

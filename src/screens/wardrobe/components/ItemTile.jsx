@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { itemStill } from '../../../character/stills';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import Phrases from '../../../components/Phrases';
+import AppText from '../../../components/ui/AppText';
+import Card from '../../../components/ui/Card';
+import Icon from '../../../components/ui/Icon';
+import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { wardrobe } from '../../../constants/wording/collection';
 import Picture from '../../../drawing/Picture';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import Dialog from '../../../components/Dialog';
-import Note from '../../../components/Note';
-import Phrases from '../../../components/Phrases';
+import Dialog from '../../../components/ui/Dialog';
+import Note from '../../../components/ui/Note';
+import Phrases from '../../../components/ui/Phrases';
 import { wardrobe } from '../../../constants/wording/collection';
 import { common } from '../../../constants/wording/common';
 import { useActions, useSelected } from '../../../context/AppContext';

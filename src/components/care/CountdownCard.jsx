@@ -1,0 +1,22 @@
+import { common } from '../../constants/wording/common';
+import { useIsTextLarge } from '../../context/theme';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Labelled from '../ui/Labelled';
+import Ring from '../ui/Ring';
+
+const CountdownCard = ({ leftMs, totalMs, children }) => {
+  const seconds = Math.ceil(leftMs / 1000);
+  return (
+    <Card className="flex-row items-center gap-3 px-4 py-3">
+      <Labelled role="timer" label={common.secondsLeft(seconds)}>
+        <Ring share={leftMs / totalMs} size={useIsTextLarge() ? 76 : 60}>
+          <AppText variant="heading">{seconds}</AppText>
+        </Ring>
+      </Labelled>
+      {children}
+    </Card>
+  );
+};
+
+export default CountdownCard;

@@ -1,0 +1,40 @@
+import { Text } from 'react-native';
+import { largestScaleOf } from '../../constants/tokens';
+
+const VARIANTS = {
+  title: { size: 'title', classes: 'font-maru-bold text-title' },
+  cue: { size: 'cue', classes: 'font-maru-bold text-cue' },
+  heading: { size: 'lead', classes: 'font-maru-bold text-lead' },
+  strong: { size: 'body', classes: 'font-maru-bold text-body' },
+  body: { size: 'body', classes: 'font-maru text-body' },
+  label: { size: 'caption', classes: 'font-maru-bold text-caption' },
+  caption: { size: 'caption', classes: 'font-maru text-caption' },
+  tiny: { size: 'tiny', classes: 'font-maru text-tiny' },
+};
+
+const TONES = {
+  ink: 'text-ink',
+  inkSoft: 'text-ink-soft',
+  inkMuted: 'text-ink-muted',
+  onFill: 'text-on-fill',
+  leaf: 'text-leaf',
+  coin: 'text-coin',
+  petal: 'text-petal',
+  water: 'text-water',
+  danger: 'text-danger',
+};
+
+const AppText = ({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...props
+}) => (
+  <Text
+    className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
+    maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
+    {...props}
+  />
+);
+
+export default AppText;

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { icons } from '../../constants/icons';
+import { common } from '../../constants/wording/common';
+import { useIsTextLarge } from '../../context/theme';
+import AppText from './AppText';
+import RoundButton from './RoundButton';
+
+const ScreenHeader = ({ title, children }) => {
+  const navigation = useNavigation();
+  const variant = useIsTextLarge() ? 'strong' : 'title';
+
+  // The second half of a double tap must not close the screen beneath too.
+  const handleBack = () => navigation.isFocused() && navigation.goBack();
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-3 px-5 py-2">
+      <RoundButton label={common.back} icon={icons.left} onPress={handleBack} />
+      <AppText role="heading" variant={variant} className="grow">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+};
+
+export default ScreenHeader;

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { useDevice } from '../context/AppContext';
+
+/** Speaks `text` whenever it changes. iOS has no live regions to do this. */
+export const useAnnouncement = text => {
+  const { screenReader } = useDevice();
+  useEffect(() => {
+    screenReader.announce(text);
+  }, [screenReader, text]);
+};
