@@ -36,6 +36,9 @@ const zones = [
   ...AREAS.map(area => only(`src/screens/${area}`, 'src/screens', [area])),
   { target: 'App.jsx', from: 'src/device' },
   { target: ['src', 'App.jsx', 'index.js'], from: ['dev', 'test', 'scripts'] },
+  // test → dev → scripts. The preview borrows the tests' reminder scheduler.
+  only('dev', 'test', ['support/memoryScheduler.js']),
+  { target: 'scripts', from: ['dev', 'test'] },
 ];
 
 const PHONE_LIBRARIES = [

@@ -21,21 +21,26 @@ test.each([
   ],
   ['src/rules/x.js', 'Date.now();', 'no-restricted-syntax'],
   [
-    'src/rules/x.js',
-    "import '../store/selectors';",
-    'import/no-restricted-paths',
-  ],
-  [
-    'src/screens/home/X.jsx',
-    "import '../player/Player';",
-    'import/no-restricted-paths',
-  ],
-  [
     'src/screens/home/X.jsx',
     "import 'react-native-mmkv';",
     'no-restricted-imports',
   ],
-  ['index.js', "import './dev/samples';", 'import/no-restricted-paths'],
 ])('lint refuses, in %s, %s', (file, code, rule) => {
   expect(rulesBrokenBy(file, `${code}\n`)).toEqual([rule]);
+});
+
+test.each([
+  ['src/rules/x.js', '../store/selectors'],
+  ['src/screens/home/X.jsx', '../player/Player'],
+  ['src/components/ui/X.jsx', '../../rules/growth'],
+  ['src/components/ui/X.jsx', '../rewards/Medal'],
+  ['src/character/x.js', '../scenery/sky'],
+  ['src/drawing/x.js', '../constants/wording/common'],
+  ['index.js', './dev/samples'],
+  ['dev/x.js', '../test/support/testPhone'],
+  ['scripts/x.js', '../dev/samples'],
+])('%s may not import %s', (file, path) => {
+  expect(rulesBrokenBy(file, `import '${path}';\n`)).toEqual([
+    'import/no-restricted-paths',
+  ]);
 });

@@ -7,7 +7,7 @@ import { routineById } from '../../src/content/routines';
 import { activityOf } from '../../src/rules/completion';
 import { EYE_LEVEL_ACTIVITY } from '../../src/rules/eyeLevel';
 import { createAppStore } from '../../src/store/createAppStore';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStorage } from '../../dev/phone/memoryStorage';
 
 /** The moment at which a clock in the given zone, Tokyo by default, reads `wall`. */
 export const momentOf = (wall, utcOffsetMin = 540) => ({

@@ -1,11 +1,11 @@
 // Makes the README's picture: the preview's own screens, side by side.
-require('./lib/loadSource');
+require('../scripts/lib/loadSource');
 const { chromium } = require('@playwright/test');
-const { buildPage } = require('../dev/build');
-const { liveThrough } = require('../dev/samples');
-const { serve } = require('../dev/serve');
-const { launchOptions } = require('./lib/browser');
-const { writeFile } = require('./lib/files');
+const { buildPage } = require('./build');
+const { liveThrough } = require('./samples');
+const { serve } = require('./serve');
+const { launchOptions } = require('../scripts/lib/browser');
+const { writeFile } = require('../scripts/lib/files');
 
 const NOW = {
   epochMs: Date.parse('2027-04-12T08:00+09:00'),
