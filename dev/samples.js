@@ -4,7 +4,7 @@ import {
   routineById,
   routines,
 } from '../src/content/routines';
-import { activityOf, completeCare } from '../src/rules/completion';
+import { routineSession, completeSession } from '../src/rules/completion';
 import { freshRecords } from '../src/rules/freshRecords';
 import { afterPurchase } from '../src/rules/wardrobe';
 import { isoOf } from '../src/utils/calendar';
@@ -39,14 +39,14 @@ export const liveThrough = (
       const routine = turn
         ? routines[(day * 5 + turn * 3) % routines.length]
         : routineById(DAILY_ROUTINE_ID);
-      const care = {
-        ...activityOf(routine),
+      const begun = {
+        ...routineSession(routine),
         id: randomId(),
         startedAt: isoOf(moment),
       };
-      ({ records } = completeCare(
+      ({ records } = completeSession(
         { ...records, unloggedSessions: [] },
-        care,
+        begun,
         moment,
       ));
       sessions.push(...records.unloggedSessions);

@@ -4,9 +4,9 @@ import { badgesDue } from './badges';
 import { emptyDay, totalsOn, withSessionCounted } from './dayTotals';
 import { levelAt } from './growth';
 import { rewardFor } from './rewards';
-import { isWelcomeDue, streakAfterCare } from './streak';
+import { isWelcomeDue, streakAfterSession } from './streak';
 
-export const activityOf = ({ id, category, durationSec }) => ({
+export const routineSession = ({ id, category, durationSec }) => ({
   kind: 'routine',
   routineId: id,
   category,
@@ -15,21 +15,21 @@ export const activityOf = ({ id, category, durationSec }) => ({
 
 const grownProgress = (progress, reward, date) => ({
   ...progress,
-  ...streakAfterCare(progress, date),
+  ...streakAfterSession(progress, date),
   xp: progress.xp + reward.xp,
   level: Math.max(progress.level, levelAt(progress.xp + reward.xp)),
   coins: progress.coins + reward.coins,
   totalSessions: progress.totalSessions + 1,
 });
 
-const grownTallies = (tallies, care, date, isNewDay) => ({
+const grownTallies = (tallies, begun, date, isNewDay) => ({
   firstCareDate: [tallies.firstCareDate ?? date, date].sort()[0],
   latestCareDate: [tallies.latestCareDate ?? date, date].sort()[1],
   careDays: tallies.careDays + (isNewDay ? 1 : 0),
-  careSeconds: tallies.careSeconds + care.durationSec,
-  eyeLevelCount: tallies.eyeLevelCount + (care.kind === 'eyeLevel' ? 1 : 0),
-  categoriesTried: categoryById(care.category)
-    ? [...new Set([...tallies.categoriesTried, care.category])]
+  careSeconds: tallies.careSeconds + begun.durationSec,
+  eyeLevelCount: tallies.eyeLevelCount + (begun.kind === 'eyeLevel' ? 1 : 0),
+  categoriesTried: categoryById(begun.category)
+    ? [...new Set([...tallies.categoriesTried, begun.category])]
     : tallies.categoriesTried,
 });
 
@@ -43,26 +43,26 @@ const withBadges = (records, badgeIds, moment) => ({
 
 /**
  * The records after a finished session, and the outcome that Result tells.
- * `care` is an activity with an `id` and `startedAt`.
+ * `begun` is a planned session with its `id` and `startedAt`.
  */
-export const completeCare = (before, care, moment) => {
+export const completeSession = (before, begun, moment) => {
   const date = dateOf(moment);
   const knownDay = totalsOn(before, date);
-  const reward = rewardFor(care, knownDay ?? emptyDay(date));
+  const reward = rewardFor(begun, knownDay ?? emptyDay(date));
   const session = {
-    id: care.id,
-    routineId: care.routineId,
-    startedAt: care.startedAt,
+    id: begun.id,
+    routineId: begun.routineId,
+    startedAt: begun.startedAt,
     completedAt: isoOf(moment),
     localDate: date,
-    kind: care.kind,
+    kind: begun.kind,
     xpGained: reward.xp,
     coinsGained: reward.coins,
   };
   const grown = {
     ...withSessionCounted(before, session),
     progress: grownProgress(before.progress, reward, date),
-    tallies: grownTallies(before.tallies, care, date, !knownDay),
+    tallies: grownTallies(before.tallies, begun, date, !knownDay),
     unloggedSessions: [...before.unloggedSessions, session],
   };
   const badgeIds = badgesDue(grown).map(badge => badge.id);

@@ -3,7 +3,7 @@ import { mix, shareOf } from '../utils/numbers';
 export const BAND = { low: 70, high: 100 };
 export const HOLD_SEC = 15;
 
-export const EYE_LEVEL_ACTIVITY = {
+export const EYE_LEVEL_SESSION = {
   kind: 'eyeLevel',
   routineId: 'eye-level',
   durationSec: HOLD_SEC,

@@ -12,7 +12,7 @@ const daysSinceCare = ({ lastCareDate }, today) =>
 export const shownStreak = (progress, today) =>
   daysSinceCare(progress, today) <= 1 ? progress.currentStreak : 0;
 
-export const streakAfterCare = (progress, today) => {
+export const streakAfterSession = (progress, today) => {
   const gap = daysSinceCare(progress, today);
   const currentStreak = shownStreak(progress, today) + (gap > 0 ? 1 : 0);
   const hasTravelled = gap < 0 && gap >= -TRAVEL_DAYS;

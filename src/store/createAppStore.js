@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { freshRecords } from '../rules/freshRecords';
 import { widgetSnapshot } from '../rules/widgetSnapshot';
 import { dateOf } from '../utils/calendar';
-import { careActions } from './actions/care';
 import { lifecycleActions } from './actions/lifecycle';
+import { sessionActions } from './actions/sessions';
 import { settingsActions } from './actions/settings';
 import { wardrobeActions } from './actions/wardrobe';
 import { welcomeActions } from './actions/welcome';
@@ -61,7 +61,7 @@ export const createAppStore = device => {
   const tools = { ...basics, syncReminders: createReminderSync(basics) };
   const actions = {
     ...lifecycleActions(tools),
-    ...careActions(tools),
+    ...sessionActions(tools),
     ...welcomeActions(tools),
     ...wardrobeActions(tools),
     ...settingsActions(tools),

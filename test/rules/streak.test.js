@@ -1,7 +1,7 @@
 import {
   isWelcomeDue,
   shownStreak,
-  streakAfterCare,
+  streakAfterSession,
 } from '../../src/rules/streak';
 
 const TODAY = '2028-03-01';
@@ -23,7 +23,7 @@ test.each`
   'a streak of 4 last kept $when shows $shown and becomes $after',
   ({ last, shown, after, keeps }) => {
     expect(shownStreak(caredOn(last), TODAY)).toBe(shown);
-    expect(streakAfterCare(caredOn(last), TODAY)).toEqual({
+    expect(streakAfterSession(caredOn(last), TODAY)).toEqual({
       currentStreak: after,
       longestStreak: Math.max(4, after),
       lastCareDate: keeps,

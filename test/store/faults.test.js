@@ -1,16 +1,16 @@
 import { itemById } from '../../src/content/items';
 import { range } from '../../src/utils/numbers';
 import {
-  beginCare,
+  beginSession,
   copyOf,
   createTestPhone,
-  doCare,
+  doSession,
 } from '../support/testPhone';
 
-const CARE = beginCare(createTestPhone().launch());
+const BEGUN = beginSession(createTestPhone().launch());
 
 const ACTIONS = {
-  finishCare: [CARE],
+  finishSession: [BEGUN],
   purchase: [itemById('coral')],
   toggleWorn: [itemById('sakura')],
   acknowledgeSafety: [],
@@ -33,7 +33,7 @@ const FAULTS = {
 const filesAfter = sessions => {
   const { launch, storage } = createTestPhone();
   const store = launch();
-  range(sessions).forEach(() => doCare(store));
+  range(sessions).forEach(() => doSession(store));
   store.actions.purchase(itemById('sakura'));
   return storage.files;
 };

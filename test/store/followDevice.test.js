@@ -1,5 +1,5 @@
 import { followDevice } from '../../src/store/followDevice';
-import { createTestPhone, doCare } from '../support/testPhone';
+import { createTestPhone, doSession } from '../support/testPhone';
 
 const settle = () => jest.advanceTimersByTimeAsync(1000);
 
@@ -72,7 +72,7 @@ test('a scheduler that fails is reported, and tried again at the next foreground
 
 test('an open app moves itself and the widget to each new day', async () => {
   const { store, phone, setClock } = start();
-  doCare(store);
+  doSession(store);
   setClock('2027-03-11T00:00');
   await jest.advanceTimersByTimeAsync(15 * 3_600_000);
   expect([store.getState().today, phone.widget.streak]).toEqual([

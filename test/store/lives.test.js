@@ -4,7 +4,7 @@ import { routines } from '../../src/content/routines';
 import { planReminders } from '../../src/rules/reminderTimes';
 import { timeOf } from '../../src/utils/calendar';
 import { sum } from '../../src/utils/numbers';
-import { createTestPhone, doCare, SEED } from '../support/testPhone';
+import { createTestPhone, doSession, SEED } from '../support/testPhone';
 
 const anyItem = fc.constantFrom(...items.filter(item => item.price <= 60));
 const anyTime = fc.nat(95).map(quarter => timeOf(quarter * 15));
@@ -68,7 +68,7 @@ const live = events => {
   for (const [name, ...values] of events) {
     const before = store.getState().records;
     if (name === 'care') {
-      doCare(store, ...values);
+      doSession(store, ...values);
       expect(
         store
           .getState()

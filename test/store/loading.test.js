@@ -5,7 +5,7 @@ import { PADDED_LENGTH, seal, unseal } from '../../src/store/storage/envelope';
 import {
   copyOf,
   createTestPhone,
-  doCare,
+  doSession,
   momentOf,
 } from '../support/testPhone';
 import formatOne from './fixtures/format-1.json';
@@ -77,7 +77,7 @@ describe.each([
     });
     const store = launch();
     await store.actions.refresh();
-    expect(doCare(store)).toBe(false);
+    expect(doSession(store)).toBe(false);
     expect(store.getState().isLoaded).toBe(false);
     expect(storage.files).toEqual(files);
     expect(phone.widget).toBeNull();
@@ -140,7 +140,7 @@ test('the fullest records fit the padded length', () => {
       earnedBadges: badges.map(({ id }) => ({ badgeId: id })),
     },
   });
-  doCare(launch(), 'shoulders-bedtime');
+  doSession(launch(), 'shoulders-bedtime');
   const { document } = storage.files['records-a'];
   expect(Object.keys(unseal(document).records.ownedItems)).toHaveLength(
     items.length,
@@ -157,7 +157,7 @@ test('ids that the content no longer has are kept', () => {
     },
   });
   const store = launch();
-  doCare(store);
+  doSession(store);
   store.actions.purchase(itemById('sakura'));
   expect(stored()).toMatchObject({
     ownedItems: [{ itemId: 'gone' }, { itemId: 'sakura' }],

@@ -4,8 +4,8 @@ import {
 } from '../../dev/phone/plainRecords';
 import { createStandInDevice } from '../../dev/phone/standInDevice';
 import { routineById } from '../../src/content/routines';
-import { activityOf } from '../../src/rules/completion';
-import { EYE_LEVEL_ACTIVITY } from '../../src/rules/eyeLevel';
+import { routineSession } from '../../src/rules/completion';
+import { EYE_LEVEL_SESSION } from '../../src/rules/eyeLevel';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createMemoryStorage } from '../../dev/phone/memoryStorage';
 
@@ -45,15 +45,15 @@ export const createTestPhone = ({ records, files, ...options } = {}) => {
   };
 };
 
-export const beginCare = (store, routineId = 'daily-minute') =>
-  store.actions.beginCare(
+export const beginSession = (store, routineId = 'daily-minute') =>
+  store.actions.beginSession(
     routineId === 'eye-level'
-      ? EYE_LEVEL_ACTIVITY
-      : activityOf(routineById(routineId)),
+      ? EYE_LEVEL_SESSION
+      : routineSession(routineById(routineId)),
   );
 
-export const doCare = (store, routineId) =>
-  store.actions.finishCare(beginCare(store, routineId));
+export const doSession = (store, routineId) =>
+  store.actions.finishSession(beginSession(store, routineId));
 
 /** Makes writes to matching files fail, until the returned function is called. */
 export const failWrites = (storage, pattern = /./) => {

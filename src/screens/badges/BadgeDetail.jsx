@@ -3,7 +3,7 @@ import BadgeCard from '../../components/rewards/BadgeCard';
 import Medal from '../../components/rewards/Medal';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
-import Cue from '../../components/ui/Cue';
+import Headline from '../../components/ui/Headline';
 import Note from '../../components/ui/Note';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
@@ -40,9 +40,9 @@ const BadgeDetail = ({ route }) => {
             <View className="items-center">
               <Medal isLocked badge={badge} size={160} />
             </View>
-            <Cue
-              cue={badge.title}
-              advice={badgeWords.arrivesAt(badgeWords.condition(badge))}
+            <Headline
+              title={badge.title}
+              detail={badgeWords.arrivesAt(badgeWords.condition(badge))}
             />
             <BadgeProgress count={count} threshold={badge.threshold} />
           </Card>

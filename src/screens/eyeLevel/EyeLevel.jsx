@@ -1,10 +1,10 @@
-import UnsavedCareDialog from '../../components/care/UnsavedCareDialog';
+import UnsavedSessionDialog from '../../components/care/UnsavedSessionDialog';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { titles } from '../../constants/wording/common';
-import { useCare } from '../../hooks/useCare';
 import { usePulse } from '../../hooks/usePulse';
-import { EYE_LEVEL_ACTIVITY } from '../../rules/eyeLevel';
+import { useSession } from '../../hooks/useSession';
+import { EYE_LEVEL_SESSION } from '../../rules/eyeLevel';
 import ManualPractice from './components/ManualPractice';
 import SensedHold from './components/SensedHold';
 import { useHold } from './useHold';
@@ -12,14 +12,14 @@ import { useHold } from './useHold';
 const EyeLevel = () => {
   const { hasSensor, ...hold } = useHold();
   const isFinished = hold.secondsLeft === 0;
-  const care = useCare(EYE_LEVEL_ACTIVITY, isFinished);
+  const session = useSession(EYE_LEVEL_SESSION, isFinished);
 
   usePulse(isFinished ? 1 : 0);
 
   return (
     <Screen header={<ScreenHeader title={titles.eyeLevel} />}>
       {hasSensor ? <SensedHold {...hold} /> : <ManualPractice />}
-      {care.isUnsaved && <UnsavedCareDialog onRetry={care.save} />}
+      {session.isUnsaved && <UnsavedSessionDialog onRetry={session.save} />}
     </Screen>
   );
 };

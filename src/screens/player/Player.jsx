@@ -4,17 +4,17 @@ import { moveBox } from '../../character/framing';
 import { choreograph } from '../../character/motion/choreography';
 import { propShapesOf } from '../../character/stills';
 import PauseButton from '../../components/care/PauseButton';
-import UnsavedCareDialog from '../../components/care/UnsavedCareDialog';
+import UnsavedSessionDialog from '../../components/care/UnsavedSessionDialog';
 import Scene from '../../components/scene/Scene';
-import Cue from '../../components/ui/Cue';
+import Headline from '../../components/ui/Headline';
 import Screen from '../../components/ui/Screen';
 import { routineById } from '../../content/routines';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCare } from '../../hooks/useCare';
 import { useLook } from '../../hooks/useLook';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePulse } from '../../hooks/usePulse';
-import { activityOf } from '../../rules/completion';
+import { useSession } from '../../hooks/useSession';
+import { routineSession } from '../../rules/completion';
 import { positionIn } from '../../rules/playback';
 import PlayerHeader from './components/PlayerHeader';
 import StopDialog from './components/StopDialog';
@@ -26,7 +26,10 @@ const Player = ({ navigation, route }) => {
   const look = useLook();
   const [playback, send] = usePlayback(routine.durationSec);
   const { isStopped, stop, dismiss, goOn } = useStop(send);
-  const care = useCare(activityOf(routine), playback.status === 'finished');
+  const session = useSession(
+    routineSession(routine),
+    playback.status === 'finished',
+  );
 
   const position = positionIn(routine.steps, playback.elapsedMs);
   const { cue, advice } = routine.steps[position.index];
@@ -60,7 +63,7 @@ const Player = ({ navigation, route }) => {
           isPlaying={isPlaying}
         />
       </Scene>
-      <Cue cue={cue} advice={advice} />
+      <Headline title={cue} detail={advice} />
       <UpNext steps={routine.steps} position={position} playback={playback} />
       {isStopped && (
         <StopDialog
@@ -69,7 +72,7 @@ const Player = ({ navigation, route }) => {
           onDismiss={dismiss}
         />
       )}
-      {care.isUnsaved && <UnsavedCareDialog onRetry={care.save} />}
+      {session.isUnsaved && <UnsavedSessionDialog onRetry={session.save} />}
     </Screen>
   );
 };

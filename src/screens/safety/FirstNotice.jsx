@@ -4,7 +4,7 @@ import Mebumaru from '../../character/Mebumaru';
 import { WAVING } from '../../character/motion/moods';
 import Scene from '../../components/scene/Scene';
 import Button from '../../components/ui/Button';
-import Cue from '../../components/ui/Cue';
+import Headline from '../../components/ui/Headline';
 import Note from '../../components/ui/Note';
 import Screen from '../../components/ui/Screen';
 import { common, safety } from '../../constants/wording/common';
@@ -31,7 +31,7 @@ const FirstNotice = () => {
       >
         <Mebumaru {...look} pose={WAVING} isLive={isLive} />
       </Scene>
-      <Cue cue={safety.greeting} advice={safety.invitation} />
+      <Headline title={safety.greeting} detail={safety.invitation} />
       <SafetyText />
       {isUnsaved && <Note isProblem>{common.notSaved}</Note>}
       <Button label={safety.accept} onPress={handleAccept} />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Cue from '../../components/ui/Cue';
 import Emblem from '../../components/ui/Emblem';
+import Headline from '../../components/ui/Headline';
 import Screen from '../../components/ui/Screen';
 import { icons } from '../../constants/icons';
 import { useDevice } from '../../context/AppContext';
@@ -17,7 +17,7 @@ const TroublePage = ({ title, help, children }) => {
     <Screen>
       <View className="grow justify-center gap-5 py-8">
         <Emblem icon={icons.seedling} />
-        <Cue cue={title} advice={help} />
+        <Headline title={title} detail={help} />
       </View>
       {children}
     </Screen>

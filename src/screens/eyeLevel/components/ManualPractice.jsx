@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import Button from '../../../components/ui/Button';
-import Cue from '../../../components/ui/Cue';
+import Headline from '../../../components/ui/Headline';
 import { icons } from '../../../constants/icons';
 import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -19,7 +19,7 @@ const ManualPractice = () => {
   return (
     <>
       <GazeScene gaze={gaze} />
-      <Cue cue={eyeLevel.unavailable} advice={eyeLevel.manualHelp} />
+      <Headline title={eyeLevel.unavailable} detail={eyeLevel.manualHelp} />
       {round === 0 ? (
         <Button
           label={eyeLevel.manualStart}

@@ -1,6 +1,6 @@
 import { useDerivedValue } from 'react-native-reanimated';
 import CountdownCard from '../../../components/care/CountdownCard';
-import Cue from '../../../components/ui/Cue';
+import Headline from '../../../components/ui/Headline';
 import Phrases from '../../../components/ui/Phrases';
 import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -14,7 +14,7 @@ const SensedHold = ({ pitch, hint, secondsLeft }) => {
   return (
     <>
       <GazeScene gaze={gaze} />
-      <Cue cue={eyeLevel.hints[hint]} advice={eyeLevel.advice} />
+      <Headline title={eyeLevel.hints[hint]} detail={eyeLevel.advice} />
       <CountdownCard leftMs={secondsLeft * 1000} totalMs={HOLD_SEC * 1000}>
         <Gauge pitch={pitch} hint={hint} />
       </CountdownCard>

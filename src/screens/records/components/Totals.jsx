@@ -1,6 +1,6 @@
 import Card from '../../../components/ui/Card';
+import CountTile from '../../../components/ui/CountTile';
 import Grid from '../../../components/ui/Grid';
-import Tally from '../../../components/ui/Tally';
 import { recordWords } from '../../../constants/wording/collection';
 import { useSelected } from '../../../context/AppContext';
 import { selectRecords } from '../../../store/selectors';
@@ -11,21 +11,21 @@ const Totals = () => {
   return (
     <Card className="p-2.5">
       <Grid columns={2}>
-        <Tally
+        <CountTile
           name={recordWords.careDays}
           figure={recordWords.days(tallies.careDays)}
           tone="petal"
         />
-        <Tally
+        <CountTile
           name={recordWords.sessions}
           figure={recordWords.times(progress.totalSessions)}
         />
-        <Tally
+        <CountTile
           name={recordWords.minutes}
           figure={recordWords.minutesCount(minutes)}
           tone="water"
         />
-        <Tally
+        <CountTile
           name={recordWords.longestStreak}
           figure={recordWords.days(progress.longestStreak)}
           tone="coin"

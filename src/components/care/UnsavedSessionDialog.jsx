@@ -7,7 +7,7 @@ import Emblem from '../ui/Emblem';
 import Note from '../ui/Note';
 
 /** Holds on to a finished session that could not be written. */
-const UnsavedCareDialog = ({ onRetry }) => {
+const UnsavedSessionDialog = ({ onRetry }) => {
   const navigation = useNavigation();
   return (
     <Dialog
@@ -22,4 +22,4 @@ const UnsavedCareDialog = ({ onRetry }) => {
   );
 };
 
-export default UnsavedCareDialog;
+export default UnsavedSessionDialog;

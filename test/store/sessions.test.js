@@ -1,8 +1,8 @@
 import { range } from '../../src/utils/numbers';
 import {
-  beginCare,
+  beginSession,
   createTestPhone,
-  doCare,
+  doSession,
   failWrites,
 } from '../support/testPhone';
 
@@ -14,9 +14,9 @@ const start = options => {
 test('a session spanning midnight counts once, on the date it ends', () => {
   const { store, stored, setClock, phone } = start();
   setClock('2027-03-31T23:59:30');
-  const care = beginCare(store);
+  const begun = beginSession(store);
   setClock('2027-04-01T00:00:33');
-  store.actions.finishCare(care);
+  store.actions.finishSession(begun);
 
   expect(stored().sessions).toEqual([
     {
@@ -37,19 +37,19 @@ test('a session spanning midnight counts once, on the date it ends', () => {
 
 test('a repeated completion is recorded and rewarded once', () => {
   const { store, stored } = start();
-  const care = beginCare(store);
-  store.actions.finishCare(care);
-  store.actions.finishCare(care);
+  const begun = beginSession(store);
+  store.actions.finishSession(begun);
+  store.actions.finishSession(begun);
   expect(stored().progress).toMatchObject({ xp: 10, totalSessions: 1 });
 });
 
 test('returning to a recent date does not open its cap again', () => {
   const { store, stored, setClock } = start();
-  range(3).forEach(() => doCare(store, 'thorough'));
+  range(3).forEach(() => doSession(store, 'thorough'));
   setClock('2027-03-11T01:00');
-  doCare(store);
+  doSession(store);
   setClock('2027-03-10T08:00', -600);
-  doCare(store);
+  doSession(store);
   expect(stored().progress).toMatchObject({
     xp: 70,
     totalSessions: 5,
@@ -61,7 +61,7 @@ test('returning to a recent date does not open its cap again', () => {
 
 test('eye-level successes past the third still count for badges', () => {
   const { store, stored } = start();
-  range(10).forEach(() => doCare(store, 'eye-level'));
+  range(10).forEach(() => doSession(store, 'eye-level'));
   expect(stored().progress).toMatchObject({
     xp: 15,
     coins: 9,
@@ -80,26 +80,26 @@ test('the Home routines are not one of the five areas', () => {
     'shoulders-desk',
     'posture-desk',
     'rest-desk',
-  ].forEach(id => doCare(store, id));
+  ].forEach(id => doSession(store, id));
   expect(store.getState().records.earnedBadges).not.toHaveProperty('areas-5');
-  doCare(store, 'habit-desk');
+  doSession(store, 'habit-desk');
   expect(store.getState().outcome.badgeIds).toEqual(['areas-5']);
 });
 
 test('a log that refuses rows stops no progress, and gets them when it recovers', () => {
   const { store, storage } = start();
   const mend = failWrites(storage, /sessions/);
-  expect(range(3).map(() => doCare(store))).toEqual([true, true, true]);
+  expect(range(3).map(() => doSession(store))).toEqual([true, true, true]);
   expect(store.actions.readMonth('2027-03')).toHaveLength(3);
   mend();
-  doCare(store);
+  doSession(store);
   expect(Object.keys(storage.files['sessions-2027-03'])).toHaveLength(3);
   expect(store.actions.readMonth('2027-03')).toHaveLength(4);
 });
 
 test('a damaged row of history costs that row alone', () => {
   const { store, storage } = start();
-  range(3).forEach(() => doCare(store));
+  range(3).forEach(() => doSession(store));
   Object.assign(storage.files['sessions-2027-03'], {
     torn: '{"id":',
     empty: 'null',
@@ -112,7 +112,7 @@ test('launch opens no history, and a month opens only its own file', () => {
   const { store, storage, launch, setClock } = start();
   for (const month of ['01', '02', '03', '04']) {
     setClock(`2027-${month}-10T09:00`);
-    doCare(store);
+    doSession(store);
   }
   const open = jest.spyOn(storage, 'open');
   const relaunched = launch();

@@ -3,7 +3,7 @@ import Labelled from './Labelled';
 import { TINTS } from './tints';
 
 /** A figure, or a picture given as children, over its name. */
-const Tally = ({ figure = '', name, tone = 'leaf', children }) => (
+const CountTile = ({ figure = '', name, tone = 'leaf', children }) => (
   <Labelled
     label={`${name} ${figure}`.trim()}
     className={`grow items-center justify-center rounded-control px-1 py-2 ${TINTS[tone]}`}
@@ -19,4 +19,4 @@ const Tally = ({ figure = '', name, tone = 'leaf', children }) => (
   </Labelled>
 );
 
-export default Tally;
+export default CountTile;

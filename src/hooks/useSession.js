@@ -3,20 +3,20 @@ import { useCallback, useEffect, useState } from 'react';
 import { routes } from '../constants/routes';
 import { useActions } from '../context/AppContext';
 
-/** Records `activity` once it is finished, and then opens Result. */
-export const useCare = (activity, isFinished) => {
+/** Records the `planned` session once it is finished, and then opens Result. */
+export const useSession = (planned, isFinished) => {
   const navigation = useNavigation();
-  const { beginCare, finishCare } = useActions();
-  const [care] = useState(() => beginCare(activity));
+  const { beginSession, finishSession } = useActions();
+  const [session] = useState(() => beginSession(planned));
   const [isUnsaved, setIsUnsaved] = useState(false);
 
   const save = useCallback(() => {
-    const isSaved = finishCare(care);
+    const isSaved = finishSession(session);
     setIsUnsaved(!isSaved);
     if (isSaved && navigation.isFocused()) {
       navigation.replace(routes.result);
     }
-  }, [care, finishCare, navigation]);
+  }, [session, finishSession, navigation]);
 
   useEffect(() => {
     if (isFinished) {

@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import Phrases from './Phrases';
 
-const Cue = ({ cue, advice }) => (
+const Headline = ({ title, detail }) => (
   <View>
     <Phrases isCentered variant="cue">
-      {cue}
+      {title}
     </Phrases>
     <Phrases isCentered tone="inkSoft">
-      {advice}
+      {detail}
     </Phrases>
   </View>
 );
 
-export default Cue;
+export default Headline;

@@ -1,10 +1,17 @@
-import { completeCare } from '../../rules/completion';
+import { completeSession } from '../../rules/completion';
 import { isOnlyInHistory, withSessionCounted } from '../../rules/dayTotals';
 import { dateOf, isoOf, monthOf } from '../../utils/calendar';
 import { randomId } from '../../utils/randomId';
 import { sessionsIn, withSessionsLogged } from '../history';
 
-export const careActions = ({ device, log, get, set, commit, publishDay }) => {
+export const sessionActions = ({
+  device,
+  log,
+  get,
+  set,
+  commit,
+  publishDay,
+}) => {
   const readMonth = month => sessionsIn(month, get().records, log);
 
   const recordsKnowing = date => {
@@ -17,20 +24,20 @@ export const careActions = ({ device, log, get, set, commit, publishDay }) => {
       .reduce(withSessionCounted, records);
   };
 
-  /** Gives an activity its id and start. Nothing is saved until it finishes. */
-  const beginCare = activity => ({
-    ...activity,
+  /** Gives a planned session its id and start. Nothing is saved until it finishes. */
+  const beginSession = planned => ({
+    ...planned,
     id: randomId(),
     startedAt: isoOf(device.clock.now()),
   });
 
-  const finishCare = care => {
-    if (get().records.unloggedSessions.some(({ id }) => id === care.id)) {
+  const finishSession = begun => {
+    if (get().records.unloggedSessions.some(({ id }) => id === begun.id)) {
       return true;
     }
     const now = device.clock.now();
     const before = withSessionsLogged(recordsKnowing(dateOf(now)), log);
-    const { records, outcome } = completeCare(before, care, now);
+    const { records, outcome } = completeSession(before, begun, now);
     if (!commit(records)) {
       return false;
     }
@@ -39,5 +46,5 @@ export const careActions = ({ device, log, get, set, commit, publishDay }) => {
     return true;
   };
 
-  return { beginCare, finishCare, readMonth };
+  return { beginSession, finishSession, readMonth };
 };
