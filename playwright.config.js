@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/lib/browser');
 
-const PORT = 4179;
+const PORT = Number(process.env.PORT ?? 4179);
 
 module.exports = defineConfig({
   testDir: 'test/acceptance',
