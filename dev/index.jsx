@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { takesTaps } from '../src/components/ui/tapGuard';
 import Gallery from './gallery/Gallery';
 import { fontsLoaded, launch } from './launch';
 import Panel from './panel/Panel';
@@ -12,7 +13,7 @@ if (location.search === '?gallery') {
   mount('app', <Gallery />);
 } else {
   const { device, phone } = createBrowserPhone();
-  window.phone = phone;
+  Object.assign(window, { phone, takesTaps });
   fontsLoaded.then(() => launch(device));
   if (document.getElementById('panel').checkVisibility()) {
     mount('panel', <Panel phone={phone} />);

@@ -19,8 +19,10 @@ const records = {
 
 const shootScreens = async (page, url) => {
   const shots = [];
-  const press = (name, role = 'button') =>
-    page.getByRole(role, { name, exact: true }).click();
+  const press = async (name, role = 'button') => {
+    await page.waitForFunction(() => window.takesTaps());
+    await page.getByRole(role, { name, exact: true }).click();
+  };
   const shootAfter = async seconds => {
     for (let second = 0; second < seconds; second++) {
       await page.clock.fastForward(1000);

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { holdTaps } from '../components/ui/tapGuard';
 import { routes } from '../constants/routes';
 import Areas from '../screens/areas/Areas';
 import Routines from '../screens/areas/Routines';
@@ -20,8 +21,15 @@ const Stack = createNativeStackNavigator();
 
 const NO_SWIPE = { gestureEnabled: false, animation: 'fade' };
 
+// A screen is told to leave before React renders, and a phone shows the next
+// one some time after.
+const TAP_HOLDS = { beforeRemove: holdTaps, transitionStart: holdTaps };
+
 const AppStack = ({ isAcknowledged }) => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator
+    screenOptions={{ headerShown: false }}
+    screenListeners={TAP_HOLDS}
+  >
     {isAcknowledged ? (
       <>
         <Stack.Screen name={routes.home} component={Home} />

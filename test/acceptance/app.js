@@ -24,11 +24,18 @@ const driverOf = page => {
     await page.goto('/');
     await page.getByRole('button').first().waitFor();
   };
+  /** Waits, as a user would, if the view has only just changed. */
+  const settle = async () => {
+    while (!(await page.evaluate(() => window.takesTaps()))) {
+      await page.clock.fastForward(175);
+    }
+  };
 
   return {
     control,
     phone,
     restart,
+    settle,
     open: async (records = {}) => {
       await phone('load', {
         ...records,
@@ -36,7 +43,11 @@ const driverOf = page => {
       });
       await restart();
     },
-    press: (name, role) => control(name, role).click(),
+    press: async (name, role) => {
+      await control(name, role).waitFor();
+      await settle();
+      await control(name, role).click();
+    },
     pass: async seconds => {
       for (let half = 0; half < seconds * 2; half++) {
         await page.clock.fastForward(500);

@@ -148,6 +148,7 @@ test('8. a scarf at 50 waits for 50 coins, then is bought and worn', async ({
   await app.press('おわる');
   await openScarves();
   await app.press(/^たんぽぽ/);
+  await app.settle();
   await app.control('こうかんする').dblclick();
   await app.reads('コイン 0枚');
   expect((await app.phone('records')).ownedItems).toMatchObject([

@@ -57,6 +57,7 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
   await app.open(life({ days: 60 }));
 
   for (const step of steps) {
+    await app.settle();
     const labels = await page.evaluate(act, step);
     labels.forEach(label => seen.add(label));
     expect(labels.join()).toMatch(/もどる|やめ|おわる|わかりました|今日の1分/);

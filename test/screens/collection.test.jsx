@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { liveThrough } from '../../dev/samples';
-import { pass, press, renderApp, words } from '../support/renderApp';
+import {
+  press,
+  pressAtOnce,
+  renderApp,
+  settle,
+  words,
+} from '../support/renderApp';
 import { failWrites, momentOf } from '../support/testPhone';
 
 const life = options => liveThrough(momentOf('2027-03-10T09:00'), options);
@@ -22,16 +28,16 @@ test('a double tap buys once, and a tap on the item takes it off', async () => {
   const { stored } = await renderApp({ records: { progress: { coins: 100 } } });
   await press('きせかえ');
   await press(/^さくら/);
+  await settle();
   const confirm = screen.getByRole('button', { name: 'こうかんする' });
   await act(async () =>
     [confirm, confirm].forEach(button => fireEvent.press(button)),
   );
-  await press(/^さくら/);
+  await pressAtOnce(/^さくら/);
   expect(stored()).toMatchObject({
     progress: { coins: 90 },
     ownedItems: [{ itemId: 'sakura', equipped: true }],
   });
-  await pass(1);
   await press(/^さくら/);
   expect(stored().ownedItems).toMatchObject([{ equipped: false }]);
 });

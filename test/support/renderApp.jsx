@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { takesTaps } from '../../src/components/ui/tapGuard';
 import { createTestPhone } from './testPhone';
 
 jest.mock(
@@ -41,8 +42,20 @@ export const renderApp = async ({ records = {}, prepare, ...options } = {}) => {
   return testPhone;
 };
 
-export const press = (name, role = 'button') =>
+export const pressAtOnce = (name, role = 'button') =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+/** Waits, as a user would, if the view has only just changed. */
+export const settle = async () => {
+  while (!takesTaps()) {
+    await pass(0.15);
+  }
+};
+
+export const press = async (name, role) => {
+  await settle();
+  await pressAtOnce(name, role);
+};
 
 /** All the words in view, joined, since a sentence is drawn phrase by phrase. */
 export const words = () =>

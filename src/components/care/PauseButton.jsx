@@ -1,9 +1,13 @@
 import { icons } from '../../constants/icons';
 import { common } from '../../constants/wording/common';
 import Button from '../ui/Button';
+import { useTapHold } from '../ui/tapGuard';
 
-const PauseButton = ({ playback, send }) =>
-  playback.status === 'paused' ? (
+const PauseButton = ({ playback, send }) => {
+  const isPaused = playback.status === 'paused';
+  useTapHold(isPaused);
+
+  return isPaused ? (
     <Button
       label={common.resume}
       icon={icons.play}
@@ -17,5 +21,6 @@ const PauseButton = ({ playback, send }) =>
       onPress={() => send('pause')}
     />
   );
+};
 
 export default PauseButton;

@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BACKDROP_OPACITY } from '../../constants/tokens';
 import { common } from '../../constants/wording/common';
 import { useDevice } from '../../context/AppContext';
+import Backdrop from './Backdrop';
 import Button from './Button';
 import { lastPressed } from './lastPressed';
 import Phrases from './Phrases';
+import { holdTaps, useTap, useTapHold } from './tapGuard';
 
 const MARGIN = 12;
 const FADE_MS = 160;
@@ -28,7 +30,9 @@ const Dialog = ({
   const { screenReader } = useDevice();
   const insets = useSafeAreaInsets();
   const titleRef = useRef(null);
+  const backButton = useTap(onDismiss);
 
+  useTapHold();
   useEffect(() => {
     const opener = lastPressed.current;
     return () => screenReader.focus(opener);
@@ -49,8 +53,9 @@ const Dialog = ({
         marginTop: MARGIN + insets.top,
         marginBottom: MARGIN + insets.bottom,
       }}
-      onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
+      customBackdrop={<Backdrop onPress={onDismiss} />}
+      onBackButtonPress={backButton.onPress}
+      onShow={holdTaps}
       onModalShow={() => screenReader.focus(titleRef)}
     >
       <View

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/theme';
 import Gradient from './Gradient';
+import { useTapHold } from './tapGuard';
 
 /**
  * Owns the page colour, the safe area and scrolling. `header` and `footer` stay
@@ -10,6 +11,7 @@ import Gradient from './Gradient';
 const Screen = ({ header, hero, footer, children }) => {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  useTapHold();
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }}>
       <Gradient colors={[palette.pageTop, palette.pageBottom]} />

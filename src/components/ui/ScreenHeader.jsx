@@ -10,12 +10,13 @@ const ScreenHeader = ({ title, children }) => {
   const navigation = useNavigation();
   const variant = useIsTextLarge() ? 'strong' : 'title';
 
-  // The second half of a double tap must not close the screen beneath too.
-  const handleBack = () => navigation.isFocused() && navigation.goBack();
-
   return (
     <View className="flex-row flex-wrap items-center gap-3 px-5 py-2">
-      <RoundButton label={common.back} icon={icons.left} onPress={handleBack} />
+      <RoundButton
+        label={common.back}
+        icon={icons.left}
+        onPress={navigation.goBack}
+      />
       <AppText role="heading" variant={variant} className="grow">
         {title}
       </AppText>

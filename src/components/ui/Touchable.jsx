@@ -2,24 +2,34 @@ import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 import { IsLabelled } from './Labelled';
 import { lastPressed } from './lastPressed';
+import { useTap } from './tapGuard';
 
 const PRESSED = { transform: [{ scale: 0.97 }] };
 
-/** Anything that can be pressed. `label` is its name for screen readers. */
+/**
+ * Anything that can be pressed. `label` is its name for screen readers. One
+ * that `isUrgent` works even while taps are held.
+ */
 const Touchable = ({
   label,
   role = 'button',
   className = '',
   style,
+  isUrgent,
   onPress,
   ...props
 }) => {
   const ref = useRef(null);
   const [isPressed, setIsPressed] = useState(false);
 
-  const handlePress = () => {
+  const tap = useTap(() => {
     lastPressed.current = ref;
     onPress();
+  }, isUrgent);
+
+  const handlePressIn = () => {
+    tap.onPressIn();
+    setIsPressed(true);
   };
 
   return (
@@ -30,8 +40,8 @@ const Touchable = ({
         aria-label={label}
         className={`min-h-11 ${className}`}
         style={[style, isPressed && PRESSED]}
-        onPress={handlePress}
-        onPressIn={() => setIsPressed(true)}
+        onPress={tap.onPress}
+        onPressIn={handlePressIn}
         onPressOut={() => setIsPressed(false)}
         {...props}
       />

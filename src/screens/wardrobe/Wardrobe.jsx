@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import CoinPill from '../../components/rewards/CoinPill';
 import Grid from '../../components/ui/Grid';
@@ -9,34 +9,21 @@ import Segments from '../../components/ui/Segments';
 import { wardrobe } from '../../constants/wording/collection';
 import { common, titles } from '../../constants/wording/common';
 import { itemsIn, SLOTS } from '../../content/items';
-import { useActions, useDevice, useSelected } from '../../context/AppContext';
+import { useActions, useSelected } from '../../context/AppContext';
 import { standingOf } from '../../rules/wardrobe';
 import { selectRecords } from '../../store/selectors';
 import FittingRoom from './components/FittingRoom';
 import ItemTile from './components/ItemTile';
 import PurchaseDialog from './components/PurchaseDialog';
 
-const DOUBLE_TAP_MS = 300;
-
 const Wardrobe = () => {
-  const { clock } = useDevice();
   const { toggleWorn } = useActions();
   const records = useSelected(selectRecords);
   const [slot, setSlot] = useState(SLOTS[0]);
   const [wanted, setWanted] = useState(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
-  const closedAtMs = useRef(-Infinity);
-
-  const handleClose = () => {
-    closedAtMs.current = clock.monotonicMs();
-    setWanted(null);
-  };
 
   const handlePress = item => {
-    // The second half of a double tap in the dialog lands on a tile beneath it.
-    if (clock.monotonicMs() - closedAtMs.current < DOUBLE_TAP_MS) {
-      return;
-    }
     if (item.id in records.ownedItems) {
       setIsUnsaved(!toggleWorn(item));
     } else {
@@ -77,7 +64,9 @@ const Wardrobe = () => {
           />
         ))}
       </Grid>
-      {wanted && <PurchaseDialog item={wanted} onClose={handleClose} />}
+      {wanted && (
+        <PurchaseDialog item={wanted} onClose={() => setWanted(null)} />
+      )}
     </Screen>
   );
 };

@@ -24,6 +24,7 @@ const PlayerHeader = ({ routine: { title, steps }, position, onStop }) => {
           {title}
         </Phrases>
         <Card
+          isUrgent
           label={common.stop}
           className="flex-row items-center gap-2 px-4"
           onPress={onStop}
