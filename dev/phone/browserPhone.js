@@ -25,7 +25,7 @@ export const createBrowserPhone = () => {
   Object.assign(phone, {
     pressBack,
     setTextScale,
-    records: () => readPlainRecords(storage),
+    records: () => readPlainRecords(device),
     load: records => writePlainRecords(storage, records),
     setPermission: answer =>
       setPermission((sessionStorage.permission = answer)),

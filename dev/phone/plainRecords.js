@@ -4,7 +4,11 @@ import { withSessionCounted } from '../../src/rules/dayTotals';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { freshRecords } from '../../src/rules/freshRecords';
 import { levelAt } from '../../src/rules/growth';
-import { everyMonth, openSessionLog } from '../../src/store/storage/sessionLog';
+import {
+  everyMonth,
+  mergeSessions,
+  openSessionLog,
+} from '../../src/store/storage/sessionLog';
 import { openVault } from '../../src/store/storage/vault';
 import { sum } from '../../src/utils/numbers';
 
@@ -60,14 +64,12 @@ export const toPlainRecords = (
   ),
 });
 
-export const readPlainRecords = storage => {
-  const log = openSessionLog(storage);
-  const records = openVault(storage, log).load();
-  const rows = [...everyMonth().flatMap(log.read), ...records.unloggedSessions];
-  const sessions = [...new Map(rows.map(row => [row.id, row])).values()];
+export const readPlainRecords = device => {
+  const log = openSessionLog(device.storage);
+  const records = openVault(device, log).load();
   return toPlainRecords(
     records,
-    sessions.sort((a, b) => a.completedAt.localeCompare(b.completedAt)),
+    mergeSessions(everyMonth().flatMap(log.read), records.unloggedSessions),
   );
 };
 
@@ -84,7 +86,7 @@ export const writePlainRecords = (storage, plain) => {
     .map(item => itemById(item.itemId))
     .filter(Boolean);
   const log = openSessionLog(storage);
-  const vault = openVault(storage, log);
+  const vault = openVault({ storage }, log);
 
   vault.erase();
   sessions.slice(0, -1).forEach(log.add);

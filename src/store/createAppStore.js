@@ -17,7 +17,7 @@ import { openVault } from './storage/vault';
  */
 export const createAppStore = device => {
   const log = openSessionLog(device.storage);
-  const vault = openVault(device.storage, log);
+  const vault = openVault(device, log);
   const store = createStore(() => ({
     isLoaded: false,
     records: freshRecords,

@@ -1,4 +1,5 @@
 import { monthOf } from '../utils/calendar';
+import { mergeSessions } from './storage/sessionLog';
 
 // While the log refuses rows, this many wait in the records for it to recover.
 const MOST_UNLOGGED = 30;
@@ -27,11 +28,7 @@ export const sessionsIn = (month, records, log) => {
     session => monthOf(session.localDate) === month,
   );
   try {
-    return log
-      .read(month)
-      .filter(row => !riding.some(session => session.id === row.id))
-      .concat(riding)
-      .sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt));
+    return mergeSessions(log.read(month), riding);
   } catch {
     return null;
   }

@@ -2,6 +2,7 @@ import { liveThrough } from '../../dev/samples';
 import { badges } from '../../src/content/badges';
 import { itemById, items } from '../../src/content/items';
 import { PADDED_LENGTH, seal, unseal } from '../../src/store/storage/envelope';
+import { FORMAT_VERSION } from '../../src/store/storage/migrations';
 import {
   copyOf,
   createTestPhone,
@@ -10,7 +11,9 @@ import {
 } from '../support/testPhone';
 import formatOne from './fixtures/format-1.json';
 
-const NEWER = { document: seal({ version: 2, sequence: 0, records: {} }) };
+const NEWER = {
+  document: seal({ version: FORMAT_VERSION + 1, sequence: 0, records: {} }),
+};
 
 test('records of format 1 open whole', () => {
   const { launch, stored } = createTestPhone({ files: copyOf(formatOne) });

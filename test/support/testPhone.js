@@ -38,7 +38,7 @@ export const createTestPhone = ({ records, files, ...options } = {}) => {
     phone,
     storage,
     launch: () => createAppStore(device),
-    stored: () => readPlainRecords(storage),
+    stored: () => readPlainRecords(device),
     setClock: (...wallAndZone) => {
       now = momentOf(...wallAndZone);
     },

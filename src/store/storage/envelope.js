@@ -1,6 +1,5 @@
 import { str as crc32 } from 'crc-32';
-
-export const FORMAT_VERSION = 1;
+import { FORMAT_VERSION } from './migrations';
 
 // A fixed size inside one memory page: MMKV never has to grow or move the file.
 export const PADDED_LENGTH = 4000;

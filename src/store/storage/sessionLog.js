@@ -1,5 +1,6 @@
 import { addMonths, monthOf } from '../../utils/calendar';
 import { range } from '../../utils/numbers';
+import { isSession } from './shape';
 
 const fileOf = month => `sessions-${month}`;
 
@@ -10,11 +11,18 @@ export const everyMonth = () =>
 const parseRow = text => {
   try {
     const session = JSON.parse(text);
-    return Number.isNaN(Date.parse(session.completedAt)) ? [] : [session];
+    return isSession(session) ? [session] : [];
   } catch {
     return [];
   }
 };
+
+/** Logged `rows` and the sessions `riding` in the records: each once, oldest first. */
+export const mergeSessions = (rows, riding) =>
+  rows
+    .filter(row => !riding.some(session => session.id === row.id))
+    .concat(riding)
+    .sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt));
 
 /** History: write-once rows in one file a month, which launch never opens. */
 export const openSessionLog = storage => ({

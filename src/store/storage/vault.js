@@ -1,5 +1,8 @@
 import { freshRecords } from '../../rules/freshRecords';
-import { FORMAT_VERSION, seal, unseal } from './envelope';
+import { seal, unseal } from './envelope';
+import { FORMAT_VERSION, isNewerFormat, migrate } from './migrations';
+import { everyMonth, mergeSessions } from './sessionLog';
+import { isRecords } from './shape';
 
 const [FIRST, SECOND] = ['records-a', 'records-b'];
 const KEY = 'document';
@@ -8,7 +11,7 @@ const KEY = 'document';
  * Keeps the records in two files that are written in turn, so a write that is
  * cut short leaves the other one whole. Each method throws when it fails.
  */
-export const openVault = (storage, log) => {
+export const openVault = ({ storage, clock }, log) => {
   let newest = null;
 
   const read = file =>
@@ -32,6 +35,15 @@ export const openVault = (storage, log) => {
     return freshRecords;
   };
 
+  const recordsIn = (copy, rows) => {
+    try {
+      const sessions = mergeSessions(rows, copy.records.unloggedSessions);
+      return migrate(copy, { clock, sessions });
+    } catch {
+      return null;
+    }
+  };
+
   const load = () => {
     const copies = [FIRST, SECOND].flatMap(file => {
       const document = read(file);
@@ -40,21 +52,25 @@ export const openVault = (storage, log) => {
     if (copies.some(copy => copy.erasing)) {
       return erase();
     }
-    if (copies.some(copy => copy.version !== FORMAT_VERSION)) {
+    if (copies.some(copy => isNewerFormat(copy.version))) {
       throw new Error('The records were saved by a newer release.');
     }
-    if (copies.length === 0) {
+    const rows = copies.some(copy => copy.version < FORMAT_VERSION)
+      ? everyMonth().flatMap(log.read)
+      : [];
+    const [best] = copies
+      .map(copy => ({ ...copy, records: recordsIn(copy, rows) }))
+      .filter(copy => isRecords(copy.records))
+      .sort((one, other) => other.sequence - one.sequence);
+    if (!best) {
       // The user's first save makes the second file. Without it nothing is lost.
       if (storage.exists(SECOND)) {
         throw new Error('Neither copy of the records can be read.');
       }
       return begin();
     }
-    const [{ file, sequence, records }] = copies.sort(
-      (one, other) => other.sequence - one.sequence,
-    );
-    newest = { file, sequence };
-    return records;
+    newest = best;
+    return best.records;
   };
 
   const save = records =>
