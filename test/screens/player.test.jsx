@@ -1,30 +1,128 @@
 import { act, screen } from '@testing-library/react-native';
-import { routineById } from '../../src/content/routines';
+import { BackHandler } from 'react-native';
+import { choreograph } from '../../src/character/motion/choreography';
+import { alive } from '../../src/character/motion/moods';
+import { guidesAt, poseAt } from '../../src/character/motion/timeline';
+import { figureShapes, propShapesOf } from '../../src/character/stills';
+import { player } from '../../src/constants/wording/care';
+import { safety } from '../../src/constants/wording/common';
+import { moves } from '../../src/content/moves';
+import {
+  categoryById,
+  DAILY_ROUTINE_ID,
+  routineById,
+  routines,
+} from '../../src/content/routines';
+import { LEAD_IN_MS } from '../../src/rules/playback';
+import { dialog, wordsAt, wordsIn } from '../support/finders';
+import {
+  barsDrawn,
+  drawn,
+  isDrawn,
+  looksDrawn,
+  ringsDrawn,
+  scenesDrawn,
+} from '../support/pictures';
 import { pass, press, renderApp, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
+import { dressed } from '../support/users';
 
-test('every cue is announced, and each step ends on time with one pulse', async () => {
-  const { phone, stored } = await renderApp();
+const LEAD_IN_SEC = LEAD_IN_MS / 1000;
+const daily = routineById(DAILY_ROUTINE_ID);
+const { steps } = daily;
+
+const timeLeftAfter = seconds => player.timeLeft(daily.durationSec - seconds);
+
+/** Plays 今日の1分 for `seconds` after its lead-in. */
+const play = async (seconds, options) => {
+  const app = await renderApp(options);
   await press('今日の1分');
-  await pass(3);
-  for (const [index, step] of routineById('daily-minute').steps.entries()) {
-    expect(phone.announced.at(-1)).toContain(step.cue);
-    await pass(step.durationSec - 0.25);
+  await pass(LEAD_IN_SEC + seconds);
+  return app;
+};
+
+test("the lead-in counts down under the first cue, with the user's own めぶまる", async () => {
+  await play(-2, { records: dressed.records });
+  expect(words()).toContain(`${daily.title}やめる`);
+  expect(words()).toContain(
+    `${steps[0].cue}${steps[0].advice}2まもなく はじまります鏡のように まねしてね`,
+  );
+  expect(ringsDrawn()).toEqual([67]);
+  expect(looksDrawn()).toEqual(dressed.asDrawn);
+  expect(scenesDrawn()).toEqual([2]);
+});
+
+test('every step is shown and announced, and ends on time with one pulse', async () => {
+  const { phone, stored } = await play(0);
+  for (const [index, { cue, advice, durationSec }] of steps.entries()) {
+    const next = steps[index + 1];
+    expect(phone.announced.at(-1)).toBe(`${cue}。${advice}`);
+    expect(words()).toContain(
+      `${cue}${advice}${durationSec}${next ? 'つぎは' : 'これで さいご'}`,
+    );
+    expect(words()).toContain(`${next?.cue ?? player.lastHint}一時停止`);
+    expect(wordsAt(`${steps.length}ステップ中 ${index + 1}番目`)).toBe(
+      `${index + 1} / ${steps.length}`,
+    );
+    await pass(durationSec - 0.25);
     expect([phone.pulses, phone.awake]).toEqual([index, true]);
     await pass(0.25);
   }
-  expect([phone.pulses, phone.awake]).toEqual([6, false]);
+  expect([phone.pulses, phone.awake]).toEqual([steps.length, false]);
   expect(screen.getByLabelText('XP +10')).toBeOnTheScreen();
-  expect(stored().sessions).toHaveLength(1);
+  expect(stored().sessions).toMatchObject([{ routineId: daily.id }]);
+});
+
+test('the ring empties through a step, and the bars fill through the routine', async () => {
+  const [first, { durationSec }, ...later] = steps;
+  await play(first.durationSec + 2);
+  const percent = seconds => Math.round((100 * seconds) / durationSec);
+  expect(wordsAt(`のこり ${durationSec - 2}秒`)).toBe(`${durationSec - 2}`);
+  expect(ringsDrawn()).toEqual([percent(durationSec - 2)]);
+  expect(barsDrawn()).toEqual([100, percent(2), ...later.map(() => 0)]);
+});
+
+test('めぶまる and the arrows hold the move through a pause, then go on', async () => {
+  const { stage, outfit } = dressed.look;
+  const acts = choreograph(daily, stage);
+  const atSec = Math.round(acts[1].keySec);
+  const figure = figureShapes(alive(poseAt(acts, atSec), atSec), stage, outfit);
+  const { arrows, air } = guidesAt(acts, atSec);
+  await play(atSec, { records: dressed.records });
+  await press('一時停止');
+  await pass(2);
+  expect(isDrawn(figure)).toBe(true);
+  expect(drawn().map(({ d }) => d)).toEqual(
+    expect.arrayContaining([arrows, air]),
+  );
+
+  await press('再開');
+  await pass(1);
+  expect(isDrawn(figure)).toBe(false);
+});
+
+test("a move's prop comes with its step", async () => {
+  const firstWithProp = routine =>
+    routine.steps.findIndex(step => moves[step.animationKey].prop);
+  const routine = routines.find(
+    one => categoryById(one.category) && firstWithProp(one) > 0,
+  );
+  const move = choreograph(routine, 0)[firstWithProp(routine)];
+  await renderApp();
+  await press('ケアをえらぶ');
+  await press(new RegExp(`^${categoryById(routine.category).title}`));
+  await press(new RegExp(`^${routine.title}`));
+  expect(isDrawn(propShapesOf(move))).toBe(false);
+  await pass(LEAD_IN_SEC + move.startSec);
+  expect(isDrawn(propShapesOf(move))).toBe(true);
 });
 
 test('a session that cannot be saved waits for a retry, and needs no vibration', async () => {
-  const { storage, stored, phone } = await renderApp({
+  const { storage, stored, phone } = await play(0, {
     records: { settings: { hapticsOn: false } },
   });
   const mend = failWrites(storage);
-  await press('今日の1分');
-  await pass(63);
+  await pass(daily.durationSec);
   expect(words()).toContain('保存できませんでした');
   expect(stored().progress.xp).toBe(0);
 
@@ -37,33 +135,41 @@ test('a session that cannot be saved waits for a retry, and needs no vibration',
 test.each(['inactive', 'background'])(
   'the session pauses while %s, until the user resumes',
   async state => {
-    const { phone } = await renderApp();
-    await press('今日の1分');
-    await pass(5);
+    const { phone } = await play(2);
     await act(async () => phone.setAppState(state));
     await pass(30);
     await act(async () => phone.setAppState('active'));
     await pass(5);
-    expect(words()).toContain('のこり 0:58');
+    expect(words()).toContain(timeLeftAfter(2));
     expect(phone.awake).toBe(false);
 
     await press('再開');
     await pass(1);
-    expect(words()).toContain('のこり 0:57');
+    expect(words()).toContain(timeLeftAfter(3));
   },
 );
 
 test('Stop halts at once, moves focus in and out, and can be taken back', async () => {
-  const { phone } = await renderApp();
-  await press('今日の1分');
-  await pass(5);
+  const { phone } = await play(2);
   await press('やめる');
   await pass(10);
-  expect(words()).toContain('のこり 0:58');
+  expect(words()).toContain(timeLeftAfter(2));
   expect(phone.focusMoves).toBe(1);
 
   await press('つづける');
   await pass(1);
-  expect(words()).toContain('のこり 0:57');
+  expect(words()).toContain(timeLeftAfter(3));
   expect(phone.focusMoves).toBe(2);
+});
+
+test("Android's Back stops with the warning, and leaving records nothing", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const { stored } = await play(2);
+  const [, pressBack] = listen.mock.lastCall;
+  await act(async () => expect(pressBack()).toBe(true));
+  expect(wordsIn(dialog())).toContain(safety.warning);
+
+  await press('ホームへもどる');
+  expect(words()).toContain('れんぞく 0日');
+  expect(stored().sessions).toEqual([]);
 });

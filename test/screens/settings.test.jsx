@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { version } from '../../package.json';
+import licences from '../../src/content/data/licences.json';
+import { dialog, wordsAt, wordsIn } from '../support/finders';
 import { press, renderApp, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
 
@@ -19,6 +22,58 @@ const pick = async (edge, hour, minute) => {
   await press(`${minute}分`, 'radio');
   await press('きめる');
 };
+
+const chosen = role =>
+  screen.getAllByRole(role, { checked: true }).map(wordsIn);
+
+test('the plan shows what is saved, and the times follow the count', async () => {
+  const { phone } = await openSettings({
+    windowStart: '10:00',
+    windowEnd: '16:00',
+    reminderWeekdays: [1, 4],
+  });
+  expect(wordsAt('はじまり 10:00')).toBe('はじまり10:00');
+  expect(wordsAt('おわり 16:00')).toBe('おわり16:00');
+  expect([chosen('radio'), chosen('checkbox')]).toEqual([
+    ['1回'],
+    ['月', '木'],
+  ]);
+
+  await press('3回', 'radio');
+  expect(chosen('radio')).toEqual(['3回']);
+  expect(words()).toContain('お知らせする時刻11:00・13:00・15:00');
+  expect(phone.reminders).toEqual(['11:00', '13:00', '15:00']);
+
+  await press('リマインダー', 'switch');
+  expect(words()).not.toContain('お知らせする時刻');
+  expect(phone.reminders).toEqual([]);
+});
+
+test("refused permission leaves reminders off, and offers the phone's settings", async () => {
+  const { phone } = await openSettings({ remindersOn: false });
+  phone.setPermission('denied');
+  await press('リマインダー', 'switch');
+  expect(chosen('switch')).not.toContain('リマインダー');
+  expect(words()).toContain('通知が オフになっています');
+  await press('スマホの設定をひらく');
+  expect(phone.settingsOpened).toBe(1);
+});
+
+test('the time dialog opens on the saved time, and declining keeps it', async () => {
+  const { stored } = await openSettings({ windowStart: '10:30' });
+  await press(/^はじまり/);
+  expect(chosen('radio')).toEqual(expect.arrayContaining(['10時', '30分']));
+  await press('8時', 'radio');
+  expect(wordsIn(dialog())).toContain('はじまりの時刻08:30');
+  await press('やめておく');
+  expect(stored().settings.windowStart).toBe('10:30');
+});
+
+test('a window that reaches into the night is clipped, with a note', async () => {
+  await openSettings();
+  await pick('おわり', 23, 0);
+  expect(words()).toContain('09:00〜22:00 に しました');
+});
 
 test('an invalid window is explained and unsaved until the other end mends it', async () => {
   const { stored, phone } = await openSettings();
@@ -46,6 +101,13 @@ test('the chosen weekdays reach the scheduler, and none at all is refused', asyn
   expect(device.reminders.weekdays).toEqual([6]);
 });
 
+test('the vibration switch is saved', async () => {
+  const { stored } = await openSettings();
+  await press('振動で お知らせ', 'switch');
+  expect(chosen('switch')).toEqual(['リマインダー']);
+  expect(stored().settings.hapticsOn).toBe(false);
+});
+
 test('a switch that cannot be saved stays as it was and says so', async () => {
   const { storage } = await openSettings();
   failWrites(storage);
@@ -63,4 +125,16 @@ test('deleting asks first, then returns to the first launch', async () => {
   await press('削除する');
   expect(stored().progress.xp).toBe(0);
   expect(words()).toContain('わかりました');
+});
+
+test('the version is shown, and a licence opens and closes', async () => {
+  const { licence, notices, terms } = licences.at(-1);
+  await openSettings();
+  expect(wordsAt(`バージョン ${version}`)).toBe(`バージョン${version}`);
+  await press('ライセンス');
+  expect(words()).toContain(licences.map(one => one.licence).join(''));
+  await press(licence);
+  expect(words()).toContain([licence, ...notices, terms].join(''));
+  await press(licence);
+  expect(words()).not.toContain(terms);
 });

@@ -1,0 +1,67 @@
+import { choreograph } from '../../src/character/motion/choreography';
+import { actShapes } from '../../src/character/stills';
+import { areas } from '../../src/constants/wording/care';
+import {
+  categories,
+  routineById,
+  routinesIn,
+} from '../../src/content/routines';
+import { button, labels, wordsIn } from '../support/finders';
+import { isDrawn } from '../support/pictures';
+import { press, renderApp, words } from '../support/renderApp';
+import { dressed } from '../support/users';
+
+const areaLabel = ({ title, summary }) => `${title} ${summary}`;
+
+const factsOf = ({ title, durationSec, places }) => [
+  title,
+  `${durationSec}秒`,
+  ...places.map(place => areas.places[place]),
+];
+
+const routineLabel = routine => factsOf(routine).join(' ');
+
+const firstMoveOf = routine => {
+  const { stage, outfit } = dressed.look;
+  return actShapes(choreograph(routine, stage)[0], stage, outfit);
+};
+
+const openAreas = async () => {
+  await renderApp({ records: dressed.records });
+  await press('ケアをえらぶ');
+};
+
+test("each area shows the user's めぶまる in a move of its own", async () => {
+  await openAreas();
+  for (const area of categories) {
+    const card = button(areaLabel(area));
+    const cover = routineById(area.coverRoutineId);
+    expect(wordsIn(card)).toBe(area.title + area.summary);
+    expect(isDrawn(firstMoveOf(cover), card)).toBe(true);
+  }
+});
+
+test('each area lists its routines, with their length, places and first move', async () => {
+  await openAreas();
+  for (const area of categories) {
+    const routines = routinesIn(area.id);
+    await press(areaLabel(area));
+    expect(words()).toBe([area.title, ...routines.flatMap(factsOf)].join(''));
+    expect(labels(/秒/)).toEqual(routines.map(routineLabel));
+    for (const routine of routines) {
+      const card = button(routineLabel(routine));
+      expect(isDrawn(firstMoveOf(routine), card)).toBe(true);
+    }
+    await press('もどる');
+  }
+});
+
+test('a tap on a routine plays that routine', async () => {
+  const area = categories.at(-1);
+  const routine = routinesIn(area.id).at(-1);
+  await openAreas();
+  await press(areaLabel(area));
+  await press(routineLabel(routine));
+  expect(words()).toContain(`${routine.title}やめる`);
+  expect(words()).toContain(routine.steps[0].cue);
+});

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import { routineById } from '../../src/content/routines';
+import { HOLD_SEC } from '../../src/rules/eyeLevel';
+import { flowerHead } from '../../src/scenery/garden';
+import { sum } from '../../src/utils/numbers';
+import { button, labels, wordsAt } from '../support/finders';
+import { isDrawn } from '../support/pictures';
+import { press, renderApp, words } from '../support/renderApp';
+import { havingDone, life } from '../support/users';
+
+const EMPTY = 'ケアをした日に、お花が ひとつ さきます';
+
+// A run of three days and a later one of two, so that no two totals agree.
+const SESSIONS = [
+  ['2027-02-27T07:30', 'thorough'],
+  ['2027-02-28T21:05', 'thorough'],
+  ['2027-03-01T12:00', 'thorough'],
+  ['2027-03-08T10:15', 'thorough'],
+  ['2027-03-09T08:10', 'daily-minute'],
+  ['2027-03-09T13:20', 'neck-desk'],
+  ['2027-03-09T18:45', 'eye-level'],
+];
+
+const openRecords = async (options = { prepare: havingDone(...SESSIONS) }) => {
+  const app = await renderApp(options);
+  await press('きろく');
+  return app;
+};
+
+const flowers = () => labels(/日 ケア/);
+
+test('the totals count days, sessions, whole minutes and the longest run', async () => {
+  await openRecords();
+  const seconds = sum(
+    SESSIONS.map(([, id]) => routineById(id)?.durationSec ?? HOLD_SEC),
+  );
+  for (const [name, figure] of [
+    ['ケアした日', '5日'],
+    ['ケアの回数', '7回'],
+    ['ケアの時間', `${Math.floor(seconds / 60)}分`],
+    ['最長れんぞく', '3日'],
+  ]) {
+    expect(wordsAt(`${name} ${figure}`)).toBe(figure + name);
+  }
+});
+
+test('each month has a flower on its days of care and on no other', async () => {
+  const { phone } = await openRecords();
+  expect(flowers()).toEqual([
+    '3月1日 ケア 1回',
+    '3月8日 ケア 1回',
+    '3月9日 ケア 3回',
+  ]);
+  expect(wordsAt(/^3月8日/)).toBe('8');
+  expect(isDrawn(flowerHead(8), button(/^3月8日/))).toBe(true);
+  expect(button('つぎの月')).toBeDisabled();
+
+  await press('前の月');
+  expect(words()).toContain('2027年2月');
+  expect(phone.announced.at(-1)).toBe('2027年2月');
+  expect(flowers()).toEqual(['2月27日 ケア 1回', '2月28日 ケア 1回']);
+  expect(button('前の月')).toBeDisabled();
+
+  await press('つぎの月');
+  expect(words()).toContain('2027年3月');
+});
+
+test('the latest day, or the one tapped, lists its own sessions alone', async () => {
+  await openRecords();
+  expect(words()).toContain(
+    [
+      '3月9日',
+      '08:10今日の1分+10 XP',
+      `13:20${routineById('neck-desk').title}+10 XP`,
+      '18:45目線チャレンジ+5 XP',
+      'この月のケア',
+    ].join(''),
+  );
+  await press(/^3月8日/);
+  expect(words()).toContain('3月8日10:15じっくり2分+20 XPこの月のケア');
+});
+
+test("the month's care is shared out by area, in words and in a bar", async () => {
+  await openRecords();
+  const segments = screen.UNSAFE_root.findAll(
+    ({ type, props: { style } }) =>
+      type === 'View' && style?.flex && style.backgroundColor,
+  );
+  expect(words()).toMatch(/この月のケア1分・2分 3回首 1回目線 1回$/);
+  expect(segments.map(({ props }) => props.style.flex)).toEqual([3, 1, 1]);
+  expect(words()).not.toContain(EMPTY);
+});
+
+test('a month without care says how flowers come', async () => {
+  await openRecords({});
+  expect(words()).toContain(EMPTY);
+  expect(flowers()).toEqual([]);
+});
+
+test('a routine that the content no longer has still counts', async () => {
+  const [session] = life({ days: 1 }).sessions;
+  await openRecords({
+    records: { sessions: [{ ...session, routineId: 'gone' }] },
+  });
+  expect(words()).toContain('09:00ケア+10 XPこの月のケアそのほか 1回');
+});

@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+import { CHEERING } from '../../src/character/motion/moods';
+import { badgeById, badges } from '../../src/content/badges';
+import { keepsakeAt } from '../../src/content/keepsakes';
+import { DAILY_ROUTINE_ID, routineById } from '../../src/content/routines';
+import { NO_PATH } from '../../src/drawing/paths';
+import { HOLD_SEC } from '../../src/rules/eyeLevel';
+import { LEAD_IN_MS } from '../../src/rules/playback';
+import { confettiLayers } from '../../src/scenery/burst';
+import { flowerHead } from '../../src/scenery/garden';
+import { medalShapes } from '../../src/scenery/medals';
+import { motifs } from '../../src/scenery/motifs';
+import { labels, wordsAt } from '../support/finders';
+import {
+  drawn,
+  isDrawn,
+  looksDrawn,
+  scenesDrawn,
+  steadyShapes,
+} from '../support/pictures';
+import { pass, press, renderApp, words } from '../support/renderApp';
+import { dressed, havingDone, life } from '../support/users';
+
+const EARLIER_TODAY = '2027-03-10T08:00';
+const NO_BADGE_LEFT = {
+  earnedBadges: badges.map(({ id }) => ({ badgeId: id })),
+};
+
+const finishTheMinute = async options => {
+  const app = await renderApp(options);
+  await press('今日の1分');
+  await pass(LEAD_IN_MS / 1000 + routineById(DAILY_ROUTINE_ID).durationSec);
+  return app;
+};
+
+test('the first care of a day shows its gains and its flower, and おわる goes Home', async () => {
+  const { phone } = await finishTheMinute({ records: life({ days: 7 }) });
+  expect(words()).toBe('おつかれさま！+10XP+5コイン8本めの花おわる');
+  expect(labels(/\+/)).toEqual(['XP +10', 'コイン +5']);
+  expect(isDrawn(flowerHead(8), screen.getByLabelText('8本めの花'))).toBe(true);
+  expect(phone.announced.at(-1)).toBe('おつかれさま！');
+
+  await press('おわる');
+  expect(wordsAt('コイン 40枚')).toBe('40');
+});
+
+test('めぶまる cheers in its outfit, among petals', async () => {
+  await finishTheMinute({ records: { ...dressed.records, ...NO_BADGE_LEFT } });
+  const petals = () =>
+    drawn().filter(
+      ({ d, fill }) => fill === confettiLayers[0].fill && d !== NO_PATH,
+    ).length;
+  const before = petals();
+  await pass(2);
+  expect(petals()).toBeGreaterThan(before);
+  expect(isDrawn(steadyShapes(CHEERING, dressed.look))).toBe(true);
+  expect(looksDrawn()).toEqual(dressed.asDrawn);
+});
+
+test('a new level brings its keepsake', async () => {
+  const { name, motif } = keepsakeAt(4);
+  await finishTheMinute({
+    records: { progress: { xp: 295 }, ...NO_BADGE_LEFT },
+  });
+  expect(words()).toContain('レベルアップ！');
+  expect(words()).toContain(`レベル 4 になりましたお庭に「${name}」が`);
+  expect(isDrawn(motifs[motif])).toBe(true);
+});
+
+test('at a new stage めぶまる and the sky grow while the user watches', async () => {
+  await finishTheMinute({
+    records: { progress: { xp: 745 }, ...NO_BADGE_LEFT },
+  });
+  expect(words()).toContain('めぶまるが 育ちました！');
+  expect([looksDrawn().stages, scenesDrawn()]).toEqual([[0], [0]]);
+  await pass(2);
+  expect([looksDrawn().stages, scenesDrawn()]).toEqual([[1], [1]]);
+});
+
+test('care past the cap plants no second flower, and says the day is complete', async () => {
+  await finishTheMinute({
+    records: NO_BADGE_LEFT,
+    prepare: havingDone(...Array(3).fill([EARLIER_TODAY, 'thorough'])),
+  });
+  expect(words()).toBe(
+    'おつかれさま！+0XP+0コイン今日の成長は ここまで。たっぷり育ちました。おわる',
+  );
+});
+
+test('a fourth 目線チャレンジ in a day says why it pays nothing', async () => {
+  const { phone } = await renderApp({
+    prepare: havingDone(...Array(3).fill([EARLIER_TODAY, 'eye-level'])),
+  });
+  await press('目線チャレンジ');
+  phone.setPitch(85);
+  await pass(HOLD_SEC + 1);
+  expect(words()).toContain(
+    '+0XP+0コイン目線チャレンジの ごほうびは 1日3回まで',
+  );
+});
+
+test('each new badge is shown and can be shared, again after a failure', async () => {
+  const capture = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('No memory.'))
+    .mockResolvedValue('card.png');
+  const { phone } = await finishTheMinute({
+    records: { progress: { xp: 45 } },
+    capture,
+  });
+  const [care, level] = ['care-1', 'level-2'].map(badgeById);
+  const cards = () => labels(/2027年3月10日$/);
+  expect(words()).toContain(
+    `${care.title}ケア 1回の バッジ${level.title}レベル 2の バッジ`,
+  );
+  expect(badges.filter(badge => isDrawn(medalShapes(badge)))).toEqual([
+    care,
+    level,
+  ]);
+
+  await press('バッジをシェア');
+  expect(cards()).toEqual([expect.stringContaining(care.title)]);
+  await pass(1);
+  expect(words()).toContain('画像を つくれませんでした');
+
+  await press(`「${level.title}」をシェア`);
+  expect(cards()).toEqual([expect.stringContaining(level.title)]);
+  await pass(1);
+  expect(capture).toHaveBeenLastCalledWith(expect.anything());
+  expect([phone.shared, cards()]).toEqual([['card.png'], []]);
+  expect(words()).not.toContain('つくれませんでした');
+});

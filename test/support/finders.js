@@ -1,0 +1,21 @@
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+export const button = name => screen.getByRole('button', { name });
+
+export const dialog = () => screen.UNSAFE_getByType(Modal);
+
+/** The names that a screen reader finds for `pattern`, in order. */
+export const labels = pattern =>
+  screen
+    .queryAllByLabelText(pattern)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+
+export const wordsIn = scope =>
+  within(scope)
+    .queryAllByText(/./)
+    .map(text => text.props.children)
+    .join('');
+
+/** The words shown by whatever a screen reader calls `label`. */
+export const wordsAt = label => wordsIn(screen.getByLabelText(label));
