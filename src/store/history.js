@@ -9,6 +9,7 @@ export const withSessionsLogged = (records, log) => {
   const isRefused = session => {
     try {
       log.add(session);
+      log.flush(monthOf(session.localDate));
       return false;
     } catch {
       return true;

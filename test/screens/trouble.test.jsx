@@ -3,18 +3,16 @@ import { press, renderApp, words } from '../support/renderApp';
 const NOT_LOADED = '記録を読みこめませんでした';
 
 test('records that would not open are all there after a retry', async () => {
-  const { storage, phone } = await renderApp({
+  let unlock;
+  const { phone } = await renderApp({
     records: { progress: { xp: 160 } },
-    prepare: test =>
-      jest.spyOn(test.storage, 'open').mockImplementation(() => {
-        throw new Error('The file is locked.');
-      }),
+    prepare: ({ storage }) => (unlock = storage.lock('records-b')),
   });
   expect(words()).toContain(NOT_LOADED);
   expect(phone.isSplashShown).toBe(false);
   await press('もういちど ためす');
   expect(words()).toContain('まだ 読みこめません');
-  storage.open.mockRestore();
+  unlock();
   await press('もういちど ためす');
   expect(words()).toContain('レベル 3');
 });

@@ -6,6 +6,7 @@ import {
   createTestPhone,
   doSession,
 } from '../support/testPhone';
+import { FAULTS, strikeWrite } from '../support/writeFaults';
 
 const BEGUN = beginSession(createTestPhone().launch());
 
@@ -19,15 +20,6 @@ const ACTIONS = {
   switchReminders: [true],
   changeReminders: [{ remindersPerDay: 5 }],
   eraseEverything: [],
-};
-
-// What the struck write does, and whether the process lives to try another.
-const FAULTS = {
-  fails: { effect: null, survives: true },
-  'is torn': { effect: 'tear', survives: true },
-  'is torn by a crash': { effect: 'tear', survives: false },
-  'is cut off before it': { effect: null, survives: false },
-  'is cut off after it': { effect: 'apply', survives: false },
 };
 
 const filesAfter = sessions => {
@@ -50,20 +42,9 @@ const relaunchedState = files =>
 const run = async (files, action, struck = -1, fault = {}) => {
   const { launch, storage } = createTestPhone({ files: copyOf(files) });
   const store = launch();
-  let writes = 0;
-  let isDead = false;
-  storage.onWrite = write => {
-    const isStruck = writes++ === struck;
-    if (isStruck) {
-      write[fault.effect]?.();
-      isDead = !fault.survives;
-    }
-    if (isStruck || isDead) {
-      throw new Error('The write did not finish.');
-    }
-    write.apply();
-  };
+  const strike = strikeWrite(storage, struck, fault);
   const isSaved = await store.actions[action](...ACTIONS[action]);
+  const writes = strike.end();
   return { store, isSaved, writes, state: relaunchedState(storage.files) };
 };
 

@@ -107,6 +107,7 @@ test('a first launch that was cut off is still a first launch', () => {
 test('deleting leaves only what a first launch writes, and resets reminders and widget', async () => {
   const fresh = createTestPhone();
   fresh.launch();
+  const { document } = fresh.storage.files['records-a'];
   const { launch, storage, phone } = createTestPhone({
     files: copyOf(formatOne),
   });
@@ -117,7 +118,8 @@ test('deleting leaves only what a first launch writes, and resets reminders and 
   actions.eraseEverything();
   await new Promise(setImmediate);
   expect(Object.values(storage.files).flatMap(Object.values)).toEqual([
-    fresh.storage.files['records-a'].document,
+    document,
+    document,
   ]);
   expect(phone.reminders).toEqual([]);
   expect(phone.widget).toMatchObject({

@@ -1,5 +1,6 @@
 import { addMonths, monthOf } from '../../utils/calendar';
 import { range } from '../../utils/numbers';
+import { flush, openExisting, put, wipe } from './files';
 import { isSession } from './shape';
 
 const fileOf = month => `sessions-${month}`;
@@ -26,23 +27,21 @@ export const mergeSessions = (rows, riding) =>
 
 /** History: write-once rows in one file a month, which launch never opens. */
 export const openSessionLog = storage => ({
+  /** A power cut can undo this until the row's month is flushed. */
   add: session =>
-    storage
-      .open(fileOf(monthOf(session.localDate)))
-      .set(session.id, JSON.stringify(session)),
+    put(
+      storage.open(fileOf(monthOf(session.localDate))),
+      session.id,
+      JSON.stringify(session),
+    ),
 
-  /** A damaged row costs that row alone. */
+  flush: month => flush(storage.open(fileOf(month))),
+
+  /** A damaged row costs that row alone. A file that will not open throws. */
   read: month => {
-    if (!storage.exists(fileOf(month))) {
-      return [];
-    }
-    const file = storage.open(fileOf(month));
-    return file.getAllKeys().flatMap(id => parseRow(file.getString(id)));
+    const file = openExisting(storage, fileOf(month));
+    return file?.getAllKeys().flatMap(id => parseRow(file.getString(id))) ?? [];
   },
 
-  clear: () =>
-    everyMonth()
-      .map(fileOf)
-      .filter(name => storage.exists(name))
-      .forEach(name => storage.open(name).clearAll()),
+  clear: () => wipe(storage, everyMonth().map(fileOf)),
 });
