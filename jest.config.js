@@ -16,6 +16,8 @@ const project = (platform, folders) => ({
   testMatch: [`<rootDir>/test/${folders}/**/*.test.{js,jsx}`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js' },
+  // Globals are slow to reach in Jest's sandbox, and posing めぶまる is all Math.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.jsx$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
