@@ -6,7 +6,13 @@ import {
   keepsakesUpTo,
 } from '../../src/content/keepsakes';
 import { motifs } from '../../src/scenery/motifs';
-import { isDrawn, isSilhouette, landsDrawn } from '../support/pictures';
+import { styled, wordsIn } from '../support/finders';
+import {
+  isDrawn,
+  isSilhouette,
+  landsDrawn,
+  setScheme,
+} from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
 import { dressed } from '../support/users';
 
@@ -18,11 +24,13 @@ const openGrowth = async records => {
 };
 
 test("the six stages are drawn in the user's outfit, with the present one marked", async () => {
+  setScheme('dark');
   await openGrowth(dressed.records);
   const figureAt = stage =>
     figureShapes(RESTING[stage], stage, dressed.look.outfit);
   expect(STAGES.filter(stage => isDrawn(figureAt(stage)))).toEqual(STAGES);
   expect(landsDrawn()).toEqual(STAGES);
+  expect(styled('border-leaf-bright').map(wordsIn)).toEqual(['わかばいまここ']);
   expect(words()).toContain(
     'めばえレベル 1〜ふたばレベル 6〜わかばいまここつぼみレベル 16〜ほころびレベル 21〜まんかいレベル 26〜',
   );

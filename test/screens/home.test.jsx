@@ -12,6 +12,7 @@ import {
   looksDrawn,
   ringsDrawn,
   scenesDrawn,
+  setScheme,
   steadyShapes,
 } from '../support/pictures';
 import { pass, press, renderApp, words } from '../support/renderApp';
@@ -56,6 +57,13 @@ test('the garden has a flower for each day of care and a keepsake for each level
   expect(keepsakes.filter(({ motif }) => isDrawn(motifs[motif]))).toEqual(
     keepsakesUpTo(4),
   );
+});
+
+test('in dark mode night falls on the sky, the land and the beds', async () => {
+  setScheme('dark');
+  await renderApp({ records: life({ days: 40 }) });
+  expect(scenesDrawn()).toEqual([0]);
+  expect(isDrawn(gardenShapes(40, [], 'dark'))).toBe(true);
 });
 
 test('めぶまる says what suits the day, and answers each tap aloud', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { choreograph } from '../../src/character/motion/choreography';
 import { alive } from '../../src/character/motion/moods';
@@ -23,7 +23,7 @@ import {
   ringsDrawn,
   scenesDrawn,
 } from '../support/pictures';
-import { pass, press, renderApp, words } from '../support/renderApp';
+import { pass, press, renderApp, settle, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
 import { dressed } from '../support/users';
 
@@ -132,6 +132,15 @@ test('a session that cannot be saved waits for a retry, and needs no vibration',
   expect([stored().progress.xp, phone.pulses]).toEqual([10, 0]);
 });
 
+test('a session that cannot be saved can be left behind', async () => {
+  const { storage, stored } = await play(0);
+  failWrites(storage);
+  await pass(daily.durationSec);
+  await press('記録せずに もどる');
+  expect(words()).toContain('れんぞく 0日');
+  expect(stored().sessions).toEqual([]);
+});
+
 test.each(['inactive', 'background'])(
   'the session pauses while %s, until the user resumes',
   async state => {
@@ -160,6 +169,16 @@ test('Stop halts at once, moves focus in and out, and can be taken back', async 
   await pass(1);
   expect(words()).toContain(timeLeftAfter(3));
   expect(phone.focusMoves).toBe(2);
+});
+
+test('closing the warning without an answer leaves the session paused', async () => {
+  await play(2);
+  await press('やめる');
+  await settle();
+  await act(async () => fireEvent(dialog(), 'requestClose'));
+  await pass(2);
+  expect(words()).not.toContain(safety.warning);
+  expect(words()).toContain(timeLeftAfter(2));
 });
 
 test("Android's Back stops with the warning, and leaving records nothing", async () => {

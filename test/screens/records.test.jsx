@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { routineById } from '../../src/content/routines';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { flowerHead } from '../../src/scenery/garden';
+import FlowerCalendar from '../../src/screens/records/components/FlowerCalendar';
 import { sum } from '../../src/utils/numbers';
-import { button, labels, wordsAt } from '../support/finders';
+import { button, labels, styled, wordsAt, wordsIn } from '../support/finders';
 import { isDrawn } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
 import { havingDone, life } from '../support/users';
@@ -80,6 +81,14 @@ test('the latest day, or the one tapped, lists its own sessions alone', async ()
   expect(words()).toContain('3月8日10:15じっくり2分+20 XPこの月のケア');
 });
 
+test('today is ringed, and the chosen day is tinted', async () => {
+  await openRecords();
+  await press(/^3月8日/);
+  const calendar = screen.UNSAFE_getByType(FlowerCalendar);
+  expect(styled('border-leaf-bright', calendar).map(wordsIn)).toEqual(['10']);
+  expect(styled('bg-leaf-tint', calendar).map(wordsIn)).toEqual(['8']);
+});
+
 test("the month's care is shared out by area, in words and in a bar", async () => {
   await openRecords();
   const segments = screen.UNSAFE_root.findAll(
@@ -103,4 +112,12 @@ test('a routine that the content no longer has still counts', async () => {
     records: { sessions: [{ ...session, routineId: 'gone' }] },
   });
   expect(words()).toContain('09:00ケア+10 XPこの月のケアそのほか 1回');
+});
+
+test('a month whose file will not open says so, and does not look empty', async () => {
+  const { storage } = await openRecords();
+  storage.lock(Object.keys(storage.files).find(name => /2027-02$/.test(name)));
+  await press('前の月');
+  expect(words()).toContain('この月の きろくを 読みこめませんでした');
+  expect(words()).not.toContain(EMPTY);
 });

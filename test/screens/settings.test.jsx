@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import licences from '../../src/content/data/licences.json';
-import { dialog, wordsAt, wordsIn } from '../support/finders';
+import { dialog, styled, wordsAt, wordsIn } from '../support/finders';
 import { press, renderApp, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
 
@@ -38,6 +38,9 @@ test('the plan shows what is saved, and the times follow the count', async () =>
     ['1回'],
     ['月', '木'],
   ]);
+  expect(styled('bg-leaf').map(wordsIn)).toEqual(
+    expect.arrayContaining(['月', '木']),
+  );
 
   await press('3回', 'radio');
   expect(chosen('radio')).toEqual(['3回']);
@@ -101,9 +104,12 @@ test('the chosen weekdays reach the scheduler, and none at all is refused', asyn
   expect(device.reminders.weekdays).toEqual([6]);
 });
 
-test('the vibration switch is saved', async () => {
+test('the vibration switch moves its knob, and is saved', async () => {
   const { stored } = await openSettings();
+  const row = screen.getByRole('switch', { name: '振動で お知らせ' });
+  expect(styled('items-end', row)).toHaveLength(1);
   await press('振動で お知らせ', 'switch');
+  expect(styled('items-start', row)).toHaveLength(1);
   expect(chosen('switch')).toEqual(['リマインダー']);
   expect(stored().settings.hapticsOn).toBe(false);
 });
@@ -125,6 +131,15 @@ test('deleting asks first, then returns to the first launch', async () => {
   await press('削除する');
   expect(stored().progress.xp).toBe(0);
   expect(words()).toContain('わかりました');
+});
+
+test('a deletion that fails says so', async () => {
+  const { storage } = await openSettings();
+  await press('すべてのデータを削除');
+  expect(wordsIn(dialog())).toContain('もとには もどせません');
+  failWrites(storage);
+  await press('削除する');
+  expect(wordsIn(dialog())).toContain('削除できませんでした');
 });
 
 test('the version is shown, and a licence opens and closes', async () => {

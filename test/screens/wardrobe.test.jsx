@@ -3,9 +3,10 @@ import { itemStill } from '../../src/character/stills';
 import { wardrobe } from '../../src/constants/wording/collection';
 import { itemsIn, SLOTS } from '../../src/content/items';
 import FittingRoom from '../../src/screens/wardrobe/components/FittingRoom';
-import { button, dialog, wordsAt, wordsIn } from '../support/finders';
-import { isDrawn, looksDrawn, scenesDrawn } from '../support/pictures';
+import { button, dialog, styled, wordsAt, wordsIn } from '../support/finders';
+import { drawn, isDrawn, looksDrawn, scenesDrawn } from '../support/pictures';
 import {
+  pass,
   press,
   pressAtOnce,
   renderApp,
@@ -47,6 +48,9 @@ test('a tile gives its price and standing, and is disabled when too dear', async
   ]) {
     expect(wordsAt(facts.join(' '))).toBe(facts.join(''));
   }
+  expect(styled('border-leaf-bright').map(wordsIn)).toEqual([
+    'ミントつけています',
+  ]);
   expect(button(/^ふじ/)).toBeDisabled();
 });
 
@@ -71,6 +75,19 @@ test('the question tries the item on and gives the cost, and declining is free',
   await press('やめておく');
   expect(looksDrawn(fittingRoom())).toEqual(dressed.asDrawn);
   expect(wordsAt('コイン 45枚')).toBe('45');
+});
+
+test('めぶまる breathes in the fitting room, except under the question', async () => {
+  await openWardrobe();
+  const room = fittingRoom();
+  const first = drawn(room);
+  await pass(1);
+  expect(drawn(room)).not.toEqual(first);
+
+  await press(/^さくら/);
+  const last = drawn(room);
+  await pass(1);
+  expect(drawn(room)).toEqual(last);
 });
 
 test('a double tap buys once, and the item is worn', async () => {

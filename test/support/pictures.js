@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import LinearGradient from 'react-native-linear-gradient';
 import { Path } from 'react-native-svg';
@@ -18,6 +19,16 @@ import { range } from '../../src/utils/numbers';
  */
 
 const STAGES = range(sprouts.length);
+
+let scheme;
+
+/** Sets the phone to 'light' or 'dark', before the app is opened. */
+export const setScheme = chosen => {
+  scheme = chosen;
+  useColorScheme.mockReturnValue(chosen);
+};
+
+beforeEach(() => setScheme('light'));
 
 const isCovered = ({ type, props }) =>
   type === 'RNSScreen' && props['aria-hidden'];
@@ -82,14 +93,14 @@ export const landsDrawn = scope => {
   );
   return STAGES.filter(
     stage =>
-      gradients.includes(skyGradient(stage, 'light').join()) &&
-      isDrawn(landShapes(stage, 'light'), scope),
+      gradients.includes(skyGradient(stage, scheme).join()) &&
+      isDrawn(landShapes(stage, scheme), scope),
   );
 };
 
 /** The stages whose whole scene is drawn, with its sun and clouds. */
 export const scenesDrawn = scope =>
-  landsDrawn(scope).filter(stage => isDrawn(skyShapes(stage, 'light'), scope));
+  landsDrawn(scope).filter(stage => isDrawn(skyShapes(stage, scheme), scope));
 
 /** The shapes of めぶまる in `pose` that breathing and blinking leave alone. */
 export const steadyShapes = (pose, { stage, outfit }) => {
