@@ -12,8 +12,12 @@ const SAMPLE_MS = 50;
 // Android reports the push against gravity, and iOS gravity itself.
 const UPWARD = Platform.OS === 'ios' ? -1 : 1;
 
-// The angle wraps where the phone is upside down, far from the target band.
-const pitchOf = ({ y, z }) => 90 - angleOf(z * UPWARD, y * UPWARD);
+// The screen's tilt, whether the phone stands on its foot or on either side.
+// Head down, as in a pocket, it reads far outside the band, and wraps there.
+const pitchOf = ({ x, y, z }) => {
+  const isHeadDown = y * UPWARD < -Math.abs(x);
+  return 90 - angleOf(z * UPWARD, Math.hypot(x, y) * (isHeadDown ? -1 : 1));
+};
 
 export const pitch = {
   /** Reports degrees, 0 flat and 90 upright, until the result is called. */

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useDevice } from '../context/AppContext';
 
-/** Speaks `text` whenever it changes. iOS has no live regions to do this. */
+/** Speaks `text`, if any, whenever it changes. iOS has no live regions to do this. */
 export const useAnnouncement = text => {
   const { screenReader } = useDevice();
   useEffect(() => {
-    screenReader.announce(text);
+    if (text) {
+      screenReader.announce(text);
+    }
   }, [screenReader, text]);
 };

@@ -1,3 +1,5 @@
+import { cosDeg, sinDeg } from '../../src/utils/numbers';
+
 const load = isAvailable => {
   jest.resetModules();
   const {
@@ -14,13 +16,12 @@ const load = isAvailable => {
     startUpdates: () => calls.push('start'),
     stopUpdates: () => calls.push('stop'),
   };
-  const tiltTo = degrees => {
+  const tiltTo = (degrees, roll = 0) => {
     const gravity = Platform.select({ android: 9.81, ios: -1 });
-    const radians = (degrees * Math.PI) / 180;
     DeviceEventEmitter.emit('RNSensorsAccelerometer', {
-      x: 0,
-      y: gravity * Math.sin(radians),
-      z: gravity * Math.cos(radians),
+      x: gravity * sinDeg(degrees) * sinDeg(roll),
+      y: gravity * sinDeg(degrees) * cosDeg(roll),
+      z: gravity * cosDeg(degrees),
     });
   };
   return { ...require('../../src/device/pitch'), calls, tiltTo };
@@ -35,13 +36,28 @@ test("this platform's signs and units give 0° flat and 90° upright", async () 
   const onPitch = jest.fn();
   const unsubscribe = pitch.subscribe(onPitch, jest.fn());
   await settle();
-  angles.forEach(tiltTo);
+  angles.forEach(angle => tiltTo(angle));
   unsubscribe();
   expect(onPitch.mock.calls.flat()).toEqual(
     angles.map(angle => expect.closeTo(angle)),
   );
   expect(calls).toEqual(['every 50 ms', 'start', 'stop']);
 });
+
+test.each([-120, -91, -90, -45, 20, 89, 90, 91])(
+  'turned %i° toward its side, the phone reads the same pitch',
+  async roll => {
+    const { pitch, tiltTo } = load(available);
+    const angles = [0, 30, 69, 70, 90, 100, 101, 150];
+    const onPitch = jest.fn();
+    pitch.subscribe(onPitch, jest.fn());
+    await settle();
+    angles.forEach(angle => tiltTo(angle, roll));
+    expect(onPitch.mock.calls.flat()).toEqual(
+      angles.map(angle => expect.closeTo(angle)),
+    );
+  },
+);
 
 test('leaving before the sensor answers never starts it', async () => {
   const { pitch, calls } = load(available);

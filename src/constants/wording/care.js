@@ -35,6 +35,7 @@ export const result = {
   keepsake: name => `お庭に「${name}」が やってきました`,
   newBadge: condition => `${condition}の バッジ`,
   capped: '今日の成長は ここまで。たっぷり育ちました。',
+  coinsCut: '今日のコインは ここまで。たくさん あつまりました。',
   eyeLevelSpent:
     '目線チャレンジの ごほうびは 1日3回まで。たくさん 見あげましたね。',
   done: 'おわる',
@@ -55,6 +56,8 @@ export const eyeLevel = {
     high: 'すこし ねかせてみて',
   },
   advice: 'スマホを 目の高さで 15秒',
+  paused: 'ひとやすみ中',
+  pausedHelp: 'いつでも つづきから どうぞ',
   gauge: 'スマホのかたむき',
   gaugeHelp: 'みどりの はんいで タイマーが すすみます',
   unavailable: 'モーションセンサーを使えません',

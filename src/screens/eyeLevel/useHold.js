@@ -17,6 +17,10 @@ import {
 } from '../../rules/eyeLevel';
 
 const SILENCE_MS = 3000;
+
+// A phone that was put down must not keep its screen and sensor on all day.
+const IDLE_MS = 120_000;
+
 const GLIDE = {
   duration: 100,
   easing: Easing.linear,
@@ -30,15 +34,30 @@ const readingOf = (hold, hasSensor) => ({
 });
 
 /**
- * Follows the sensor while the screen is in view. Samples move the shared value
- * `pitch`; React hears only when the hint or the whole seconds change.
+ * Follows the sensor until the screen is out of view or the count has long stood
+ * still, and then waits for `resume`. Samples move the shared value `pitch`;
+ * React hears only when the hint or the whole seconds change.
  */
 export const useHold = () => {
   const device = useDevice();
   const pitch = useSharedValue(0);
   const hold = useRef(newHold);
   const [reading, setReading] = useState(readingOf(newHold, true));
-  const isListening = useIsLive() && reading.secondsLeft > 0;
+  const [isPaused, setIsPaused] = useState(false);
+  const isLive = useIsLive();
+  const isRunning = !isPaused && reading.secondsLeft > 0;
+  const isListening = isRunning && isLive;
+
+  if (isRunning && !isLive) {
+    setIsPaused(true);
+  }
+
+  useEffect(() => {
+    if (isListening) {
+      const idle = setTimeout(setIsPaused, IDLE_MS, true);
+      return () => clearTimeout(idle);
+    }
+  }, [isListening, reading.secondsLeft]);
 
   useEffect(() => {
     if (!isListening) {
@@ -75,6 +94,6 @@ export const useHold = () => {
     };
   }, [device, isListening, pitch]);
 
-  useStayAwake(isListening && reading.hasSensor && reading.hint === 'inside');
-  return { ...reading, pitch };
+  useStayAwake(isListening && reading.hasSensor);
+  return { ...reading, pitch, isPaused, resume: () => setIsPaused(false) };
 };
