@@ -25,6 +25,7 @@ export const rewardFor = ({ kind, durationSec }, day) => {
   const usual = isEyeLevel ? EYE_LEVEL_REWARD : routineReward(durationSec);
   const due = isEyeLevelSpent ? NOTHING : usual;
   const paid = withinCaps(due, day);
-  const isCapped = day.xp + paid.xp >= DAILY_CAP.xp || paid.coins < due.coins;
-  return { ...paid, isCapped, isEyeLevelSpent };
+  const isCapped = day.xp + paid.xp >= DAILY_CAP.xp;
+  const areOnlyCoinsCut = !isCapped && paid.coins < due.coins;
+  return { ...paid, isCapped, areOnlyCoinsCut, isEyeLevelSpent };
 };

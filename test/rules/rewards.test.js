@@ -23,11 +23,13 @@ test('XP and coins are each cut to what is left of the day', () => {
     xp: 5,
     coins: 8,
     isCapped: true,
+    areOnlyCoinsCut: false,
   });
   expect(rewardFor(EYE_LEVEL, day({ xp: 54, coins: 28 }))).toMatchObject({
     xp: 5,
     coins: 2,
-    isCapped: true,
+    isCapped: false,
+    areOnlyCoinsCut: true,
   });
 });
 
@@ -57,6 +59,7 @@ test('the eye-level challenge pays three times a day', () => {
     xp: 0,
     coins: 0,
     isCapped: false,
+    areOnlyCoinsCut: false,
     isEyeLevelSpent: true,
   });
 });

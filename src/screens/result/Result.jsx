@@ -53,6 +53,7 @@ const Result = ({ navigation }) => {
         <Gains {...outcome} />
         {outcome.isWelcome && <Note>{home.welcome}</Note>}
         {outcome.reward.isCapped && <Note>{result.capped}</Note>}
+        {outcome.reward.areOnlyCoinsCut && <Note>{result.coinsCut}</Note>}
         {outcome.reward.isEyeLevelSpent && <Note>{result.eyeLevelSpent}</Note>}
         <News {...outcome} badges={badges} onShare={setShownBadge} />
       </Screen>
