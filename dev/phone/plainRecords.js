@@ -10,17 +10,26 @@ import {
   openSessionLog,
 } from '../../src/store/storage/sessionLog';
 import { openVault } from '../../src/store/storage/vault';
+import { dateOfStamp, stampOf } from '../../src/utils/calendar';
 import { sum } from '../../src/utils/numbers';
 
 /*
  * Records as plain lists, which are easier to write and check than the stored
  * form: { progress, settings, sessions, ownedItems, earnedBadges }.
+ * A session with no `localTime`, or a badge with no `localDate`, is from Tokyo.
  */
+
+const TOKYO = 540;
 
 const unique = values => [...new Set(values)];
 const isoAt = seconds => new Date(seconds * 1000).toISOString();
 const secondsAt = iso =>
   Math.floor((iso ? Date.parse(iso) : Date.now()) / 1000);
+const badgeStamp = ({ earnedAt, localDate }) =>
+  stampOf(
+    { epochMs: secondsAt(earnedAt) * 1000, utcOffsetMin: TOKYO },
+    localDate,
+  );
 const eyeLevelsIn = sessions =>
   sessions.filter(({ kind }) => kind === 'eyeLevel').length;
 
@@ -57,9 +66,10 @@ export const toPlainRecords = (
     equipped: Object.values(outfit).includes(itemId),
   })),
   earnedBadges: Object.entries(records.earnedBadges).map(
-    ([badgeId, seconds]) => ({
+    ([badgeId, stamp]) => ({
       badgeId,
-      earnedAt: isoAt(seconds),
+      earnedAt: isoAt(stamp[0]),
+      localDate: dateOfStamp(stamp),
     }),
   ),
 });
@@ -106,8 +116,9 @@ export const writePlainRecords = (storage, plain) => {
       ...Object.fromEntries(worn.map(item => [item.slot, item.id])),
     },
     earnedBadges: Object.fromEntries(
-      earnedBadges.map(badge => [badge.badgeId, secondsAt(badge.earnedAt)]),
+      earnedBadges.map(badge => [badge.badgeId, badgeStamp(badge)]),
     ),
     unloggedSessions: sessions.slice(-1),
+    pastOffsets: [[0, TOKYO]],
   });
 };

@@ -1,22 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { routes } from '../constants/routes';
-import { useActions } from '../context/AppContext';
+import { useActions, useDevice } from '../context/AppContext';
+import { useIsLive } from './useIsLive';
 
 /** Records the `planned` session once it is finished, and then opens Result. */
 export const useSession = (planned, isFinished) => {
   const navigation = useNavigation();
-  const { beginSession, finishSession } = useActions();
-  const [session] = useState(() => beginSession(planned));
+  const { clock } = useDevice();
+  const { beginSession, resumeSession, finishSession } = useActions();
+  const isLive = useIsLive();
+  const [session, setSession] = useState(() => beginSession(planned));
+  const finishedAt = useRef(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
 
   const save = useCallback(() => {
-    const isSaved = finishSession(session);
+    // A retry on a later day still counts for the day of the care.
+    finishedAt.current ??= clock.now();
+    const isSaved = finishSession(session, finishedAt.current);
     setIsUnsaved(!isSaved);
     if (isSaved && navigation.isFocused()) {
       navigation.replace(routes.result);
     }
-  }, [session, finishSession, navigation]);
+  }, [session, clock, finishSession, navigation]);
+
+  useEffect(() => {
+    if (isLive && !isFinished) {
+      setSession(resumeSession);
+    }
+  }, [isLive, isFinished, resumeSession]);
 
   useEffect(() => {
     if (isFinished) {

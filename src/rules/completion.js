@@ -1,9 +1,10 @@
 import { categoryById } from '../content/routines';
-import { dateOf, epochSecondsOf, isoOf } from '../utils/calendar';
+import { dateOf, isoOf, stampOf } from '../utils/calendar';
 import { badgesDue } from './badges';
 import { emptyDay, totalsOn, withSessionCounted } from './dayTotals';
 import { levelAt } from './growth';
 import { rewardFor } from './rewards';
+import { localTimeOf } from './sessionTime';
 import { isWelcomeDue, streakAfterSession } from './streak';
 
 export const routineSession = ({ id, category, durationSec }) => ({
@@ -33,20 +34,25 @@ const grownTallies = (tallies, begun, date, isNewDay) => ({
     : tallies.categoriesTried,
 });
 
-const withBadges = (records, badgeIds, moment) => ({
+const withBadges = (records, badgeIds, stamp) => ({
   ...records,
   earnedBadges: {
     ...records.earnedBadges,
-    ...Object.fromEntries(badgeIds.map(id => [id, epochSecondsOf(moment)])),
+    ...Object.fromEntries(badgeIds.map(id => [id, stamp])),
   },
 });
 
 /**
  * The records after a finished session, and the outcome that Result tells.
- * `begun` is a planned session with its `id` and `startedAt`.
+ * `begun` is a planned session with its `id` and `startedAt`, and `date` the
+ * date that it belongs to.
  */
-export const completeSession = (before, begun, moment) => {
-  const date = dateOf(moment);
+export const completeSession = (
+  before,
+  begun,
+  moment,
+  date = dateOf(moment),
+) => {
   const knownDay = totalsOn(before, date);
   const reward = rewardFor(begun, knownDay ?? emptyDay(date));
   const session = {
@@ -55,6 +61,7 @@ export const completeSession = (before, begun, moment) => {
     startedAt: begun.startedAt,
     completedAt: isoOf(moment),
     localDate: date,
+    localTime: localTimeOf(moment, date),
     kind: begun.kind,
     xpGained: reward.xp,
     coinsGained: reward.coins,
@@ -68,7 +75,7 @@ export const completeSession = (before, begun, moment) => {
   const badgeIds = badgesDue(grown).map(badge => badge.id);
 
   return {
-    records: withBadges(grown, badgeIds, moment),
+    records: withBadges(grown, badgeIds, stampOf(moment, date)),
     outcome: {
       reward,
       badgeIds,

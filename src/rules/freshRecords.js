@@ -9,6 +9,7 @@ export const freshRecords = {
     currentStreak: 0,
     longestStreak: 0,
     lastCareDate: null,
+    keptRuns: [],
     totalSessions: 0,
     welcomeShownForDate: null,
   },
@@ -34,4 +35,5 @@ export const freshRecords = {
   },
   recentDays: [],
   unloggedSessions: [],
+  pastOffsets: [],
 };

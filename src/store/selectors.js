@@ -1,6 +1,6 @@
 import { totalsOn } from '../rules/dayTotals';
 import { stageAt } from '../rules/growth';
-import { isWelcomeDue, shownStreak } from '../rules/streak';
+import { isWelcomeDue, runOn } from '../rules/streak';
 
 export const selectRecords = state => state.records;
 
@@ -13,7 +13,7 @@ export const selectOutfit = state => state.records.outfit;
 export const selectStage = state => stageAt(state.records.progress.level);
 
 export const selectStreak = state =>
-  shownStreak(state.records.progress, state.today);
+  runOn(state.records.progress, state.today).days;
 
 export const selectIsDoneToday = state =>
   totalsOn(state.records, state.today) !== undefined;

@@ -21,6 +21,10 @@ export const epochSecondsOf = moment => Math.floor(moment.epochMs / 1000);
 
 const msIntoDay = moment => wallMs(moment) - Date.parse(dateOf(moment));
 
+/** By the wall clock, from the start of `date`. It has a fraction. */
+export const minutesSince = (date, moment) =>
+  (wallMs(moment) - Date.parse(date)) / MINUTE_MS;
+
 export const minutesIntoDay = moment =>
   Math.floor(msIntoDay(moment) / MINUTE_MS);
 
@@ -31,6 +35,15 @@ export const addDays = (date, days) =>
 
 export const daysBetween = (from, to) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** An instant and its date, stored small: [epoch seconds, days past UTC's date]. */
+export const stampOf = (moment, date = dateOf(moment)) => [
+  epochSecondsOf(moment),
+  daysBetween(utcDate(moment.epochMs), date),
+];
+
+export const dateOfStamp = ([seconds, days]) =>
+  utcDate(seconds * 1000 + days * DAY_MS);
 
 /** Sunday is 0. */
 export const weekdayOf = date => new Date(date).getUTCDay();

@@ -2,9 +2,15 @@ import fc from 'fast-check';
 import { itemById, items } from '../../src/content/items';
 import { routines } from '../../src/content/routines';
 import { planReminders } from '../../src/rules/reminderTimes';
-import { timeOf } from '../../src/utils/calendar';
+import { selectStreak } from '../../src/store/selectors';
+import { addDays, dateOf, timeOf } from '../../src/utils/calendar';
 import { sum } from '../../src/utils/numbers';
-import { createTestPhone, doSession, SEED } from '../support/testPhone';
+import {
+  beginSession,
+  createTestPhone,
+  doSession,
+  SEED,
+} from '../support/testPhone';
 
 const anyItem = fc.constantFrom(...items.filter(item => item.price <= 60));
 const anyTime = fc.nat(95).map(quarter => timeOf(quarter * 15));
@@ -16,6 +22,7 @@ const event = (weight, name, ...values) => ({
 const anyEvent = fc.oneof(
   event(40, 'care', fc.constantFrom(...routines.map(({ id }) => id))),
   event(25, 'care', fc.constant('eye-level')),
+  event(6, 'careOverMidnight'),
   event(10, 'purchase', anyItem),
   event(8, 'toggleWorn', anyItem),
   event(
@@ -31,6 +38,7 @@ const anyEvent = fc.oneof(
     fc.integer({ min: -80, max: 120 }),
     fc.constantFrom(-720, -300, 0, 345, 540, 840),
   ),
+  event(3, 'travel', fc.constantFrom(-9000, -200, 200, 9000), fc.constant(540)),
   event(1, 'eraseEverything'),
 );
 
@@ -61,8 +69,17 @@ const expectSoundBooks = ({ progress, settings, sessions, ownedItems }) => {
   }
 };
 
+const careOverMidnight = (store, { device, setClock }) => {
+  const now = device.clock.now();
+  setClock(`${dateOf(now)}T23:59:30`, now.utcOffsetMin);
+  const begun = beginSession(store);
+  setClock(`${addDays(dateOf(now), 1)}T00:00:33`, now.utcOffsetMin);
+  store.actions.finishSession(begun);
+};
+
 const live = events => {
-  const { launch, stored, setClock, device } = createTestPhone();
+  const testPhone = createTestPhone();
+  const { launch, stored, setClock, device } = testPhone;
   let store = launch();
 
   for (const [name, ...values] of events) {
@@ -74,6 +91,8 @@ const live = events => {
           .getState()
           .outcome.badgeIds.filter(id => id in before.earnedBadges),
       ).toEqual([]);
+    } else if (name === 'careOverMidnight') {
+      careOverMidnight(store, testPhone);
     } else if (name === 'restart') {
       store = launch();
       expect(store.getState().records).toEqual(before);
@@ -101,5 +120,76 @@ test('the books balance through any life', () => {
   fc.assert(
     fc.property(fc.array(anyEvent, { maxLength: 150, size: 'max' }), live),
     { seed: SEED, numRuns: 150 },
+  );
+});
+
+const anyError = (min, max) =>
+  fc
+    .tuple(fc.integer({ min, max }), fc.constantFrom(-1, 1))
+    .map(([days, sign]) => days * sign);
+const NEAR_DAYS = 5;
+const nearError = anyError(1, NEAR_DAYS);
+const farError = anyError(100, 9000);
+
+// A real day's sessions: how many days wrong the clock is for each. Alone in its
+// day, a near error cannot be told from a missed day or from travel.
+const anyRightDay = fc.constantFrom([], [0], [0], [0, 0], ['midnight']);
+const anyDay = fc.oneof(
+  { weight: 4, arbitrary: anyRightDay },
+  fc.tuple(farError),
+  fc.tuple(farError, fc.constant(0)),
+  fc.tuple(fc.constant(0), fc.oneof(nearError, farError)),
+);
+
+/** Gives `check` the shown and the true streak each morning, on a right clock. */
+const liveDays = check => days => {
+  const testPhone = createTestPhone();
+  const { launch, setClock, phone } = testPhone;
+  const store = launch();
+  let trueStreak = 0;
+  let latestNearDay = 0;
+
+  days.forEach((errors, day) => {
+    const setError = error =>
+      setClock(`${addDays('2027-03-10', day + error)}T09:00`);
+    setError(0);
+    store.actions.refresh();
+    check(selectStreak(store.getState()), trueStreak);
+    check(phone.widget.streak, trueStreak);
+    for (const error of errors) {
+      if (error === 'midnight') {
+        careOverMidnight(store, testPhone);
+      } else {
+        setError(error);
+        doSession(store);
+      }
+    }
+    // Until a run has met a right clock, nothing says on which dates it lies.
+    // One begun just behind an earlier session waits for it, as after travel.
+    const isDated =
+      trueStreak > 0 ||
+      (day >= latestNearDay &&
+        errors.some(error => [0, 'midnight'].includes(error)));
+    latestNearDay = Math.max(
+      latestNearDay,
+      ...errors.filter(error => error <= NEAR_DAYS).map(error => day + error),
+    );
+    trueStreak = errors.length > 0 && isDated ? trueStreak + 1 : 0;
+  });
+};
+
+const inAnyLife = (day, check) =>
+  fc.assert(
+    fc.property(fc.array(day, { maxLength: 40, size: 'max' }), liveDays(check)),
+    { seed: SEED, numRuns: 100 },
+  );
+
+test('on a right clock the streak is exact, with care begun just before midnight too', () => {
+  inAnyLife(anyRightDay, (shown, real) => expect(shown).toBe(real));
+});
+
+test('no day of a streak is lost to wrong clocks', () => {
+  inAnyLife(anyDay, (shown, real) =>
+    expect(shown).toBeGreaterThanOrEqual(real),
   );
 });

@@ -1,3 +1,4 @@
+import { selectStreak } from '../../src/store/selectors';
 import { range } from '../../src/utils/numbers';
 import {
   beginSession,
@@ -11,8 +12,12 @@ const start = options => {
   return { ...testPhone, store: testPhone.launch() };
 };
 
-test('a session spanning midnight counts once, on the date it ends', () => {
-  const { store, stored, setClock, phone } = start();
+const streakOf30 = lastCareDate => ({
+  records: { progress: { currentStreak: 30, lastCareDate } },
+});
+
+test("a day's last minute counts once, for that day, and keeps the streak", () => {
+  const { store, stored, setClock, phone } = start(streakOf30('2027-03-30'));
   setClock('2027-03-31T23:59:30');
   const begun = beginSession(store);
   setClock('2027-04-01T00:00:33');
@@ -27,12 +32,81 @@ test('a session spanning midnight counts once, on the date it ends', () => {
       kind: 'routine',
       startedAt: '2027-03-31T14:59:30.000Z',
       completedAt: '2027-03-31T15:00:33.000Z',
-      localDate: '2027-04-01',
+      localDate: '2027-03-31',
+      localTime: '24:00',
       xpGained: 10,
       coinsGained: 5,
     },
   ]);
-  expect(phone.widget).toMatchObject({ streak: 1, lastCareDate: '2027-04-01' });
+  expect(phone.widget).toMatchObject({
+    streak: 31,
+    lastCareDate: '2027-03-31',
+  });
+  expect(stored().earnedBadges).toMatchObject([{ localDate: '2027-03-31' }]);
+
+  doSession(store);
+  expect(phone.widget.streak).toBe(32);
+});
+
+test.each`
+  when                                        | caredOn                     | ends             | date
+  ${'at 00:10'}                               | ${[]}                       | ${'11T00:10:00'} | ${'10'}
+  ${'after 00:10'}                            | ${[]}                       | ${'11T00:10:01'} | ${'11'}
+  ${'just past a later midnight'}             | ${[]}                       | ${'13T00:01'}    | ${'13'}
+  ${'on a clock set back'}                    | ${[]}                       | ${'09T00:01'}    | ${'09'}
+  ${'after a day that had care'}              | ${['10']}                   | ${'11T00:01'}    | ${'11'}
+  ${'after care that only the history knows'} | ${['10', '20', '21', '22']} | ${'11T00:01'}    | ${'11'}
+`(
+  'begun late on the 10th and ended $when, a session belongs to day $date',
+  ({ caredOn, ends, date }) => {
+    const { store, stored, setClock } = start();
+    for (const day of caredOn) {
+      setClock(`2027-03-${day}T09:00`);
+      doSession(store);
+    }
+    setClock('2027-03-10T23:59:30');
+    const begun = beginSession(store);
+    setClock(`2027-03-${ends}`);
+    store.actions.finishSession(begun);
+    expect(stored().sessions.find(({ id }) => id === begun.id).localDate).toBe(
+      `2027-03-${date}`,
+    );
+  },
+);
+
+test.each(['2001-01-01T09:00', '2037-03-10T09:00'])(
+  'after a session on a clock at %s, Home and the widget show the kept run',
+  async wrong => {
+    const { store, launch, setClock, phone } = start(streakOf30('2027-03-09'));
+    setClock(wrong);
+    doSession(store);
+    setClock('2027-03-10T09:05');
+    const relaunched = launch();
+    await relaunched.actions.refresh();
+    expect(selectStreak(relaunched.getState())).toBe(30);
+    expect(phone.widget).toMatchObject({
+      streak: 30,
+      lastCareDate: '2027-03-09',
+    });
+    doSession(relaunched);
+    expect(phone.widget).toMatchObject({
+      streak: 31,
+      lastCareDate: '2027-03-10',
+    });
+  },
+);
+
+test("a day's last minute keeps the streak though a fast clock had been to that date", () => {
+  const { store, setClock, phone } = start(streakOf30('2027-03-09'));
+  for (const wall of ['2027-03-11T09:00', '2027-03-10T09:00']) {
+    setClock(wall);
+    doSession(store);
+  }
+  setClock('2027-03-11T23:59:30');
+  const begun = beginSession(store);
+  setClock('2027-03-12T00:00:33');
+  store.actions.finishSession(begun);
+  expect(phone.widget.streak).toBe(32);
 });
 
 test('a repeated completion is recorded and rewarded once', () => {

@@ -1,6 +1,12 @@
 import { completeSession } from '../../rules/completion';
-import { isOnlyInHistory, withSessionCounted } from '../../rules/dayTotals';
-import { dateOf, isoOf, monthOf } from '../../utils/calendar';
+import {
+  isOnlyInHistory,
+  totalsOn,
+  withSessionCounted,
+} from '../../rules/dayTotals';
+import { dateOfSession, resumedAt, startedAt } from '../../rules/sessionTime';
+import { isInStreak } from '../../rules/streak';
+import { monthOf } from '../../utils/calendar';
 import { randomId } from '../../utils/randomId';
 import { sessionsIn, withSessionsLogged } from '../history';
 
@@ -24,20 +30,24 @@ export const sessionActions = ({
       .reduce(withSessionCounted, records);
   };
 
-  /** Gives a planned session its id and start. Nothing is saved until it finishes. */
-  const beginSession = planned => ({
-    ...planned,
-    id: randomId(),
-    startedAt: isoOf(device.clock.now()),
-  });
+  // A session that a fast clock once left on a date did nothing for the streak.
+  const hasCareOn = date =>
+    isInStreak(get().records.progress, date) &&
+    totalsOn(recordsKnowing(date), date) !== undefined;
 
-  const finishSession = begun => {
+  /** Gives a planned session its id and start. Nothing is saved until it finishes. */
+  const beginSession = planned =>
+    startedAt({ ...planned, id: randomId() }, device.clock.now());
+
+  const resumeSession = begun => resumedAt(begun, device.clock.now());
+
+  const finishSession = (begun, moment = device.clock.now()) => {
     if (get().records.unloggedSessions.some(({ id }) => id === begun.id)) {
       return true;
     }
-    const now = device.clock.now();
-    const before = withSessionsLogged(recordsKnowing(dateOf(now)), log);
-    const { records, outcome } = completeSession(before, begun, now);
+    const date = dateOfSession(begun, moment, hasCareOn);
+    const before = withSessionsLogged(recordsKnowing(date), log);
+    const { records, outcome } = completeSession(before, begun, moment, date);
     if (!commit(records)) {
       return false;
     }
@@ -46,5 +56,5 @@ export const sessionActions = ({
     return true;
   };
 
-  return { beginSession, finishSession, readMonth };
+  return { beginSession, resumeSession, finishSession, readMonth };
 };

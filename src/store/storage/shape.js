@@ -7,11 +7,13 @@ import {
   min,
   nonempty,
   nullable,
+  optional,
   pattern,
   record,
   refine,
   size,
   string,
+  tuple,
   type,
 } from 'superstruct';
 
@@ -36,6 +38,7 @@ const session = type({
   startedAt: instant,
   completedAt: instant,
   localDate: date,
+  localTime: optional(pattern(string(), /^([01]\d|2[0-4]):[0-5]\d$/)),
   kind: enums(['routine', 'eyeLevel']),
   xpGained: count,
   coinsGained: count,
@@ -49,6 +52,7 @@ const records = type({
     currentStreak: count,
     longestStreak: count,
     lastCareDate: nullable(date),
+    keptRuns: array(type({ days: count, lastDate: date, datesSince: count })),
     totalSessions: count,
     welcomeShownForDate: nullable(date),
   }),
@@ -67,7 +71,7 @@ const records = type({
     scarf: nullable(id),
     glasses: nullable(id),
   }),
-  earnedBadges: record(id, epochSeconds),
+  earnedBadges: record(id, tuple([epochSeconds, size(integer(), -2, 1)])),
   tallies: type({
     firstCareDate: nullable(date),
     latestCareDate: nullable(date),
@@ -80,6 +84,7 @@ const records = type({
     type({ date, xp: count, coins: count, eyeLevelCount: count }),
   ),
   unloggedSessions: array(session),
+  pastOffsets: array(tuple([epochSeconds, size(integer(), -1440, 1440)])),
 });
 
 /** Whether `value` has every field of today's format, each of the right kind. */

@@ -6,8 +6,8 @@ import Section from '../../../components/ui/Section';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates, titles } from '../../../constants/wording/common';
 import { routineById } from '../../../content/routines';
-import { useDevice } from '../../../context/AppContext';
-import { minutesIntoDay, timeOf } from '../../../utils/calendar';
+import { useSelected } from '../../../context/AppContext';
+import { shownTimeOf } from '../../../rules/sessionTime';
 
 const titleOf = ({ kind, routineId }) =>
   kind === 'eyeLevel'
@@ -15,7 +15,7 @@ const titleOf = ({ kind, routineId }) =>
     : routineById(routineId)?.title ?? recordWords.retiredRoutine;
 
 const DaySessions = ({ date, sessions }) => {
-  const { clock } = useDevice();
+  const pastOffsets = useSelected(state => state.records.pastOffsets);
   return (
     <Section title={dates.day(date)}>
       <Card className="gap-2 p-4">
@@ -25,9 +25,7 @@ const DaySessions = ({ date, sessions }) => {
             className="flex-row flex-wrap items-center gap-x-3"
           >
             <AppText variant="caption" tone="inkSoft">
-              {timeOf(
-                minutesIntoDay(clock.at(Date.parse(session.completedAt))),
-              )}
+              {shownTimeOf(session, pastOffsets)}
             </AppText>
             <Phrases variant="strong" className="shrink grow">
               {titleOf(session)}
