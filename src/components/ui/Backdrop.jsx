@@ -6,6 +6,7 @@ const SHADE = { flex: 1, backgroundColor: 'black' };
 /** Screen readers pass it by, since a dialog has a button that does the same. */
 const Backdrop = ({ onPress }) => (
   <Pressable
+    testID="backdrop"
     accessible={false}
     tabIndex={-1}
     style={SHADE}
