@@ -8,14 +8,21 @@ import { createBrowserPhone } from './phone/browserPhone';
 const mount = (id, element) =>
   createRoot(document.getElementById(id)).render(element);
 
+const start = () => {
+  const { device, phone } = createBrowserPhone();
+  window.phone = phone;
+  return fontsLoaded.then(() => {
+    launch(device);
+  });
+};
+
 if (location.search === '?gallery') {
   document.body.className = 'gallery';
   mount('app', <Gallery />);
 } else {
-  const { device, phone } = createBrowserPhone();
-  Object.assign(window, { phone, takesTaps });
-  fontsLoaded.then(() => launch(device));
+  Object.assign(window, { relaunch: start, takesTaps });
+  start();
   if (document.getElementById('panel').checkVisibility()) {
-    mount('panel', <Panel phone={phone} />);
+    mount('panel', <Panel phone={window.phone} />);
   }
 }

@@ -8,10 +8,14 @@ export const fontsLoaded = Promise.all(
   [...document.fonts].map(font => font.load()),
 );
 
+let running = null;
+
+/** Starts the app, in place of one that is running. */
 export const launch = device => {
+  running?.unmount();
   const store = createAppStore(device);
   AppRegistry.registerComponent(name, () => App);
-  AppRegistry.runApplication(name, {
+  running = AppRegistry.runApplication(name, {
     rootTag: document.getElementById('app'),
     initialProps: { device, store },
   });

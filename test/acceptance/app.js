@@ -6,6 +6,9 @@ const NOW = {
   utcOffsetMin: 540,
 };
 
+const FRAME_MS = 16;
+const HOLD_MS = 350;
+
 export const life = options => liveThrough(NOW, options);
 
 /** Drives the preview as a user would. Time moves only when a test says so. */
@@ -27,7 +30,8 @@ const driverOf = page => {
   /** Waits, as a user would, if the view has only just changed. */
   const settle = async () => {
     while (!(await page.evaluate(() => window.takesTaps()))) {
-      await page.clock.fastForward(175);
+      await page.clock.fastForward(FRAME_MS);
+      await page.clock.fastForward(HOLD_MS);
     }
   };
 

@@ -15,6 +15,11 @@ const REPEATABLE = Object.values({
   licences: /^[\w .-]+$/,
 });
 
+/** Runs in the page. It saves time, and changes no layout and no tap's target. */
+const stopPainting = () => {
+  document.body.style.opacity = 0;
+};
+
 /** Runs in the page. Numbers the controls on offer, and gives their names. */
 const numberControls = async () => {
   await window.scheduler.postTask(() => {}, { priority: 'background' });
@@ -67,7 +72,8 @@ const underFinger = ([number, spot]) => {
 };
 
 const isExempt = ({ label, isChoice, hasStayed }) =>
-  label === STOP || (hasStayed && (isChoice || REPEATABLE.some(kind => kind.test(label))));
+  label === STOP ||
+  (hasStayed && (isChoice || REPEATABLE.some(kind => kind.test(label))));
 
 for (const [width, height] of [
   [390, 844],
@@ -115,6 +121,7 @@ for (const [width, height] of [
     };
 
     await tour(driver, page, async name => {
+      await page.evaluate(stopPainting);
       const controls = await page.evaluate(numberControls);
       let hasStrayed = false;
       for (const [number, { title, label }] of controls.entries()) {

@@ -33,8 +33,9 @@ export const rewindable = async (app, page) => {
     await page.evaluate(entries => {
       localStorage.clear();
       Object.assign(localStorage, entries);
+      return window.relaunch();
     }, stored);
-    await app.restart();
+    await page.locator('[role=button]').first().waitFor();
     for (const step of way) {
       await step();
     }
