@@ -29,11 +29,9 @@ test('damaged records are given up only after a confirmation', async () => {
 });
 
 test('a screen that throws gives way to a page that leads back Home', async () => {
-  const { device } = await renderApp({
-    records: { earnedBadges: [{ badgeId: 'care-1' }] },
-  });
-  device.clock.at = null;
-  await press('バッジ');
+  const { device } = await renderApp();
+  device.pitch = null;
+  await press('目線チャレンジ');
   expect(console.error).toHaveBeenCalledTimes(1);
   console.error.mockClear();
   expect(words()).toContain('画面を ひらけませんでした');
