@@ -115,6 +115,7 @@ module.exports = {
       files: [
         'src/{rules,content,utils,store,drawing,character,scenery}/**/*.js',
       ],
+      excludedFiles: 'src/drawing/use*.js',
       rules: {
         'no-restricted-imports': [
           'error',

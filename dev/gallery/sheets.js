@@ -1,6 +1,7 @@
 import { MEDAL_BOX, medalShapes } from '../../src/scenery/medals';
-import { moveBox, portraitBox } from '../../src/character/framing';
-import { choreograph, FACING } from '../../src/character/motion/choreography';
+import { portraitBox } from '../../src/character/framing';
+import { choreograph } from '../../src/character/motion/choreography';
+import { VIEWS } from '../../src/character/motion/stances';
 import { moves } from '../../src/content/moves';
 import { MOTIF_BOX, motifs } from '../../src/scenery/motifs';
 import { poseOf } from '../../src/character/rig/pose';
@@ -15,29 +16,29 @@ import { range } from '../../src/utils/numbers';
 
 const STAGE = 2;
 
-const performed = routines.flatMap(routine =>
-  choreograph(routine, STAGE).map((act, index) => ({
-    act,
-    ...routine.steps[index],
-  })),
-);
-
-const moveFigure = key => {
-  const { act, cue } = performed.find(step => step.animationKey === key);
-  const at = phase => act.cyclesFromSec + act.cycleSec * phase;
-  const moments = [at(0.14), act.keySec, at(0.68), at(0.88)].sort(
-    (a, b) => a - b,
+const movesAt = stage => {
+  const performed = routines.flatMap(routine =>
+    choreograph(routine, stage).map((act, index) => ({
+      act,
+      ...routine.steps[index],
+    })),
   );
-  return {
-    caption: cue,
-    frames: moments.map(seconds => actShapes(act, STAGE, {}, seconds)),
-    box: moveBox(STAGE),
-    size: 124,
-  };
+  return Object.keys(moves).map(key => {
+    const { act, cue } = performed.find(step => step.animationKey === key);
+    const last = act.phases.findLast(phase => phase.round === 1);
+    const moments = [act.keySec, last.startSec + last.sec / 2];
+    return {
+      caption: cue,
+      frames: moments.map(seconds => actShapes(act, stage, {}, seconds)),
+      box: act.shot.box,
+      size: 170,
+    };
+  });
 };
 
 export const sheets = {
-  Moves: Object.keys(moves).map(moveFigure),
+  'Moves at stage 0': movesAt(0),
+  'Moves at stage 5': movesAt(5),
   Stages: range(STAGE_COUNT).map(stage => ({
     caption: `Stage ${stage}`,
     frames: [widgetShapes(stage, 'light')],
@@ -46,8 +47,8 @@ export const sheets = {
   })),
   Items: items.map(({ id, slot, name }) => ({
     caption: name,
-    frames: Object.values(FACING).map(facing =>
-      figureShapes(poseOf({ facing }), STAGE, { [slot]: id }),
+    frames: Object.values(VIEWS).map(view =>
+      figureShapes(poseOf(view), STAGE, { [slot]: id }),
     ),
     box: portraitBox(STAGE),
     size: 120,

@@ -3,7 +3,7 @@ const { circle } = require('../../src/drawing/paths');
 const { filled, placed, silhouette } = require('../../src/drawing/shapes');
 const { sprouts } = require('../../src/character/sprouts');
 const { closeUpBox } = require('../../src/character/framing');
-const { WAVING } = require('../../src/character/motion/moods');
+const { WAVING } = require('../../src/character/motion/stances');
 const { poseOf } = require('../../src/character/rig/pose');
 const { skyGradient } = require('../../src/scenery/sky');
 const { WIDGET_BOX, widgetShapes } = require('../../src/scenery/widgetScene');
@@ -42,7 +42,7 @@ const roundIcon = width => {
   const [x, y, size] = box;
   const disc = filled(circle(x + size / 2, y + size / 2, size / 2), SKY[0]);
   return renderShapes(
-    [disc, placed({ x: 5, y: -58, scale: 0.95 }, portrait)],
+    [disc, placed({ x: 5, y: -64, scale: 0.95 }, portrait)],
     box,
     width,
   );
@@ -50,11 +50,11 @@ const roundIcon = width => {
 
 /** Each picture as a PNG, given its width in pixels. */
 const pictures = {
-  icon: width => opaque(renderShapes(portrait, portraitBox(196), width, SKY)),
+  icon: width => opaque(renderShapes(portrait, portraitBox(180), width, SKY)),
   roundIcon,
   // A launcher shows only the middle two thirds of these three.
-  iconBackground: width => renderShapes([], portraitBox(310), width, SKY),
-  iconForeground: width => renderShapes(portrait, portraitBox(310), width),
+  iconBackground: width => renderShapes([], portraitBox(284), width, SKY),
+  iconForeground: width => renderShapes(portrait, portraitBox(284), width),
   iconStencil: width => stencil(pictures.iconForeground(width)),
   notification: width =>
     renderShapes(

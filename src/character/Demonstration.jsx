@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -6,16 +6,36 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import LiveShapes from '../drawing/LiveShapes';
-import { guideLayers, layersOf } from './layers';
-import { alive } from './motion/moods';
-import { guidesAt, poseAt } from './motion/timeline';
-import { geometryOf } from './rig/geometry';
-import { groundLayerOf } from './stills';
+import Cel from '../drawing/Cel';
+import { matrixAt } from '../drawing/matrices';
+import Mover from '../drawing/Mover';
+import Viewport from '../drawing/Viewport';
+import Figure from './Figure';
+import { actBodyBoxOf } from './canvases';
+import { desk, floorOf } from './guides/furniture';
+import Guide from './guides/Guide';
+import { guidesOf } from './guides/guides';
+import { lastFramedSec, lastMovedSec, poseAt, shotAt } from './motion/timeline';
 
-/** めぶまる playing a routine from `fromSec`, or frozen there. */
-const Demonstration = ({ acts, stage, outfit, fromSec, isPlaying }) => {
+/**
+ * Fills its parent with めぶまる playing a routine's `acts` from `fromSec`, or
+ * frozen there. `act` is the one under way.
+ */
+const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
+  const guides = useMemo(() => guidesOf(act, stage), [act, stage]);
+  const bodyBox = useMemo(() => actBodyBoxOf(act, stage), [act, stage]);
   const seconds = useSharedValue(fromSec);
+  const movedSec = useDerivedValue(() => lastMovedSec(acts, seconds.value));
+  const pose = useDerivedValue(() => poseAt(acts, movedSec.value));
+  const framedSec = useDerivedValue(() => lastFramedSec(acts, seconds.value));
+  const liveBox = useDerivedValue(() => shotAt(acts, framedSec.value).box);
+  const deskPlace = useDerivedValue(() =>
+    matrixAt([0, shotAt(acts, framedSec.value).deskY], 0, 1, 1),
+  );
+  // The lead-in shows where the first move will go.
+  const guideSec = useDerivedValue(() =>
+    seconds.value < 0 ? acts[0].keySec : seconds.value,
+  );
 
   useEffect(() => {
     const { endSec } = acts.at(-1);
@@ -30,20 +50,27 @@ const Demonstration = ({ acts, stage, outfit, fromSec, isPlaying }) => {
     }
   }, [acts, fromSec, isPlaying, seconds]);
 
-  const geometry = useDerivedValue(() => {
-    const at = seconds.value;
-    const isLeadIn = at < 0;
-    return {
-      ...geometryOf(alive(poseAt(acts, at), at), stage),
-      ...guidesAt(acts, isLeadIn ? acts[0].keySec : at),
-    };
-  });
+  const renderGuide = (guide, index) => (
+    <Guide key={`${act.startSec} ${index}`} guide={guide} seconds={guideSec} />
+  );
 
   return (
-    <LiveShapes
-      layers={[groundLayerOf(acts), ...layersOf(stage, outfit), ...guideLayers]}
-      geometry={geometry}
-    />
+    <Viewport box={act.shot.box} liveBox={liveBox}>
+      {guides.filter(guide => guide.isBehind).map(renderGuide)}
+      <Figure
+        stage={stage}
+        outfit={outfit}
+        pose={pose}
+        seconds={seconds}
+        felt={act.move.felt}
+        bodyBox={bodyBox}
+        floor={floorOf(act)}
+      />
+      <Mover matrix={deskPlace}>
+        <Cel {...desk} />
+      </Mover>
+      {guides.filter(guide => !guide.isBehind).map(renderGuide)}
+    </Viewport>
   );
 };
 

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo } from 'react';
+import { memo, useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -8,25 +8,27 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import LiveShapes from '../drawing/LiveShapes';
-import { layersOf, shadowLayer } from './layers';
-import { alive, IDLE_LOOP_SEC } from './motion/moods';
-import { geometryOf } from './rig/geometry';
+import Cel from '../drawing/Cel';
+import Figure from './Figure';
+import { bodyBoxOf } from './canvases';
+import { shadow } from './guides/furniture';
+import { IDLE_LOOP_SEC } from './motion/idle';
 import { blended } from './rig/pose';
 
 const IDLE_TIMING = { duration: IDLE_LOOP_SEC * 1000, easing: Easing.linear };
+const ON_THE_WAY = [0, 0.25, 0.5, 0.75, 1];
 
 /**
  * めぶまる in `pose`, breathing and blinking while `isLive`. The shared value
- * `share` moves it from there toward the pose `toward`.
+ * `share` moves it from there toward the pose `toward`. It needs a `Viewport`.
  */
-const Mebumaru = ({ stage, outfit, pose, toward, share, isLive }) => {
+const Mebumaru = ({ stage, outfit, pose, toward = pose, share, isLive }) => {
   const isStill = useReducedMotion() || !isLive;
-  const layers = useMemo(
-    () => [shadowLayer, ...layersOf(stage, outfit)],
-    [stage, outfit],
-  );
   const seconds = useSharedValue(0);
+  const shown = useDerivedValue(() =>
+    blended(pose, toward, share ? share.value : 0),
+  );
+  const poses = ON_THE_WAY.map(part => blended(pose, toward, part));
 
   useEffect(() => {
     if (!isStill) {
@@ -36,12 +38,18 @@ const Mebumaru = ({ stage, outfit, pose, toward, share, isLive }) => {
     return () => cancelAnimation(seconds);
   }, [isStill, seconds]);
 
-  const geometry = useDerivedValue(() => {
-    const shown = toward ? blended(pose, toward, share.value) : pose;
-    return geometryOf(alive(shown, seconds.value), stage);
-  });
-
-  return <LiveShapes layers={layers} geometry={geometry} />;
+  return (
+    <>
+      <Cel {...shadow} />
+      <Figure
+        stage={stage}
+        outfit={outfit}
+        pose={shown}
+        seconds={seconds}
+        bodyBox={bodyBoxOf(poses, stage)}
+      />
+    </>
+  );
 };
 
 export default memo(Mebumaru);

@@ -1,28 +1,30 @@
-import { NO_PATH } from '../drawing/paths';
+import { placed, posed } from '../drawing/shapes';
 import { closeUpBox } from './framing';
-import { guideLayers, layersOf, seatLayer, shadowLayer } from './layers';
-import { UPRIGHT } from './motion/moods';
-import { moveProps } from './motion/moveProps';
-import { guidesAt, poseAt } from './motion/timeline';
+import { desk, floorOf } from './guides/furniture';
+import { guidesOf } from './guides/guides';
+import { driftLeftAt, opacityAt, placeOf } from './guides/showing';
+import { bodyLayersOf, headLayersOf } from './layers';
+import { UPRIGHT } from './motion/stances';
+import { poseAt } from './motion/timeline';
 import { geometryOf } from './rig/geometry';
+import { sprouts } from './sprouts';
 
-const posed = (layers, geometry) =>
-  layers
-    .map(({ part, ...shape }) => {
-      if (!part) {
-        return shape;
-      }
-      return shape.children
-        ? { matrix: geometry[part], children: posed(shape.children, geometry) }
-        : { ...shape, d: geometry[part] };
-    })
-    .filter(shape => shape.d !== NO_PATH);
+const layersOf = (stage, outfit) => [
+  ...bodyLayersOf(outfit),
+  {
+    part: 'head',
+    children: [
+      ...headLayersOf(outfit),
+      { part: 'sprout', children: sprouts[stage].shapes },
+    ],
+  },
+];
 
 /** A still picture of めぶまる, standing on (0, 0). */
 export const figureShapes = (pose, stage, outfit = {}) =>
   posed(layersOf(stage, outfit), geometryOf(pose, stage));
 
-const CLOSE_UPS = { color: [206, 4], scarf: [176, 30], glasses: [162, -14] };
+const CLOSE_UPS = { color: [190, 4], scarf: [164, 34], glasses: [148, -12] };
 const UPRIGHT_GEOMETRY = geometryOf(UPRIGHT, 1);
 
 /** A close-up of めぶまる wearing only `item`, as { shapes, box }. */
@@ -31,16 +33,22 @@ export const itemStill = ({ id, slot }) => ({
   box: closeUpBox(1, ...CLOSE_UPS[slot]),
 });
 
-export const groundLayerOf = acts =>
-  acts[0].base.sit ? seatLayer : shadowLayer;
-
-export const propShapesOf = act => moveProps[act.prop]?.(act.headAt) ?? [];
-
-/** A still of one act with its arrows, by default at its most telling moment. */
-export const actShapes = (act, stage, outfit = {}, seconds = act.keySec) => [
-  ...propShapesOf(act),
-  ...posed([groundLayerOf([act]), ...layersOf(stage, outfit), ...guideLayers], {
-    ...geometryOf(poseAt([act], seconds), stage),
-    ...guidesAt([act], seconds),
-  }),
-];
+/** A still of one act with its guides, by default at its most telling moment. */
+export const actShapes = (act, stage, outfit = {}, seconds = act.keySec) => {
+  const geometry = geometryOf(poseAt([act], seconds), stage, act.move.felt);
+  const guides = guidesOf(act, stage).filter(
+    guide => opacityAt(guide.timing, seconds) > 0,
+  );
+  const shown = ({ timing, shapes }) => ({
+    matrix: placeOf(timing, driftLeftAt(timing, seconds)),
+    opacity: opacityAt(timing, seconds),
+    children: shapes,
+  });
+  return [
+    { matrix: geometry.floor, children: floorOf(act).shapes ?? [] },
+    ...guides.filter(guide => guide.isBehind).map(shown),
+    ...posed(layersOf(stage, outfit), geometry),
+    placed({ y: act.shot.deskY }, desk.shapes),
+    ...guides.filter(guide => !guide.isBehind).map(shown),
+  ];
+};

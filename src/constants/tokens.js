@@ -64,6 +64,9 @@ export const inks = {
   stem: palettes.light.leaf,
   foliage: palettes.dark.leaf,
   arrow: '#F08A12',
+  air: '#5FA8E8',
+  ghost: '#8C9AAB',
+  warmth: '#FFB84D',
   wood: '#C99A6B',
   woodLight: '#F0D9B5',
 };

@@ -11,32 +11,26 @@ const MatrixGroup = ({ matrix, ...props }) => (
 const AnimatedGroup = Animated.createAnimatedComponent(MatrixGroup);
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const LivePath = ({ geometry, layer: { part, ...paint } }) => {
-  const animatedProps = useAnimatedProps(() => ({ d: geometry.value[part] }));
+const LivePath = ({ source, ...paint }) => {
+  const animatedProps = useAnimatedProps(() => ({ d: source.value }));
   return <AnimatedPath {...paint} animatedProps={animatedProps} />;
 };
 
-const LiveGroup = ({ geometry, layer: { part, children } }) => {
-  const animatedProps = useAnimatedProps(() => ({
-    matrix: geometry.value[part],
-  }));
+const LiveGroup = ({ source, children }) => {
+  const animatedProps = useAnimatedProps(() => ({ matrix: source.value }));
   return (
     <AnimatedGroup animatedProps={animatedProps}>
-      <LiveShapes layers={children} geometry={geometry} />
+      <Shapes shapes={children} />
     </AnimatedGroup>
   );
 };
 
-/** Draws layers whose parts follow the shared value `geometry`, without React. */
-const LiveShapes = ({ layers, geometry }) =>
-  layers.map((layer, index) => {
+/** Draws layers that follow the shared values in `parts`, without React. */
+const LiveShapes = ({ layers, parts }) =>
+  layers.map(({ part, ...layer }, index) => {
     const Live = layer.children ? LiveGroup : LivePath;
-    return layer.part ? (
-      <Live
-        key={`${layer.part} ${layer.stroke}`}
-        layer={layer}
-        geometry={geometry}
-      />
+    return part ? (
+      <Live key={`${index} ${part}`} source={parts[part]} {...layer} />
     ) : (
       <Shapes key={index} shapes={[layer]} />
     );

@@ -1,6 +1,6 @@
 'worklet';
 
-import { cosDeg, sinDeg } from '../utils/numbers';
+import { cosDeg, mix, sinDeg } from '../utils/numbers';
 
 /* Builders of SVG path data. A point is [x, y], with y growing downward. */
 
@@ -16,6 +16,13 @@ export const pointAround = (x, y, radius, degrees) => [
   x + radius * sinDeg(degrees),
   y - radius * cosDeg(degrees),
 ];
+
+/** A `share` of the way from one point, or box, to another. */
+export const between = (from, to, share) =>
+  from.map((value, axis) => mix(value, to[axis], share));
+
+export const distance = (from, to) =>
+  Math.hypot(to[0] - from[0], to[1] - from[1]);
 
 export const ellipse = (x, y, radiusX, radiusY, degrees = 0) => {
   const dx = radiusX * cosDeg(degrees);
@@ -51,6 +58,41 @@ export const polygon = points => `${polyline(points)}Z`;
 export const bend = (from, control, to) =>
   `M${pair(from[0], from[1])}Q${pair(control[0], control[1])} ` +
   pair(to[0], to[1]);
+
+/** A line through `points` whose corners start to round `radius` early. */
+export const roundedLine = (points, radius) => {
+  const near = (corner, other) =>
+    pair(
+      ...between(corner, other, Math.min(1, radius / distance(corner, other))),
+    );
+  const stops = points.map((point, index) =>
+    index === 0 || index === points.length - 1
+      ? pair(...point)
+      : `${near(point, points[index - 1])}Q${pair(...point)} ` +
+        near(point, points[index + 1]),
+  );
+  return `M${stops.join('L')}`;
+};
+
+/** A closed outline from a point, two handles, a point, two handles and so on. */
+export const cubicLoop = points => {
+  const [start, ...rest] = points.map(point => pair(point[0], point[1]));
+  return `M${start}C${rest.join(' ')} ${start}Z`;
+};
+
+/** A closed outline through [x, y, heading] knots. A heading of 0 is up. */
+export const steeredLoop = knots =>
+  cubicLoop(
+    knots.flatMap((from, index) => {
+      const to = knots[(index + 1) % knots.length];
+      const reach = distance(from, to) * 0.37;
+      return [
+        from,
+        pointAround(from[0], from[1], reach, from[2]),
+        pointAround(to[0], to[1], -reach, to[2]),
+      ];
+    }),
+  );
 
 const splineSegment = (before, from, to, after) =>
   `C${pair(

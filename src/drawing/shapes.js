@@ -1,6 +1,7 @@
 import { inks } from '../constants/tokens';
 import { cosDeg, range, sinDeg } from '../utils/numbers';
-import { pointAround, polygon } from './paths';
+import { isHiding } from './matrices';
+import { NO_PATH, pointAround, polygon } from './paths';
 
 /*
  * Every picture is a list of shapes: plain data, so that the app, the tests and
@@ -61,3 +62,18 @@ export const silhouette = (shapes, fill, stroke = fill) =>
           stroke: shape.stroke && stroke,
         },
   );
+
+/** Shapes from layers, whose `part`s name a path or a matrix in `geometry`. */
+export const posed = (layers, geometry) =>
+  layers.flatMap(({ part, ...shape }) => {
+    if (!part) {
+      return shape;
+    }
+    const value = geometry[part];
+    if (shape.children) {
+      return isHiding(value)
+        ? []
+        : { matrix: value, children: posed(shape.children, geometry) };
+    }
+    return value === NO_PATH ? [] : { ...shape, d: value };
+  });

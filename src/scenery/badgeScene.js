@@ -1,5 +1,5 @@
-import { shadowLayer } from '../character/layers';
-import { CHEERING } from '../character/motion/moods';
+import { shadow } from '../character/guides/furniture';
+import { CHEERING } from '../character/motion/stances';
 import { figureShapes } from '../character/stills';
 import { inks } from '../constants/tokens';
 import { circle, roundedRect } from '../drawing/paths';
@@ -24,7 +24,7 @@ export const badgeSceneShapes = (badge, stage, outfit) => [
   filled(SPARKLES.map(sparkle => star(...sparkle, 4)).join(''), inks.white),
   placed({ x: 268, y: 246, scale: 0.8 - stage * 0.022 }, [
     ...landShapes(0, 'light'),
-    shadowLayer,
+    ...shadow.shapes,
     ...figureShapes(CHEERING, stage, outfit),
   ]),
   ...[1, 2, 3, 4].map(number =>

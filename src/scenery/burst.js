@@ -1,6 +1,7 @@
 'worklet';
 
 import { inks } from '../constants/tokens';
+import { matrixAt } from '../drawing/matrices';
 import { paints } from '../drawing/paints';
 import {
   circle,
@@ -9,6 +10,7 @@ import {
   pointAround,
   polyline,
 } from '../drawing/paths';
+import { filled, stroked } from '../drawing/shapes';
 import { easeInOut, range, shareOf } from '../utils/numbers';
 
 export const BURST_SEC = 3;
@@ -16,26 +18,37 @@ export const BURST_SEC = 3;
 const CENTRE_Y = -135;
 const PETALS = ['pink', 'violet', 'green'];
 
-export const haloLayers = [
-  { part: 'halo', fill: inks.cream, opacity: 0.35 },
-  { part: 'rays', stroke: paints.yellow, strokeWidth: 6 },
-];
+const RADIUS = 165;
+const DISC_BOX = [-170, -170, 340, 340];
 
-export const confettiLayers = [
-  ...PETALS.map(part => ({ part, fill: paints[part] })),
-  { part: 'veil', fill: inks.cream },
-];
+const RAYS = range(16)
+  .map(ray =>
+    polyline([0.92, 1].map(out => pointAround(0, 0, RADIUS * out, ray * 22.5))),
+  )
+  .join('');
+
+export const halo = {
+  box: DISC_BOX,
+  shapes: [
+    filled(circle(0, 0, RADIUS * 0.84), inks.cream, 0.35),
+    stroked(RAYS, paints.yellow, 6),
+  ],
+};
+
+export const veil = {
+  box: DISC_BOX,
+  shapes: [filled(circle(0, 0, RADIUS), inks.cream)],
+};
+
+export const CONFETTI_BOX = [-176, -300, 352, 260];
+
+export const confettiLayers = PETALS.map(part => ({
+  part,
+  fill: paints[part],
+}));
 
 const outward = (degrees, distance) =>
   pointAround(0, CENTRE_Y, distance, degrees);
-
-const raysPath = (radius, spin) =>
-  range(16)
-    .map(ray => ray * 22.5 + spin)
-    .map(degrees =>
-      polyline([outward(degrees, radius * 0.92), outward(degrees, radius)]),
-    )
-    .join('');
 
 const petalPath = (index, spread, drift) => {
   const degrees = (index % 2 ? 1 : -1) * (22 + ((index * 27) % 88));
@@ -50,15 +63,14 @@ const petalPath = (index, spread, drift) => {
 };
 
 /** The burst `seconds` after めぶまる cheers. The veil closes before that moment. */
-export const burstAt = (seconds, { confetti, halo, hasVeil }) => {
+export const burstAt = (seconds, { confetti, glow, hasVeil }) => {
   const spread = 1 - (1 - shareOf(seconds, 0, 1.1)) ** 3;
   const drift = 1 - (1 - shareOf(seconds, 0, BURST_SEC)) ** 2;
-  const veil = hasVeil ? easeInOut(shareOf(Math.abs(seconds), 0.7, 0.2)) : 0;
-  const glow = halo * spread;
+  const cover = hasVeil ? easeInOut(shareOf(Math.abs(seconds), 0.7, 0.2)) : 0;
+  const size = glow * spread;
   const geometry = {
-    halo: glow > 1 ? circle(0, CENTRE_Y, glow * 0.84) : NO_PATH,
-    rays: glow > 1 ? raysPath(glow, drift * 60) : NO_PATH,
-    veil: veil > 0.01 ? circle(0, CENTRE_Y, 165 * veil) : NO_PATH,
+    halo: matrixAt([0, CENTRE_Y], drift * 60, size, size),
+    veil: matrixAt([0, CENTRE_Y], 0, cover, cover),
   };
   PETALS.forEach((part, color) => {
     const indexes = range(confetti).filter(

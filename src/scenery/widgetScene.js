@@ -1,5 +1,5 @@
-import { shadowLayer } from '../character/layers';
-import { RESTING } from '../character/motion/moods';
+import { shadow } from '../character/guides/furniture';
+import { RESTING } from '../character/motion/stances';
 import { figureShapes } from '../character/stills';
 import { placed } from '../drawing/shapes';
 import { landShapes } from './land';
@@ -12,7 +12,7 @@ export const widgetShapes = (stage, scheme) => [
   ...skyShapes(stage, scheme),
   placed({ x: 190, y: 304, scale: 1.08 - stage * 0.04 }, [
     ...landShapes(stage, scheme),
-    shadowLayer,
+    ...shadow.shapes,
     ...figureShapes(RESTING[stage], stage),
   ]),
 ];

@@ -57,12 +57,12 @@ const driverOf = page => {
         await page.clock.fastForward(500);
       }
     },
-    /** All path data and matrices of the live drawing of めぶまる. */
+    /** All path data and transforms of the live drawing of めぶまる. */
     figure: () =>
       page
         .locator('svg:visible', { has: page.locator('[fill="#FFB5AB"]') })
         .first()
-        .innerHTML(),
+        .evaluate(head => head.closest('div[aria-hidden]').innerHTML),
     shows: text =>
       expect(
         page.getByText(text).locator('visible=true').first(),

@@ -1,10 +1,14 @@
 import { choreograph } from '../../src/character/motion/choreography';
 import { moves } from '../../src/content/moves';
+import { VIEWS } from '../../src/character/motion/stances';
 import { poseAt } from '../../src/character/motion/timeline';
-import { HEAD_RADII, HEAD_SCALE } from '../../src/character/rig/head';
+import { HEAD_RADII } from '../../src/character/rig/head';
 import { poseOf } from '../../src/character/rig/pose';
-import { skeletonOf } from '../../src/character/rig/skeleton';
-import { onScreen } from '../../src/character/rig/space';
+import {
+  ARM_RADIUS,
+  NECK_RADIUS,
+  skeletonOf,
+} from '../../src/character/rig/skeleton';
 import { routines } from '../../src/content/routines';
 import { STAGE_COUNT } from '../../src/rules/growth';
 import { range, sum } from '../../src/utils/numbers';
@@ -12,8 +16,6 @@ import { range, sum } from '../../src/utils/numbers';
 // People copy what they see, so the character's motion is held to these limits.
 
 const RATE = 20;
-const HAND_RADIUS = 10.5;
-const NECK_RADIUS = 24;
 
 const flat = ({ right, left, ...body }) => ({
   ...body,
@@ -92,15 +94,16 @@ describe.each(routines)('$id', routine => {
   test.each(range(STAGE_COUNT))(
     'keeps the hands off the head and neck at stage %i',
     stage => {
-      const headRadii = HEAD_RADII.map(
-        radius => radius * HEAD_SCALE + HAND_RADIUS / 2,
-      );
+      const headRadii = HEAD_RADII.map(radius => radius + ARM_RADIUS);
       const touches = range(poses.length / 5).filter(index => {
-        const { head, neck, right, left } = skeletonOf(poses[index * 5], stage);
+        const { head, collar, right, left } = skeletonOf(
+          poses[index * 5],
+          stage,
+        );
         return [right.hand, left.hand].some(
           hand =>
-            gap(onScreen(hand), onScreen(head.origin), headRadii) < 1 ||
-            gap(hand, neck.origin) < NECK_RADIUS + HAND_RADIUS,
+            gap(hand, head.at, headRadii) < 1 ||
+            gap(hand, collar.at) < NECK_RADIUS + ARM_RADIUS,
         );
       });
       expect(touches.map(index => (index * 5) / RATE)).toEqual([]);
@@ -108,11 +111,11 @@ describe.each(routines)('$id', routine => {
   );
 
   test('starts and ends each step in the neutral pose of its stance', () => {
-    const expectNeutral = (seconds, stance, facing) => {
+    const expectNeutral = (seconds, stance, view) => {
       const neutral = flat(
-        poseOf({ facing, sit: stance === 'seated' ? 1 : 0 }),
+        poseOf({ ...VIEWS[view], sit: stance === 'seated' ? 1 : 0 }),
       );
-      const pose = flat({ ...poseAt(acts, seconds), sway: 0, phoneSide: -1 });
+      const pose = flat({ ...poseAt(acts, seconds), sway: 0, legsTucked: 0 });
       expect(
         Object.keys(neutral).filter(
           name => Math.abs(pose[name] - neutral[name]) > 0.01,
@@ -120,15 +123,10 @@ describe.each(routines)('$id', routine => {
       ).toEqual([]);
     };
     acts.forEach((act, index) => {
-      const before = acts[index - 1] ?? {
-        leaves: routine.stance,
-        base: act.base,
-      };
-      expect([undefined, before.leaves]).toContain(
-        moves[routine.steps[index].animationKey].needs,
-      );
-      expectNeutral(act.startSec, before.leaves, before.base.facing);
-      expectNeutral(act.endSec - 0.001, act.leaves, act.base.facing);
+      const before = acts[index - 1] ?? { ...act, stance: routine.stance };
+      expect([undefined, before.stance]).toContain(act.move.needs);
+      expectNeutral(act.startSec, before.stance, before.move.view);
+      expectNeutral(act.endSec - 0.001, act.stance, act.move.view);
     });
   });
 
@@ -138,14 +136,14 @@ describe.each(routines)('$id', routine => {
       return (gap(right.hand, left.hand) * (1 - Math.abs(pose.phoneSide))) / 2;
     };
     expect(most(pose => pose.phone && distanceFromHand(pose))).toBeLessThan(
-      HAND_RADIUS,
+      ARM_RADIUS,
     );
   });
 
   test('gives each hold 8 s or more', () => {
     expect(
       routine.steps.filter(
-        step => !moves[step.animationKey].beats && step.durationSec < 8,
+        step => moves[step.animationKey].stretch && step.durationSec < 8,
       ),
     ).toEqual([]);
   });
@@ -168,9 +166,12 @@ test.each(Object.entries(moves))(
   '%s names only what the rig has',
   (_, move) => {
     const targets = [
-      move.pose ?? {},
-      ...(move.beats ?? []).map(beat => beat.pose),
-    ];
+      move.ready,
+      ...(move.phases ?? [move.stretch]).flatMap(({ pose, via }) => [
+        pose,
+        via,
+      ]),
+    ].filter(Boolean);
     expect(
       targets
         .flatMap(target => Object.entries(flat(poseOf(target))))

@@ -1,10 +1,23 @@
 import vm from 'node:vm';
 import { burstAt } from '../../src/scenery/burst';
+import { guidesOf } from '../../src/character/guides/guides';
+import {
+  driftLeftAt,
+  opacityAt,
+  placeOf,
+} from '../../src/character/guides/showing';
 import { choreograph } from '../../src/character/motion/choreography';
-import { alive, CHEERING, RESTING } from '../../src/character/motion/moods';
-import { guidesAt, poseAt } from '../../src/character/motion/timeline';
+import { blinkAt, breathAt, swayAt } from '../../src/character/motion/idle';
+import { RESTING } from '../../src/character/motion/stances';
+import {
+  lastFramedSec,
+  lastMovedSec,
+  poseAt,
+  shotAt,
+} from '../../src/character/motion/timeline';
 import { geometryOf } from '../../src/character/rig/geometry';
 import { routineById } from '../../src/content/routines';
+import { fitting, transformOf } from '../../src/drawing/matrices';
 import { gazeAt } from '../../src/rules/eyeLevel';
 
 /*
@@ -26,13 +39,28 @@ const rebuilt = value => {
 };
 
 const acts = choreograph(routineById('thorough'), 2);
+const { timing } = guidesOf(acts[0], 2).at(-1);
 
 test.each([
   ['poseAt', poseAt, [acts, 35]],
-  ['guidesAt', guidesAt, [acts, 82]],
-  ['alive', alive, [CHEERING, 2.2]],
+  ['shotAt', shotAt, [acts, acts[1].startSec + 0.1]],
+  ['lastMovedSec', lastMovedSec, [acts, 35]],
+  ['lastFramedSec', lastFramedSec, [acts, 35]],
+  ['opacityAt', opacityAt, [timing, 2]],
+  ['driftLeftAt', driftLeftAt, [timing, 2]],
+  ['placeOf', placeOf, [timing, 0.5]],
+  ['breathAt', breathAt, [2.2]],
+  ['swayAt', swayAt, [2.2]],
+  ['blinkAt', blinkAt, [2.25]],
+  ['transformOf', transformOf, [swayAt(1)]],
+  ['fitting', fitting, [acts[0].shot.box, 350, 400]],
+  [
+    'geometryOf with warmth',
+    geometryOf,
+    [poseAt(acts, acts[0].keySec), 2, acts[0].move.felt],
+  ],
   ['geometryOf', geometryOf, [RESTING[0], 0]],
-  ['burstAt', burstAt, [0.3, { confetti: 9, halo: 100, hasVeil: true }]],
+  ['burstAt', burstAt, [0.3, { confetti: 9, glow: 1, hasVeil: true }]],
   ['gazeAt', gazeAt, [45]],
 ])('%s gives the same result when rebuilt as a worklet', (_, worklet, args) => {
   expect(JSON.stringify(rebuilt(worklet)(...args.map(rebuilt)))).toBe(

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { LOOKING_DOWN, LOOKING_UP } from '../../src/character/motion/moods';
+import { LOOKING_DOWN, LOOKING_UP } from '../../src/character/motion/stances';
 import { blended } from '../../src/character/rig/pose';
 import { inks } from '../../src/constants/tokens';
 import { angleOf } from '../../src/utils/numbers';

@@ -1,4 +1,4 @@
-import { RESTING } from '../../src/character/motion/moods';
+import { RESTING } from '../../src/character/motion/stances';
 import { figureShapes } from '../../src/character/stills';
 import {
   keepsakeAt,

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { CHEERING, RESTING } from '../../src/character/motion/moods';
+import { CHEERING, RESTING } from '../../src/character/motion/stances';
 import { keepsakes, keepsakesUpTo } from '../../src/content/keepsakes';
 import { lineFor } from '../../src/rules/talk';
 import { gardenShapes } from '../../src/scenery/garden';
@@ -10,6 +10,7 @@ import {
   drawn,
   isDrawn,
   looksDrawn,
+  placings,
   ringsDrawn,
   scenesDrawn,
   setScheme,
@@ -96,16 +97,18 @@ test('めぶまる cheers at a tap, then rests again', async () => {
   expect(poses()).toEqual([RESTING[2]]);
 });
 
-test('めぶまる breathes only while the app is in front', async () => {
+test('めぶまる breathes, with no repaint, only while the app is in front', async () => {
   const { phone } = await renderApp();
-  const first = drawn();
+  const first = placings();
+  const paths = drawn();
   await pass(1);
-  expect(drawn()).not.toEqual(first);
+  expect(placings()).not.toEqual(first);
+  expect(drawn()).toEqual(paths);
 
   await act(async () => phone.setAppState('background'));
-  const last = drawn();
+  const last = placings();
   await pass(1);
-  expect(drawn()).toEqual(last);
+  expect(placings()).toEqual(last);
 });
 
 test('someone who was away is welcomed once, beside a plain 0', async () => {

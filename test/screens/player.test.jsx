@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { guidesOf } from '../../src/character/guides/guides';
+import { props } from '../../src/character/guides/props';
 import { choreograph } from '../../src/character/motion/choreography';
-import { alive } from '../../src/character/motion/moods';
-import { guidesAt, poseAt } from '../../src/character/motion/timeline';
-import { figureShapes, propShapesOf } from '../../src/character/stills';
+import { poseAt } from '../../src/character/motion/timeline';
+import { actShapes, figureShapes } from '../../src/character/stills';
 import { player } from '../../src/constants/wording/care';
 import { safety } from '../../src/constants/wording/common';
 import { moves } from '../../src/content/moves';
@@ -17,11 +18,10 @@ import { LEAD_IN_MS } from '../../src/rules/playback';
 import { dialog, wordsAt, wordsIn } from '../support/finders';
 import {
   barsDrawn,
-  drawn,
   isDrawn,
   looksDrawn,
   ringsDrawn,
-  scenesDrawn,
+  skiesDrawn,
 } from '../support/pictures';
 import { pass, press, renderApp, settle, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
@@ -49,7 +49,7 @@ test("the lead-in counts down under the first cue, with the user's own めぶま
   );
   expect(ringsDrawn()).toEqual([67]);
   expect(looksDrawn()).toEqual(dressed.asDrawn);
-  expect(scenesDrawn()).toEqual([2]);
+  expect(skiesDrawn()).toEqual([2]);
 });
 
 test('every step is shown and announced, and ends on time with one pulse', async () => {
@@ -82,19 +82,18 @@ test('the ring empties through a step, and the bars fill through the routine', a
   expect(barsDrawn()).toEqual([100, percent(2), ...later.map(() => 0)]);
 });
 
-test('めぶまる and the arrows hold the move through a pause, then go on', async () => {
+test('めぶまる and the guides hold the move through a pause, then go on', async () => {
   const { stage, outfit } = dressed.look;
   const acts = choreograph(daily, stage);
   const atSec = Math.round(acts[1].keySec);
-  const figure = figureShapes(alive(poseAt(acts, atSec), atSec), stage, outfit);
-  const { arrows, air } = guidesAt(acts, atSec);
+  const figure = figureShapes(poseAt(acts, atSec), stage, outfit);
+  const arrowBack = guidesOf(acts[1], stage).at(-1).shapes;
   await play(atSec, { records: dressed.records });
   await press('一時停止');
   await pass(2);
   expect(isDrawn(figure)).toBe(true);
-  expect(drawn().map(({ d }) => d)).toEqual(
-    expect.arrayContaining([arrows, air]),
-  );
+  expect(isDrawn(actShapes(acts[1], stage, outfit, atSec))).toBe(true);
+  expect(isDrawn(arrowBack)).toBe(false);
 
   await press('再開');
   await pass(1);
@@ -103,18 +102,19 @@ test('めぶまる and the arrows hold the move through a pause, then go on', as
 
 test("a move's prop comes with its step", async () => {
   const firstWithProp = routine =>
-    routine.steps.findIndex(step => moves[step.animationKey].prop);
+    routine.steps.findIndex(step => moves[step.animationKey].props);
   const routine = routines.find(
     one => categoryById(one.category) && firstWithProp(one) > 0,
   );
-  const move = choreograph(routine, 0)[firstWithProp(routine)];
+  const { move, keySec } = choreograph(routine, 0)[firstWithProp(routine)];
+  const { shapes } = props[move.props[0]];
   await renderApp();
   await press('ケアをえらぶ');
   await press(new RegExp(`^${categoryById(routine.category).title}`));
   await press(new RegExp(`^${routine.title}`));
-  expect(isDrawn(propShapesOf(move))).toBe(false);
-  await pass(LEAD_IN_SEC + move.startSec);
-  expect(isDrawn(propShapesOf(move))).toBe(true);
+  expect(isDrawn(shapes)).toBe(false);
+  await pass(LEAD_IN_SEC + keySec);
+  expect(isDrawn(shapes)).toBe(true);
 });
 
 test('a session that cannot be saved waits for a retry, and needs no vibration', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { CHEERING } from '../../src/character/motion/moods';
+import { CHEERING } from '../../src/character/motion/stances';
 import { badgeById, badges } from '../../src/content/badges';
 import { keepsakeAt } from '../../src/content/keepsakes';
 import { DAILY_ROUTINE_ID, routineById } from '../../src/content/routines';

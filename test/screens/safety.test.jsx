@@ -1,4 +1,4 @@
-import { WAVING } from '../../src/character/motion/moods';
+import { WAVING } from '../../src/character/motion/stances';
 import { safety } from '../../src/constants/wording/common';
 import { isDrawn, scenesDrawn, steadyShapes } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';

@@ -4,7 +4,12 @@ import { wardrobe } from '../../src/constants/wording/collection';
 import { itemsIn, SLOTS } from '../../src/content/items';
 import FittingRoom from '../../src/screens/wardrobe/components/FittingRoom';
 import { button, dialog, styled, wordsAt, wordsIn } from '../support/finders';
-import { drawn, isDrawn, looksDrawn, scenesDrawn } from '../support/pictures';
+import {
+  isDrawn,
+  looksDrawn,
+  placings,
+  scenesDrawn,
+} from '../support/pictures';
 import {
   pass,
   press,
@@ -80,14 +85,14 @@ test('the question tries the item on and gives the cost, and declining is free',
 test('めぶまる breathes in the fitting room, except under the question', async () => {
   await openWardrobe();
   const room = fittingRoom();
-  const first = drawn(room);
+  const first = placings(room);
   await pass(1);
-  expect(drawn(room)).not.toEqual(first);
+  expect(placings(room)).not.toEqual(first);
 
   await press(/^さくら/);
-  const last = drawn(room);
+  const last = placings(room);
   await pass(1);
-  expect(drawn(room)).toEqual(last);
+  expect(placings(room)).toEqual(last);
 });
 
 test('a double tap buys once, and the item is worn', async () => {

@@ -3,7 +3,6 @@ import { useColorScheme } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import LinearGradient from 'react-native-linear-gradient';
 import { Path } from 'react-native-svg';
-import { alive, IDLE_LOOP_SEC } from '../../src/character/motion/moods';
 import { bodyColors } from '../../src/character/outfits/colors';
 import { glasses } from '../../src/character/outfits/glasses';
 import { scarves } from '../../src/character/outfits/scarves';
@@ -30,11 +29,12 @@ export const setScheme = chosen => {
 
 beforeEach(() => setScheme('light'));
 
-const isCovered = ({ type, props }) =>
-  type === 'RNSScreen' && props['aria-hidden'];
+const isUnseen = ({ type, props }) =>
+  (type === 'RNSScreen' && props['aria-hidden']) ||
+  props.jestAnimatedStyle?.value.opacity === 0;
 
 const propsOfEach = (type, scope = screen.UNSAFE_root) =>
-  typeof scope === 'string' || isCovered(scope)
+  typeof scope === 'string' || isUnseen(scope)
     ? []
     : [
         ...(scope.type === type ? [scope.props] : []),
@@ -66,6 +66,12 @@ export const drawn = scope =>
     stroke,
   }));
 
+/** Where the latest frame put each canvas that moves as a whole. */
+export const placings = scope =>
+  propsOfEach('View', scope).flatMap(
+    ({ jestAnimatedStyle }) => jestAnimatedStyle?.value.transform ?? [],
+  );
+
 export const isDrawn = (shapes, scope) => hasAll(drawn(scope), shapes);
 
 export const isSilhouette = (shapes, scope) =>
@@ -86,26 +92,27 @@ export const looksDrawn = scope => {
   };
 };
 
-/** The stages whose land is drawn under the colours of their sky. */
-export const landsDrawn = scope => {
+/** The stages whose colours of the sky are drawn. */
+export const skiesDrawn = scope => {
   const gradients = propsOfEach(LinearGradient, scope).map(({ colors }) =>
     colors.join(),
   );
-  return STAGES.filter(
-    stage =>
-      gradients.includes(skyGradient(stage, scheme).join()) &&
-      isDrawn(landShapes(stage, scheme), scope),
+  return STAGES.filter(stage =>
+    gradients.includes(skyGradient(stage, scheme).join()),
   );
 };
+
+/** The stages whose land is drawn under the colours of their sky. */
+export const landsDrawn = scope =>
+  skiesDrawn(scope).filter(stage => isDrawn(landShapes(stage, scheme), scope));
 
 /** The stages whose whole scene is drawn, with its sun and clouds. */
 export const scenesDrawn = scope =>
   landsDrawn(scope).filter(stage => isDrawn(skyShapes(stage, scheme), scope));
 
-/** The shapes of めぶまる in `pose` that breathing and blinking leave alone. */
+/** The shapes of めぶまる in `pose` that a blink leaves alone. */
 export const steadyShapes = (pose, { stage, outfit }) => {
-  const stirred = { ...alive(pose, IDLE_LOOP_SEC / 10), lids: 0.9 };
-  const moved = pathsOf(figureShapes(stirred, stage, outfit));
+  const moved = pathsOf(figureShapes({ ...pose, lids: 0.9 }, stage, outfit));
   return pathsOf(figureShapes(pose, stage, outfit)).filter(path =>
     hasAll(moved, [path]),
   );

@@ -1,89 +1,111 @@
 import { moves } from '../../content/moves';
-import { pointAround } from '../../drawing/paths';
-import { mix, range } from '../../utils/numbers';
-import { poseOf } from '../rig/pose';
-import { skeletonOf } from '../rig/skeleton';
-import { between, onScreen } from '../rig/space';
+import { range, sum } from '../../utils/numbers';
+import { shotOf } from '../framing';
+import { blended, mirrored, poseOf } from '../rig/pose';
+import { VIEWS } from './stances';
 
-export const FACING = { front: 0, side: 80, back: 180 };
 const TURN_SEC = 0.9;
 const SETTLE_SEC = 0.2;
-const HOLD_EASE_SEC = 2.3;
-const READY_EASE_SEC = 1.5;
-const ARROW_POINTS = 16;
+const READY_SEC = 1.5;
+const STRETCH_EASE_SEC = 2.2;
 
-const arrowPointAt = ({ arc, path }, share) => {
-  if (arc) {
-    const [x, y, radius, from, to] = arc;
-    return pointAround(x, y, radius, mix(from, to, share));
-  }
-  const [from, next, last] = path;
-  const along = between(from, next, share);
-  return last ? between(along, between(next, last, share), share) : along;
+/** A stretch is one round: ease in, hold for whatever time is left, ease out. */
+const stretchPhases = (stretch, spanSec) => [
+  { ...stretch, sec: STRETCH_EASE_SEC },
+  { ...stretch, sec: 0, pause: spanSec - 2 * STRETCH_EASE_SEC },
+  { sec: STRETCH_EASE_SEC, reverses: true },
+];
+
+/** As many whole rounds of a move's phases as fit, slowed to fill `spanSec`. */
+const roundsOf = (move, spanSec) => {
+  const phases = move.phases ?? stretchPhases(move.stretch, spanSec);
+  const roundSec = sum(phases.map(({ sec, pause = 0 }) => sec + pause));
+  const isRepeated = move.phases && !move.leaves;
+  const rounds = isRepeated ? Math.max(1, Math.floor(spanSec / roundSec)) : 1;
+  const pace = spanSec / rounds / roundSec;
+  return range(rounds).flatMap(done =>
+    phases.map(({ sec, pause = 0, guides, ...phase }, index) => ({
+      ...phase,
+      round: done + 1,
+      sec: sec * pace,
+      pause: pause * pace,
+      guides: phase.reverses ? phases[index - 1].guides : guides,
+    })),
+  );
 };
 
-const arrowsOf = (move, bones, direction) =>
-  move.arrows.flatMap(arrow => {
-    const [anchorX, anchorY] = onScreen(bones[arrow.at].origin);
-    const part = arrow.air ? 'air' : 'arrows';
-    const during = arrow.during ?? [0, move.beats ? 1 : 0.8];
-    return (arrow.paired ? [1, -1] : [direction]).flatMap(side => {
-      const points = range(ARROW_POINTS)
-        .map(index => arrowPointAt(arrow, index / (ARROW_POINTS - 1)))
-        .map(([x, y]) => [anchorX + x * side, anchorY + y]);
-      const there = { part, points, during };
-      const back = { part, points: [...points].reverse(), during: arrow.back };
-      return arrow.back ? [there, back] : [there];
+const actOf = (step, stage, { stance, endSec: startSec, ...before }) => {
+  const move = moves[step.animationKey];
+  const neutralIn = name =>
+    poseOf({
+      ...VIEWS[move.view],
+      sit: name === 'seated' ? 1 : 0,
+      legsTucked: move.frame === 'whole' ? 0 : 1,
     });
-  });
+  const leaves = move.leaves ?? stance;
+  const [neutral, last] = [stance, leaves].map(neutralIn);
+  const shot = shotOf(move.frame, neutral, last, stage);
+  const shotBefore = before.shot ?? shot;
+  const isSameShot =
+    !before.move ||
+    (before.move.view === move.view && before.move.frame === move.frame);
+  const turnSec = isSameShot ? SETTLE_SEC : TURN_SEC;
+  const readySec = move.ready ? move.readySec ?? READY_SEC : 0;
 
-/** When a move eases into its pose, and when its beats and arrows repeat. */
-const timingOf = (move, readySec, endSec) => {
-  const beatEaseSec = move.pose ? READY_EASE_SEC : SETTLE_SEC;
-  const marginSec = move.beats ? beatEaseSec : 0;
-  const spanSec = endSec - readySec - 2 * marginSec;
-  const cycles = Math.max(1, Math.floor(spanSec / (move.cycleSec ?? spanSec)));
-  const cyclesFromSec = readySec + marginSec;
-  const cycleSec = spanSec / cycles;
+  const sided = target => {
+    const pose = blended(blended(neutral, move.ready ?? {}), target ?? {});
+    return step.side === 'left' ? mirrored(pose) : pose;
+  };
+  const ready = sided();
+  const script = [
+    { sec: turnSec, to: neutral },
+    { sec: readySec, to: ready },
+    ...roundsOf(move, step.durationSec - turnSec - 2 * readySec).map(
+      ({ pose, via, ...phase }) => ({
+        ...phase,
+        to: sided(pose),
+        via: via && sided(via),
+      }),
+    ),
+    { sec: readySec, to: last },
+  ];
+
+  const phases = [];
+  for (const { pause = 0, ...phase } of script) {
+    const { to: from = before.last ?? neutral, endSec = startSec } =
+      phases.at(-1) ?? {};
+    phases.push({
+      ...phase,
+      from,
+      startSec: endSec,
+      endSec: endSec + phase.sec + pause,
+    });
+  }
+  const [keyPhase, keyShare] = move.keyAt ?? [0, 0.9];
+  const key = phases[2 + keyPhase];
   return {
-    readySec,
-    endSec,
-    easeSec: move.beats ? beatEaseSec : HOLD_EASE_SEC,
-    cyclesFromSec,
-    cycles,
-    cycleSec,
-    keySec: cyclesFromSec + cycleSec * (move.keyAt ?? 0.38),
+    move,
+    side: step.side,
+    phases,
+    ready,
+    last,
+    shot,
+    shotBefore,
+    stance: leaves,
+    startSec,
+    keySec: key.startSec + key.sec * keyShare,
+    endSec: startSec + step.durationSec,
   };
 };
 
-/** Lays a routine's steps out in time, as acts for `timeline.js` to play. */
+/**
+ * Lays a routine's steps out in time, as acts for `timeline.js` to play. An
+ * act's phases turn to its view, get ready, do the move and come back to rest.
+ */
 export const choreograph = ({ steps, stance }, stage) => {
   const acts = [];
   for (const step of steps) {
-    const move = moves[step.animationKey];
-    const facing = FACING[move.view];
-    const before = acts.at(-1) ?? {
-      endSec: 0,
-      leaves: stance,
-      base: { facing },
-    };
-    const base = poseOf({ facing, sit: before.leaves === 'seated' ? 1 : 0 });
-    const bones = skeletonOf(base, stage);
-    const startSec = before.endSec;
-    const turnSec = facing === before.base.facing ? SETTLE_SEC : TURN_SEC;
-    acts.push({
-      ...timingOf(move, startSec + turnSec, startSec + step.durationSec),
-      startSec,
-      base,
-      facingBefore: before.base.facing,
-      leaves: move.leaves ?? before.leaves,
-      pose: move.pose ?? {},
-      beats: move.beats ?? [],
-      isMirrored: step.side === 'left',
-      arrows: arrowsOf(move, bones, step.side === 'left' ? -1 : 1),
-      prop: move.prop ?? null,
-      headAt: onScreen(bones.head.origin),
-    });
+    acts.push(actOf(step, stage, acts.at(-1) ?? { stance, endSec: 0 }));
   }
   return acts;
 };

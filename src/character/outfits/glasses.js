@@ -8,7 +8,7 @@ import {
   pointsAround,
   stroked,
 } from '../../drawing/shapes';
-import { EYE_SPREAD } from '../rig/head';
+import { EYE_SPREAD } from '../rig/face';
 
 /** A pair from one right-hand `lens`, drawn about the eye. */
 const pairOf = ({

@@ -3,13 +3,11 @@
 /*
  * A pose is a flat set of numbers: angles in degrees, the rest from 0 to 1.
  * めぶまる faces the user as a mirror does, so its right is the screen's right.
- *
- * A bone's lift is 0 hanging, 90 level and 180 raised. Its swing is 0 out to
- * the side, 90 forward and 180 across the body.
  */
 const NEUTRAL = {
   facing: 0, // 0 from the front, 180 from behind
   sit: 0,
+  legsTucked: 0, // out of sight, behind a desk
   hinge: 0, // forward from the hips
   slouch: 0, // forward along the spine
   lean: 0,
@@ -25,39 +23,31 @@ const NEUTRAL = {
   sway: 0,
   lids: 0,
   joy: 0,
-  eyeWhites: 0,
+  brows: 0, // they stay put, which shows that only the eyes move
   glance: 0,
   mouthOpen: 0,
   pucker: 0,
   phone: 0,
-  phoneSide: -1, // -1 in the left hand, 1 in the right
+  phoneSide: 1, // -1 in the left hand, 1 in the right
   phoneTilt: 0,
 };
 
+// An arm's bones hang at 0 and are level at 90: outward when seen from the
+// front or the back, and forward when seen from the side.
 const NEUTRAL_SIDE = {
   shrug: 0,
   shoulderForward: 0,
-  shoulderGlow: 0,
-  armLift: 34,
-  armSwing: 8,
-  forearmLift: 19,
-  forearmSwing: 25,
-  armStretch: 0,
-  handToEyes: 0,
-  fingers: 0, // -1 a fist, 1 spread
+  shoulderLine: 0, // outlines the whole shoulder, where it moves over the body
+  arm: 28,
+  forearm: 17,
+  forearmSwivel: 0, // about the upper arm: 90 points at the viewer
+  fingers: 0,
   kneeLift: 0,
-  footForward: 0,
+  footLift: 0,
+  warmth: 0,
 };
 
-const LATERAL = [
-  'lean',
-  'twist',
-  'tilt',
-  'turn',
-  'glance',
-  'phoneSide',
-  'phoneTilt',
-];
+const LATERAL = ['lean', 'twist', 'tilt', 'turn', 'sway', 'glance'];
 
 const pull = (values, from, target, share) => {
   const result = { ...values };
@@ -82,11 +72,11 @@ export const layered = (pose, from, target, share) => {
   return result;
 };
 
-export const blended = (pose, target, share) =>
+export const blended = (pose, target, share = 1) =>
   layered(pose, pose, target, share);
 
 export const poseOf = target =>
-  blended({ ...NEUTRAL, right: NEUTRAL_SIDE, left: NEUTRAL_SIDE }, target, 1);
+  blended({ ...NEUTRAL, right: NEUTRAL_SIDE, left: NEUTRAL_SIDE }, target);
 
 export const mirrored = pose => {
   const result = { ...pose, right: pose.left, left: pose.right };

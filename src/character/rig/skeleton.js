@@ -1,94 +1,126 @@
 'worklet';
 
-import { cosDeg, mix, sinDeg } from '../../utils/numbers';
-import { between, GROUND, moved, offset, pointIn, rotated } from './space';
+import { cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
+import { jointAt, pointOn } from './joints';
 
-const NECK_LENGTHS = [17, 22, 28, 34, 40, 46];
-const PELVIS_HEIGHT = { standing: 39, seated: 33 };
-const UPPER_ARM = 27;
+export const ARM_RADIUS = 12;
+export const LEG_RADIUS = 13;
+export const NECK_RADIUS = 20;
+
+/** How far out and up each arm leaves the trunk, on its way round the shoulder. */
+export const armRootOf = (pose, shrug) => [
+  22 + pose.breath * 2 - pose.blades * 4,
+  8 + shrug * 9,
+];
+
+const UPPER_ARM = 26;
 const FOREARM = 23;
+const THIGH = 28;
+const SHIN = 24;
+const ANKLE_HEIGHT = 14;
 
-/** The seat is this far behind where めぶまる stands. */
-export const SEAT_BEHIND = 24;
+// Seated, the hips slide forward in the body, so that the lap shows.
+const HIP_SLIDE = 28;
+export const LAP = HIP_SLIDE + THIGH;
 
 const spineOf = (pose, stage) => {
-  const ground = rotated(GROUND, pose.facing, 0, 0);
-  const height = mix(PELVIS_HEIGHT.standing, PELVIS_HEIGHT.seated, pose.sit);
-  const stretch = pose.tall * 3 + pose.breath * 1.5;
-  const next = (frame, length, share) =>
-    rotated(
-      moved(frame, 0, length, 0),
-      pose.twist * share,
-      pose.slouch * share,
-      pose.lean * share * 0.7,
+  const ground = jointAt([0, 0], 0, pose.facing);
+  const slantBy = (right, forward) =>
+    right * ground.across + forward * ground.ahead;
+  const stretch = pose.tall * 3 + pose.breath * 2;
+  const rise = (from, length, front, share) =>
+    jointAt(
+      pointOn(from, 0, length, front),
+      slantBy(pose.lean * share, pose.hinge + pose.slouch * share),
+      pose.facing + pose.twist * share,
     );
 
-  const seat = moved(ground, 0, height, -SEAT_BEHIND * pose.sit);
-  const pelvis = rotated(seat, 0, pose.hinge, pose.lean * 0.3);
-  // A rounded back bulges behind the hips.
-  const waist = moved(next(pelvis, 21, 0.35), 0, 0, -pose.slouch * 0.22);
-  const chest = next(waist, 21 + stretch, 0.4);
-  const shoulders = next(chest, 16 + stretch, 0.25);
-
-  const half = (NECK_LENGTHS[stage] + pose.tall * 8) / 2;
-  const bent = (share, origin) => ({
-    ...rotated(shoulders, pose.turn, pose.bow * share, pose.tilt * share),
-    origin,
-  });
-  const collar = bent(0.3, pointIn(shoulders, 0, 11, pose.glide * 2));
-  const neck = bent(0.65, pointIn(collar, 0, half, pose.glide * 6));
-  const nape = bent(1, pointIn(neck, 0, half, pose.glide * 7));
-  const head = moved(nape, 0, 39, 3);
-  return { ground, pelvis, waist, chest, shoulders, collar, neck, nape, head };
-};
-
-const armOf = (spine, pose, limb, side, stage) => {
-  const scale = 1 + stage * 0.02 + limb.armStretch;
-  const bone = (start, length, lift, swing) =>
-    offset(
-      start,
-      spine.shoulders,
-      length * scale * sinDeg(lift) * cosDeg(swing) * side,
-      length * scale * -cosDeg(lift),
-      length * scale * sinDeg(lift) * sinDeg(swing),
-    );
-  const shoulder = pointIn(
-    spine.shoulders,
-    (33 + pose.breath * 2 - pose.blades * 5) * side,
-    limb.shrug * 17 - 9,
-    limb.shoulderForward * 12,
+  const hipHeight = ANKLE_HEIGHT + SHIN + THIGH * cosDeg(90 * pose.sit);
+  const pelvis = jointAt(
+    [0, -hipHeight - mix(-15, 8, pose.sit)],
+    slantBy(pose.lean * 0.2, pose.hinge),
+    pose.facing,
   );
-  const elbow = bone(shoulder, UPPER_ARM, limb.armLift, limb.armSwing);
-  const hand = bone(elbow, FOREARM, limb.forearmLift, limb.forearmSwing);
+  // A rounded back bulges behind the hips.
+  const waist = rise(pelvis, 19, -pose.slouch * 0.25, 0.4);
+  const chest = rise(waist, 20 + stretch, -pose.slouch * 0.1, 0.75);
+  const shoulders = rise(chest, 12 + stretch, 0, 1);
 
-  // Eye level depends on the neck, so no fixed angles reach it at every stage.
-  const raisedHand = offset(spine.nape.origin, spine.ground, 12 * side, 0, 102);
-  const raisedElbow = offset(shoulder, spine.ground, 0, stage * 2 + 2, 46);
+  // Seen from the front, a bow brings the chin down over the neck.
+  const nod = sinDeg(pose.bow + pose.slouch + pose.hinge) * ground.across;
+  const neckLength = 8 + stage * 2.8 + pose.tall * 7;
+  const facing = pose.facing + pose.twist + pose.turn;
+  const bend = pose.tilt * ground.across + pose.bow * sinDeg(facing);
+  const bent = (at, share) =>
+    jointAt(at, shoulders.slant + bend * share, facing);
+  const collar = bent(pointOn(shoulders, 0, 27, pose.glide * 4), 0.45);
+  const nape = bent(
+    pointOn(collar, 0, neckLength - nod * 16, pose.glide * 6),
+    1,
+  );
+  const head = bent(pointOn(nape, 0, 44 - nod * 10, 3 + pose.glide * 6), 1);
   return {
+    ground,
+    hipHeight,
+    pelvis,
+    waist,
+    chest,
+    shoulders,
+    collar,
+    nape,
+    head: { ...head, facing, nod },
+  };
+};
+
+const boneEnd = ([x, y], length, degrees, across = 1) => [
+  x + length * sinDeg(degrees) * across,
+  y + length * cosDeg(degrees),
+];
+
+const armOf = ({ ground, shoulders }, pose, limb, side, stage) => {
+  // The arms grow with the neck, so that a hand can always reach eye level.
+  const growth = 1 + stage * 0.02;
+  const outward = side * Math.sign(ground.across);
+  const way = mix(outward, 1, shareOf(ground.ahead, 0.65, 0.95));
+  const [out, up] = armRootOf(pose, limb.shrug);
+  const round = mix(15, 11, shareOf(limb.arm, 40, 100));
+  const front = limb.shoulderForward * 12;
+  const root = pointOn(shoulders, out * side, up, front);
+  const shoulder = pointOn(
+    shoulders,
+    (out + round) * side,
+    limb.shrug * 19,
+    front,
+  );
+  const elbow = boneEnd(
     shoulder,
-    elbow: between(elbow, raisedElbow, limb.handToEyes),
-    hand: between(hand, raisedHand, limb.handToEyes),
-  };
+    UPPER_ARM * growth,
+    limb.arm * way - shoulders.slant,
+  );
+  const hand = boneEnd(
+    elbow,
+    FOREARM * growth,
+    limb.forearm * way - shoulders.slant,
+    cosDeg(limb.forearmSwivel),
+  );
+  return { root, shoulder, elbow, hand };
 };
 
-const legOf = (spine, pose, limb, side) => {
-  const joint = (standing, seated, lifted, stretched) => {
-    const [x, y, z] = between(standing, seated, pose.sit).map(
-      (value, axis) =>
-        value +
-        lifted[axis] * limb.kneeLift +
-        stretched[axis] * limb.footForward,
-    );
-    return pointIn(spine.ground, x * side, y, z);
-  };
-  return {
-    hip: joint([21, 27, 0], [26, 29, 0], [2, 4, 4], [0, 0, 0]),
-    knee: joint([21, 20, 0], [26, 35, 28], [2, 22, 24], [0, 0, 0]),
-    ankle: joint([21, 8, 0], [26, 10, 32], [2, 18, 20], [0, 15, 20]),
-  };
+const legOf = ({ ground, hipHeight }, pose, limb, side) => {
+  const ahead = ground.ahead * (1 - pose.legsTucked);
+  const hip = [
+    20 * side * ground.across +
+      HIP_SLIDE * (pose.sit + limb.kneeLift / 2) * ahead,
+    -hipHeight,
+  ];
+  const knee = boneEnd(hip, THIGH, 90 * pose.sit + 88 * limb.kneeLift, ahead);
+  const kick = 62 * limb.footLift + 22 * limb.kneeLift;
+  const ankle = boneEnd(knee, SHIN, kick, ahead);
+  const toe = boneEnd(ankle, 10, 90 + kick, ahead ** 3);
+  return { hip, knee, ankle, toe };
 };
 
-/** Where every joint is, for a pose at a stage of growth. */
+/** Where every joint is, for a pose at a stage of growth. The feet are at y = 0. */
 export const skeletonOf = (pose, stage) => {
   const spine = spineOf(pose, stage);
   const limbs = (limb, side) => ({

@@ -1,11 +1,7 @@
 import { useMemo } from 'react';
-import Demonstration from '../../character/Demonstration';
-import { moveBox } from '../../character/framing';
 import { choreograph } from '../../character/motion/choreography';
-import { propShapesOf } from '../../character/stills';
 import PauseButton from '../../components/care/PauseButton';
 import UnsavedSessionDialog from '../../components/care/UnsavedSessionDialog';
-import Scene from '../../components/scene/Scene';
 import Headline from '../../components/ui/Headline';
 import Screen from '../../components/ui/Screen';
 import { routineById } from '../../content/routines';
@@ -18,6 +14,7 @@ import { routineSession } from '../../rules/completion';
 import { positionIn } from '../../rules/playback';
 import PlayerHeader from './components/PlayerHeader';
 import StopDialog from './components/StopDialog';
+import Studio from './components/Studio';
 import UpNext from './components/UpNext';
 import { useStop } from './useStop';
 
@@ -39,7 +36,6 @@ const Player = ({ navigation, route }) => {
     () => choreograph(routine, look.stage),
     [routine, look.stage],
   );
-  const sceneries = useMemo(() => acts.map(propShapesOf), [acts]);
 
   usePulse(position.ended);
   useAnnouncement(`${cue}。${advice}`);
@@ -51,18 +47,13 @@ const Player = ({ navigation, route }) => {
       }
       footer={<PauseButton playback={playback} send={send} />}
     >
-      <Scene
-        stage={look.stage}
-        box={moveBox(look.stage)}
-        scenery={sceneries[position.index]}
-      >
-        <Demonstration
-          {...look}
-          acts={acts}
-          fromSec={fromMs / 1000}
-          isPlaying={isPlaying}
-        />
-      </Scene>
+      <Studio
+        {...look}
+        acts={acts}
+        act={acts[position.index]}
+        fromSec={fromMs / 1000}
+        isPlaying={isPlaying}
+      />
       <Headline title={cue} detail={advice} />
       <UpNext steps={routine.steps} position={position} playback={playback} />
       {isStopped && (

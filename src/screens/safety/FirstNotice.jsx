@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { moveBox } from '../../character/framing';
+import { sceneBox } from '../../character/framing';
 import Mebumaru from '../../character/Mebumaru';
-import { WAVING } from '../../character/motion/moods';
+import { WAVING } from '../../character/motion/stances';
 import Scene from '../../components/scene/Scene';
 import Button from '../../components/ui/Button';
 import Headline from '../../components/ui/Headline';
@@ -26,7 +26,7 @@ const FirstNotice = () => {
     <Screen>
       <Scene
         stage={look.stage}
-        box={moveBox(look.stage)}
+        box={sceneBox(look.stage)}
         className="mt-2 min-h-24 grow"
       >
         <Mebumaru {...look} pose={WAVING} isLive={isLive} />

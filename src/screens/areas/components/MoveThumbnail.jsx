@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { thumbnailBox } from '../../../character/framing';
 import { choreograph } from '../../../character/motion/choreography';
 import { actShapes } from '../../../character/stills';
 import Picture from '../../../drawing/Picture';
@@ -14,11 +13,12 @@ const MoveThumbnail = ({ routine, className }) => {
     stage,
   );
   return (
-    <View className={`rounded-control p-1 ${className}`}>
+    <View className={`overflow-hidden rounded-control ${className}`}>
       <Picture
         shapes={actShapes(act, stage, outfit)}
-        box={thumbnailBox(stage)}
-        size={96}
+        box={act.shot.box}
+        preserveAspectRatio="xMidYMax meet"
+        size={104}
       />
     </View>
   );

@@ -29,9 +29,9 @@ const rim = (from, to) =>
 /** The phone seen from the side, standing up toward the green band. */
 const Gauge = ({ pitch, hint }) => {
   const palette = usePalette();
-  const geometry = useDerivedValue(() => ({
-    needle: matrixAt([0, 0], -clamp(pitch.value, 0, 180), 1, 1),
-  }));
+  const needle = useDerivedValue(() =>
+    matrixAt([0, 0], -clamp(pitch.value, 0, 180), 1, 1),
+  );
   const layers = [
     stroked(rim(1, 179), palette.edge, 8),
     stroked(rim(BAND.low, BAND.high), palette.leafBright, 14),
@@ -50,7 +50,7 @@ const Gauge = ({ pitch, hint }) => {
   return (
     <Labelled role="img" label={eyeLevel.gauge} className="h-20 flex-1">
       <Canvas box={BOX}>
-        <LiveShapes layers={layers} geometry={geometry} />
+        <LiveShapes layers={layers} parts={{ needle }} />
       </Canvas>
     </Labelled>
   );

@@ -1,6 +1,6 @@
-import { moveBox } from '../../../character/framing';
+import { sceneBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { LOOKING_DOWN, LOOKING_UP } from '../../../character/motion/moods';
+import { LOOKING_DOWN, LOOKING_UP } from '../../../character/motion/stances';
 import Scene from '../../../components/scene/Scene';
 import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
@@ -10,7 +10,7 @@ const GazeScene = ({ gaze }) => {
   const look = useLook();
   const isLive = useIsLive();
   return (
-    <Scene stage={look.stage} box={moveBox(look.stage)}>
+    <Scene stage={look.stage} box={sceneBox(look.stage)}>
       <Mebumaru
         {...look}
         pose={LOOKING_DOWN}

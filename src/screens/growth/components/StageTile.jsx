@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { portraitBox } from '../../../character/framing';
-import { RESTING } from '../../../character/motion/moods';
+import { RESTING } from '../../../character/motion/stances';
 import { figureShapes } from '../../../character/stills';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';

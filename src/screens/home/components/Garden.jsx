@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { gardenBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { CHEERING, RESTING } from '../../../character/motion/moods';
+import { CHEERING, RESTING } from '../../../character/motion/stances';
 import Land from '../../../components/scene/Land';
 import SkyHero from '../../../components/scene/SkyHero';
 import Touchable from '../../../components/ui/Touchable';

@@ -1,10 +1,15 @@
 import { useDerivedValue } from 'react-native-reanimated';
+import Cel from '../../../drawing/Cel';
 import LiveShapes from '../../../drawing/LiveShapes';
+import Mover from '../../../drawing/Mover';
+import { useParts } from '../../../drawing/useParts';
 import {
   BURST_SEC,
   burstAt,
+  CONFETTI_BOX,
   confettiLayers,
-  haloLayers,
+  halo,
+  veil,
 } from '../../../scenery/burst';
 import { useReveal } from '../useReveal';
 
@@ -16,11 +21,23 @@ const Burst = ({ occasion, children }) => {
   const geometry = useDerivedValue(() =>
     burstAt(share.value * totalSec - cheerAtSec, occasion),
   );
+  const parts = useParts(geometry);
   return (
     <>
-      <LiveShapes layers={haloLayers} geometry={geometry} />
+      {occasion.glow > 0 && (
+        <Mover matrix={parts.halo}>
+          <Cel {...halo} />
+        </Mover>
+      )}
       {children}
-      <LiveShapes layers={confettiLayers} geometry={geometry} />
+      <Cel box={CONFETTI_BOX}>
+        <LiveShapes layers={confettiLayers} parts={parts} />
+      </Cel>
+      {occasion.hasVeil && (
+        <Mover matrix={parts.veil}>
+          <Cel {...veil} />
+        </Mover>
+      )}
     </>
   );
 };

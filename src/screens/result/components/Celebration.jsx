@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
 import { celebrationBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { CHEERING, RESTING } from '../../../character/motion/moods';
+import { CHEERING, RESTING } from '../../../character/motion/stances';
 import Land from '../../../components/scene/Land';
 import SkyHero from '../../../components/scene/SkyHero';
 import Phrases from '../../../components/ui/Phrases';
@@ -18,13 +18,13 @@ import Burst from './Burst';
 const EASING = Easing.inOut(Easing.quad);
 
 const OCCASIONS = {
-  care: { title: result.title, cheerAtMs: 150, confetti: 12, halo: 0 },
-  level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, halo: 135 },
+  care: { title: result.title, cheerAtMs: 150, confetti: 12, glow: 0 },
+  level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, glow: 0.82 },
   stage: {
     title: result.grown,
     cheerAtMs: 1400,
     confetti: 36,
-    halo: 165,
+    glow: 1,
     hasVeil: true,
   },
 };

@@ -10,17 +10,15 @@ const EASING = Easing.out(Easing.back(2));
 
 const OpeningFlower = ({ number }) => {
   const openness = useReveal(600, 1100, EASING);
-  const geometry = useDerivedValue(() => {
+  const head = useDerivedValue(() => {
     const scale = mix(0.3, 1.15, openness.value);
-    return {
-      head: matrixAt([0, 0], mix(-70, 0, openness.value), scale, scale),
-    };
+    return matrixAt([0, 0], mix(-70, 0, openness.value), scale, scale);
   });
   return (
     <Canvas box={FLOWER_BOX} size={36}>
       <LiveShapes
         layers={[...flowerStem, { part: 'head', children: flowerHead(number) }]}
-        geometry={geometry}
+        parts={{ head }}
       />
     </Canvas>
   );

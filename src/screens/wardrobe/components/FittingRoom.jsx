@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
-import { thumbnailBox } from '../../../character/framing';
+import { sceneBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { UPRIGHT } from '../../../character/motion/moods';
+import { UPRIGHT } from '../../../character/motion/stances';
 import Scene from '../../../components/scene/Scene';
 import { useSelected } from '../../../context/AppContext';
 import { useIsLive } from '../../../hooks/useIsLive';
@@ -13,7 +13,7 @@ const FittingRoom = ({ outfit, isCovered }) => {
   const { height } = useWindowDimensions();
   return (
     <View style={{ height: height * 0.27 }}>
-      <Scene stage={stage} box={thumbnailBox(stage)} className="grow">
+      <Scene stage={stage} box={sceneBox(stage)} className="grow">
         <Mebumaru
           stage={stage}
           outfit={outfit}

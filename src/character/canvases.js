@@ -1,0 +1,48 @@
+import { boxAround, cutBelow } from '../drawing/boxes';
+import { pointAround } from '../drawing/paths';
+import { poseAt } from './motion/timeline';
+import { skeletonOf } from './rig/skeleton';
+import { sprouts } from './sprouts';
+
+/* A phone repaints the whole of a canvas that changes, so each is cut to fit. */
+
+const discsOf = (pose, stage) => {
+  const { pelvis, waist, collar, nape, right, left } = skeletonOf(pose, stage);
+  const limbDiscs = ({ elbow, hand, knee, toe }, { fingers }) => [
+    [...elbow, 17],
+    [...hand, 18 + fingers * 10],
+    [...pointAround(...hand, 40 * pose.phone, pose.phoneTilt), 20 * pose.phone],
+    [...knee, 18],
+    [...toe, 18],
+  ];
+  return [
+    [...pelvis.at, 53 + pose.belly * 14],
+    [...waist.at, 50],
+    [collar.at[0], collar.at[1] + 26, 50],
+    [...nape.at, 30],
+    ...limbDiscs(right, pose.right),
+    ...limbDiscs(left, pose.left),
+  ];
+};
+
+/** The smallest canvas that holds the body, below the head, in all of `poses`. */
+export const bodyBoxOf = (poses, stage) =>
+  boxAround(poses.flatMap(pose => discsOf(pose, stage)));
+
+/** The same for all of an act, less what the desk hides. */
+export const actBodyBoxOf = (act, stage) => {
+  const poses = act.phases
+    .filter(({ round = 1 }) => round === 1)
+    .flatMap(({ startSec, sec }) =>
+      [0, 0.33, 0.5, 0.67].map(share => poseAt([act], startSec + sec * share)),
+    );
+  const deskY = Math.max(act.shot.deskY, act.shotBefore.deskY);
+  return cutBelow(bodyBoxOf(poses, stage), deskY + 3);
+};
+
+export const HEAD_BOX = [-68, -51, 136, 102];
+
+export const sproutBox = stage => {
+  const { height } = sprouts[stage];
+  return [-38, -height - 4, 76, height + 8];
+};

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
+
+const isSame = (one, other) => {
+  'worklet';
+  return Array.isArray(one)
+    ? one.every((value, index) => value === other[index])
+    : one === other;
+};
+
+/**
+ * Splits the shared value `geometry` into a shared value for each of its parts,
+ * set only when that part changes. Writing a prop repaints its whole canvas.
+ */
+export const useParts = geometry => {
+  const [parts] = useState(() =>
+    Object.fromEntries(
+      Object.entries(geometry.value).map(([name, value]) => [
+        name,
+        makeMutable(value),
+      ]),
+    ),
+  );
+
+  useAnimatedReaction(
+    () => geometry.value,
+    values => {
+      for (const name in values) {
+        if (!isSame(values[name], parts[name].value)) {
+          parts[name].value = values[name];
+        }
+      }
+    },
+  );
+
+  return parts;
+};
