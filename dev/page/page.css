@@ -1,10 +1,10 @@
 @font-face {
-  font-family: ZenMaruGothic-Medium;
-  src: url(fonts/ZenMaruGothic-Medium.ttf);
+  font-family: RoundedMplus1c-Medium;
+  src: url(fonts/RoundedMplus1c-Medium.ttf);
 }
 @font-face {
-  font-family: ZenMaruGothic-Bold;
-  src: url(fonts/ZenMaruGothic-Bold.ttf);
+  font-family: RoundedMplus1c-Bold;
+  src: url(fonts/RoundedMplus1c-Bold.ttf);
 }
 
 html,
@@ -110,14 +110,14 @@ img {
   border-radius: 12px;
   background: #fff;
   color: #111827;
-  font-family: ZenMaruGothic-Bold;
+  font-family: RoundedMplus1c-Bold;
 }
 
 .gallery #app {
   display: block;
   height: auto;
   padding: 16px;
-  font-family: ZenMaruGothic-Medium;
+  font-family: RoundedMplus1c-Medium;
 }
 .gallery section > div {
   display: flex;

@@ -28,7 +28,7 @@ const paragraphsOf = text =>
 const licencesFor = sources => {
   const works = [
     {
-      name: 'Zen Maru Gothic',
+      name: 'M PLUS Rounded 1c',
       licence: 'OFL-1.1',
       text: readText('assets/fonts/OFL.txt'),
     },

@@ -73,8 +73,8 @@ export const inks = {
 
 /** Each name is also the font's file name and PostScript name. */
 export const fonts = {
-  medium: 'ZenMaruGothic-Medium',
-  bold: 'ZenMaruGothic-Bold',
+  medium: 'RoundedMplus1c-Medium',
+  bold: 'RoundedMplus1c-Bold',
 };
 
 /** Font size and line height, in points. */

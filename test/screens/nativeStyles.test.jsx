@@ -38,7 +38,7 @@ test('the tokens reach native views, in light and in dark', async () => {
     minHeight: 56,
   });
   expect(screen.getByText('今日の1分')).toHaveStyle({
-    fontFamily: 'ZenMaruGothic-Bold',
+    fontFamily: 'RoundedMplus1c-Bold',
     fontSize: 18,
     lineHeight: 26,
   });

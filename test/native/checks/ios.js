@@ -75,7 +75,7 @@ export const iosChecks = [
     },
     planted: [
       [PROJECT, /\w+ \/\* SceneDelegate.swift in Sources \*\/,/, ''],
-      ['Mebukubi/Info.plist', '<string>ZenMaruGothic-Bold.ttf</string>', ''],
+      ['Mebukubi/Info.plist', '<string>RoundedMplus1c-Bold.ttf</string>', ''],
     ],
   },
   {
