@@ -1,6 +1,6 @@
 import { inks } from '../constants/tokens';
 import { paints } from '../drawing/paints';
-import { circle, NO_PATH, roundedRect } from '../drawing/paths';
+import { circle, ellipse, NO_PATH, roundedRect } from '../drawing/paths';
 import { filled, outlined, stroked } from '../drawing/shapes';
 import { bodyColors } from './outfits/colors';
 import { glasses } from './outfits/glasses';
@@ -52,13 +52,14 @@ export const bareBodyLayers = (skin, line, width, onTrunk = []) => {
   ];
 };
 
-export const phoneLayer = {
+export const phoneLayer = skin => ({
   part: 'phone',
   children: [
     outlined(roundedRect(-14, -50, 28, 50, 6), paints.blue),
     filled(circle(-6, -42, 2.8), inks.white),
+    outlined(ellipse(3, -4, 11, 7.5, -20), skin, 2.8),
   ],
-};
+});
 
 export const bodyLayersOf = outfit => {
   const scarf = scarves[outfit.scarf];
@@ -75,7 +76,7 @@ export const bodyLayersOf = outfit => {
           { part: 'scarfKnot', children: scarf.knot },
         ]
       : []),
-    phoneLayer,
+    phoneLayer(skinOf(outfit)),
   ];
 };
 

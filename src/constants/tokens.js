@@ -66,7 +66,7 @@ export const inks = {
   arrow: '#F08A12',
   air: '#5FA8E8',
   ghost: '#8C9AAB',
-  warmth: '#FFB84D',
+  warmth: '#FFC04D',
   wood: '#C99A6B',
   woodLight: '#F0D9B5',
 };

@@ -1,7 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { ellipse, roundedRect } from '../../drawing/paths';
-import { filled, outlined, stroked } from '../../drawing/shapes';
+import { filled, outlined, placed, stroked } from '../../drawing/shapes';
 
 /** Drawn down from its far edge, and wider than any scene. */
 export const desk = {
@@ -27,8 +27,9 @@ const stool = [
 /** What is underfoot in an act that shows the whole body. */
 export const floorOf = ({ move }) =>
   move.frame === 'whole' && {
-    box: [-56, -28, 192, 46],
-    shapes: move.needs === 'seated' ? [...rug, ...stool] : rug,
+    box: [-56, -28, 216, 46],
+    shapes:
+      move.needs === 'seated' ? [...rug, ...stool] : [placed({ x: 24 }, rug)],
   };
 
 export const shadow = {

@@ -8,7 +8,7 @@ import { props } from './props';
 
 const GHOST_LAYERS = [
   ...bareBodyLayers(inks.white, inks.ghost, 1.6),
-  ...silhouette([phoneLayer], inks.white, inks.ghost),
+  ...silhouette([phoneLayer(inks.white)], inks.white, inks.ghost),
   { part: 'head', children: [skullLayer(inks.white, inks.ghost, 1.6)] },
 ];
 

@@ -30,11 +30,11 @@ const seed = (x, y, degrees) =>
 
 // Written in strokes, so that the sign is part of the picture at any text size.
 const sign = (x, strokes) => ({
-  at: 'head',
-  box: [x - 18, -66, 36, 36],
+  at: 'pelvis',
+  box: [x - 18, -2, 36, 36],
   shapes: [
-    placed({ x, y: -48 }, [
-      filled(circle(0, 0, 16), inks.white),
+    placed({ x, y: 16 }, [
+      solid(circle(0, 0, 16), inks.white),
       stroked(`M-8.5-5H8.5M-1.5-9.5Q-3 1-9 6.5${strokes}`, inks.line, 2.4),
     ]),
   ],
@@ -45,8 +45,8 @@ const sign = (x, strokes) => ({
  * joint `at`. One with a `drift` slides that far as it shows.
  */
 export const props = {
-  right: sign(92, 'M-3 0.5H7V8H-3Z'),
-  left: sign(-92, 'M-2 1H7M2.5 1V8M-4.5 8H9'),
+  right: sign(90, 'M-3 0.5H7V8H-3Z'),
+  left: sign(-90, 'M-2 1H7M2.5 1V8M-4.5 8H9'),
   airIn: {
     at: 'head',
     box: [62, -32, 56, 60],
@@ -63,9 +63,9 @@ export const props = {
   },
   swell: {
     at: 'shoulders',
-    box: [56, 6, 32, 32],
-    drift: [6, -2],
-    shapes: ticks('M63 21l7-8M72 31l10-5'),
+    box: [58, 14, 24, 52],
+    drift: [8, 0],
+    shapes: air('M64 20Q78 40 66 60'),
   },
   dandelion: {
     at: 'head',

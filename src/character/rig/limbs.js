@@ -27,9 +27,9 @@ const fingersOf = ({ elbow, hand }, spread) => {
 const sideOf = (bones, pose, name, side) => {
   const { root, shoulder, elbow, hand, hip, knee, ankle, toe } = bones[name];
   const armpit = between(
-    between(shoulder, elbow, 0.5),
-    root,
-    pose[name].shoulderLine,
+    shoulder,
+    elbow,
+    mix(0.5, 0.22, pose[name].shoulderLine),
   );
   const { arm, forearm, forearmSwivel } = pose[name];
   const isHandOverArm =

@@ -37,7 +37,7 @@ const NEUTRAL = {
 const NEUTRAL_SIDE = {
   shrug: 0,
   shoulderForward: 0,
-  shoulderLine: 0, // outlines the whole shoulder, where it moves over the body
+  shoulderLine: 0, // runs the arm's line up to the shoulder, to show it move
   arm: 28,
   forearm: 17,
   forearmSwivel: 0, // about the upper arm: 90 points at the viewer

@@ -10,7 +10,7 @@ export const NECK_RADIUS = 20;
 /** How far out and up each arm leaves the trunk, on its way round the shoulder. */
 export const armRootOf = (pose, shrug) => [
   22 + pose.breath * 2 - pose.blades * 4,
-  8 + shrug * 9,
+  8 + shrug * 10,
 ];
 
 const UPPER_ARM = 26;
@@ -38,17 +38,17 @@ const spineOf = (pose, stage) => {
   const hipHeight = ANKLE_HEIGHT + SHIN + THIGH * cosDeg(90 * pose.sit);
   const pelvis = jointAt(
     [0, -hipHeight - mix(-15, 8, pose.sit)],
-    slantBy(pose.lean * 0.2, pose.hinge),
+    slantBy(pose.lean * 0.35, pose.hinge),
     pose.facing,
   );
   // A rounded back bulges behind the hips.
-  const waist = rise(pelvis, 19, -pose.slouch * 0.25, 0.4);
-  const chest = rise(waist, 20 + stretch, -pose.slouch * 0.1, 0.75);
+  const waist = rise(pelvis, 19, -pose.slouch * 0.25, 0.55);
+  const chest = rise(waist, 20 + stretch, -pose.slouch * 0.1, 0.85);
   const shoulders = rise(chest, 12 + stretch, 0, 1);
 
   // Seen from the front, a bow brings the chin down over the neck.
   const nod = sinDeg(pose.bow + pose.slouch + pose.hinge) * ground.across;
-  const neckLength = 8 + stage * 2.8 + pose.tall * 7;
+  const neckLength = 8 + stage * 2.4 + pose.tall * 7;
   const facing = pose.facing + pose.twist + pose.turn;
   const bend = pose.tilt * ground.across + pose.bow * sinDeg(facing);
   const bent = (at, share) =>
@@ -85,11 +85,11 @@ const armOf = ({ ground, shoulders }, pose, limb, side, stage) => {
   const [out, up] = armRootOf(pose, limb.shrug);
   const round = mix(15, 11, shareOf(limb.arm, 40, 100));
   const front = limb.shoulderForward * 12;
-  const root = pointOn(shoulders, out * side, up, front);
+  const root = pointOn(shoulders, out * side, up, front / 2);
   const shoulder = pointOn(
     shoulders,
     (out + round) * side,
-    limb.shrug * 19,
+    limb.shrug * 16,
     front,
   );
   const elbow = boneEnd(
@@ -109,12 +109,11 @@ const armOf = ({ ground, shoulders }, pose, limb, side, stage) => {
 const legOf = ({ ground, hipHeight }, pose, limb, side) => {
   const ahead = ground.ahead * (1 - pose.legsTucked);
   const hip = [
-    20 * side * ground.across +
-      HIP_SLIDE * (pose.sit + limb.kneeLift / 2) * ahead,
+    20 * side * ground.across + HIP_SLIDE * pose.sit * ahead,
     -hipHeight,
   ];
-  const knee = boneEnd(hip, THIGH, 90 * pose.sit + 88 * limb.kneeLift, ahead);
-  const kick = 62 * limb.footLift + 22 * limb.kneeLift;
+  const knee = boneEnd(hip, THIGH, 90 * pose.sit + 62 * limb.kneeLift, ahead);
+  const kick = 62 * limb.footLift + 14 * limb.kneeLift;
   const ankle = boneEnd(knee, SHIN, kick, ahead);
   const toe = boneEnd(ankle, 10, 90 + kick, ahead ** 3);
   return { hip, knee, ankle, toe };

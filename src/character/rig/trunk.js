@@ -2,7 +2,7 @@
 
 import { matrixAt } from '../../drawing/matrices';
 import { ellipse, NO_PATH, steeredLoop } from '../../drawing/paths';
-import { cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
+import { clamp, cosDeg, mix, shareOf, sinDeg } from '../../utils/numbers';
 import { beside, girthOf, pointOn } from './joints';
 import { ARM_RADIUS, armRootOf, LAP, NECK_RADIUS } from './skeleton';
 
@@ -11,27 +11,33 @@ const edgeOf = (bones, pose, side) => {
   const { pelvis, waist, chest, shoulders, collar, nape } = bones;
   const rightness = (1 + side * shoulders.across) / 2;
   const shrug = mix(pose.left.shrug, pose.right.shrug, rightness);
-  const push = pose.left.shoulderForward * shoulders.ahead * side;
+  const push = (pose.left.shoulderForward - 0.5) * shoulders.ahead * side;
   const front = Math.max(0, waist.ahead * side);
-  const belly = pose.belly * (2 + 13 * front);
+  const belly = pose.belly * (2 + 11 * front);
   const breath = pose.breath * (2 + 5 * front);
 
   // The slope of the shoulder meets the round top of the arm at a tangent.
-  const slope = mix(28 - shrug * 30, 66 - shrug * 16, shoulders.ahead ** 2);
+  const slope = mix(28 - shrug * 22, 66 - shrug * 16, shoulders.ahead ** 2);
   const [out, up] = armRootOf(pose, shrug);
-  const shoulderX = girthOf(shoulders, out, 17) + push * 3 + breath * front;
+  const shoulderX =
+    girthOf(shoulders, out, 17) + clamp(push, -0.5, 1.5) * 4 + breath * front;
   return [
-    [nape, NECK_RADIUS - 1, 12, 0],
-    [collar, NECK_RADIUS, 6 + shrug * 3, 8],
+    [nape, NECK_RADIUS - 2, 12, 0],
+    [collar, NECK_RADIUS + 1, 6 + shrug * 3, 13],
     [
       shoulders,
       shoulderX + ARM_RADIUS * sinDeg(slope),
       up + ARM_RADIUS * cosDeg(slope),
       90 - slope,
     ],
-    [chest, girthOf(chest, 42, 38) + breath + belly * 0.3, -3, 11 + belly],
-    [pelvis, girthOf(pelvis, 48, 44) + belly, 8 + belly * 0.4, 0],
-    [pelvis, girthOf(pelvis, 16, 14), -21, -88],
+    [
+      chest,
+      girthOf(chest, 42, 38) + breath + belly * 0.45,
+      -3,
+      11 + belly * 1.1,
+    ],
+    [pelvis, girthOf(pelvis, 48, 44) + belly, 8 + belly * 0.2, 0],
+    [pelvis, girthOf(pelvis, 16, 14) + belly, -21, -88],
   ];
 };
 

@@ -9,16 +9,14 @@ const endsOf = (felt, bones, limbs, side) => {
   const { pelvis, waist, chest, shoulders, nape } = bones;
   switch (felt) {
     case 'neckSide':
-      return [
-        pointOn(nape, 5 * side, 2, 0),
-        pointOn(shoulders, 33 * side, -3, 0),
-      ];
+      return [pointOn(nape, 0, 0, 0), pointOn(shoulders, 31 * side, -5, 0)];
     case 'nape':
       return [pointOn(nape, 0, 6, -6), pointOn(shoulders, 0, -6, -19)];
     case 'shoulder':
       return [
-        pointOn({ ...shoulders, at: limbs.shoulder }, -15 * side, 5, 0),
-        between(limbs.shoulder, limbs.elbow, 0.4),
+        pointOn({ ...shoulders, at: limbs.shoulder }, -22 * side, 7, 0),
+        between(limbs.shoulder, limbs.elbow, 0.3),
+        12,
       ];
     case 'blade':
       return [
