@@ -1,4 +1,4 @@
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 /** A drawing surface. `box` is the part kept in view: [x, y, width, height]. */
 const Canvas = ({ box, size = '100%', children, ...props }) => (
@@ -7,11 +7,11 @@ const Canvas = ({ box, size = '100%', children, ...props }) => (
     viewBox={box.join(' ')}
     width={size}
     height={size}
+    strokeLinecap="round"
+    strokeLinejoin="round"
     {...props}
   >
-    <G strokeLinecap="round" strokeLinejoin="round">
-      {children}
-    </G>
+    {children}
   </Svg>
 );
 

@@ -15,10 +15,13 @@ export const farHillAt = x => -100 + 9 * Math.cos(x / 52);
 const nearHillAt = x => -40 - 12 * Math.cos(x / 110);
 
 // Hills run well past any box, so that wide and tall scenes are filled too.
-const hill = (heightAt, color) => {
+const hill = heightAt => {
   const ridge = range(41).map(step => step * 50 - 1000);
-  return filled(`${curve(ridge.map(x => [x, heightAt(x)]))}V400H-1000Z`, color);
+  return `${curve(ridge.map(x => [x, heightAt(x)]))}V400H-1000Z`;
 };
+
+const FAR_HILL = hill(farHillAt);
+const NEAR_HILL = hill(nearHillAt);
 
 const TUFTS = [
   [-128, -14],
@@ -47,7 +50,7 @@ const rainbow = opacity =>
 
 export const landShapes = (stage, scheme) => [
   ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.35 : 0.85) : []),
-  hill(farHillAt, grass[scheme].far),
-  hill(nearHillAt, grass[scheme].near),
+  filled(FAR_HILL, grass[scheme].far),
+  filled(NEAR_HILL, grass[scheme].near),
   stroked(TUFTS, grass[scheme].bed, 2.2, 0.6),
 ];

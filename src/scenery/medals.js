@@ -8,28 +8,30 @@ export const MEDAL_BOX = [-56, -52, 112, 112];
 const RIBBONS =
   'M-26 24L-36 54L-22 50L-14 58L-4 30ZM26 24L36 54L22 50L14 58L4 30Z';
 
+const lobed = lobes => blob(pointsAround(0, 0, lobes * 2, 47, 42));
+
 // Each kind of condition has its own rim, and each badge its own picture.
 const rims = {
   totalSessions: {
-    lobes: 14,
+    edge: lobed(14),
     rim: paints.yellow,
     face: '#FFFAEB',
     ribbon: paints.coral,
   },
   levelReached: {
-    lobes: 8,
+    edge: lobed(8),
     rim: paints.green,
     face: '#F2FBEF',
     ribbon: paints.yellow,
   },
   eyeLevelCount: {
-    lobes: 20,
+    edge: lobed(20),
     rim: paints.sky,
     face: '#F0F7FF',
     ribbon: paints.navy,
   },
   categoryTried: {
-    lobes: 5,
+    edge: lobed(5),
     rim: paints.pink,
     face: '#FFF5F7',
     ribbon: paints.violet,
@@ -37,10 +39,10 @@ const rims = {
 };
 
 export const medalShapes = badge => {
-  const { lobes, rim, face, ribbon } = rims[badge.conditionType];
+  const { edge, rim, face, ribbon } = rims[badge.conditionType];
   return [
     outlined(RIBBONS, ribbon, 2.4),
-    outlined(blob(pointsAround(0, 0, lobes * 2, 47, 42)), rim, 2.4),
+    outlined(edge, rim, 2.4),
     outlined(circle(0, 0, 34), face, 2),
     placed({ scale: 1.08 }, motifs[badge.motif]),
   ];

@@ -1,24 +1,15 @@
-import { Children, useDeferredValue } from 'react';
+import { Children } from 'react';
 import { View } from 'react-native';
-import { useIsTextLarge } from '../../context/theme';
 import { range } from '../../utils/numbers';
+import { useColumns } from './useColumns';
 
-/** A long grid paints its `firstRows` at once, and the rest straight after. */
-const Grid = ({
-  columns,
-  largeTextColumns = Math.max(1, columns - 1),
-  firstRows = Infinity,
-  gap = 'gap-2',
-  children,
-}) => {
-  const across = useIsTextLarge() ? largeTextColumns : columns;
+/** A few tiles. More than fit on a screen belong in a `LongGrid`. */
+const Grid = ({ columns, largeTextColumns, gap = 'gap-2', children }) => {
+  const across = useColumns(columns, largeTextColumns);
   const cells = Children.toArray(children);
-  const rows = Math.ceil(cells.length / across);
-  // Unlike useIsPainted, this renders only once when nothing is held back.
-  const mostRows = useDeferredValue(Infinity, firstRows);
   return (
     <View className={gap}>
-      {range(Math.min(rows, mostRows)).map(row => (
+      {range(Math.ceil(cells.length / across)).map(row => (
         <View key={row} className={`flex-row ${gap}`}>
           {range(across).map(column => (
             <View key={column} className="flex-1">

@@ -1,4 +1,5 @@
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../../context/theme';
 
@@ -8,4 +9,4 @@ const Icon = ({ icon, tone = 'ink', size = 16 }) => (
   </View>
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,5 +1,4 @@
 import AppText from '../../components/ui/AppText';
-import Grid from '../../components/ui/Grid';
 import Phrases from '../../components/ui/Phrases';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
@@ -12,23 +11,20 @@ import MoveCard from './components/MoveCard';
 const Areas = ({ navigation }) => (
   <Screen header={<ScreenHeader title={titles.areas} />}>
     <Phrases tone="inkSoft">{areas.prompt}</Phrases>
-    <Grid columns={1} firstRows={2} gap="gap-3">
-      {categories.map(({ id, title, summary, coverRoutineId }) => (
-        <MoveCard
-          key={id}
-          label={`${title} ${summary}`}
-          routine={routineById(coverRoutineId)}
-          onPress={() =>
-            navigation.navigate(routes.routines, { categoryId: id })
-          }
-        >
-          <AppText variant="cue">{title}</AppText>
-          <Phrases variant="caption" tone="inkSoft">
-            {summary}
-          </Phrases>
-        </MoveCard>
-      ))}
-    </Grid>
+
+    {categories.map(({ id, title, summary, coverRoutineId }) => (
+      <MoveCard
+        key={id}
+        label={`${title} ${summary}`}
+        routine={routineById(coverRoutineId)}
+        onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
+      >
+        <AppText variant="cue">{title}</AppText>
+        <Phrases variant="caption" tone="inkSoft">
+          {summary}
+        </Phrases>
+      </MoveCard>
+    ))}
   </Screen>
 );
 

@@ -1,7 +1,7 @@
-import Grid from '../../components/ui/Grid';
+import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
+import Page from '../../components/ui/Page';
 import Pill from '../../components/ui/Pill';
-import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { icons } from '../../constants/icons';
 import { routes } from '../../constants/routes';
@@ -27,21 +27,24 @@ const Badges = ({ navigation }) => {
     </ScreenHeader>
   );
 
+  const renderTile = badge => (
+    <BadgeTile
+      badge={badge}
+      onPress={() => navigation.navigate(routes.badge, { badgeId: badge.id })}
+    />
+  );
+
   return (
-    <Screen header={header}>
-      {earned.length === 0 && <Note>{badgeWords.empty}</Note>}
-      <Grid columns={3} firstRows={3}>
-        {[...earned, ...locked].map(badge => (
-          <BadgeTile
-            key={badge.id}
-            badge={badge}
-            onPress={() =>
-              navigation.navigate(routes.badge, { badgeId: badge.id })
-            }
-          />
-        ))}
-      </Grid>
-    </Screen>
+    <Page header={header}>
+      <LongGrid
+        data={[...earned, ...locked]}
+        columns={3}
+        minTileHeight={150}
+        renderTile={renderTile}
+      >
+        {earned.length === 0 && <Note>{badgeWords.empty}</Note>}
+      </LongGrid>
+    </Page>
   );
 };
 

@@ -1,9 +1,10 @@
 import Keepsake from '../../components/rewards/Keepsake';
 import Card from '../../components/ui/Card';
 import Grid from '../../components/ui/Grid';
+import LongGrid from '../../components/ui/LongGrid';
+import Page from '../../components/ui/Page';
 import Phrases from '../../components/ui/Phrases';
 import PictureRow from '../../components/ui/PictureRow';
-import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Section from '../../components/ui/Section';
 import { growth } from '../../constants/wording/collection';
@@ -13,6 +14,7 @@ import { useSelected } from '../../context/AppContext';
 import { STAGE_COUNT, wayToNextLevel } from '../../rules/growth';
 import { selectProgress } from '../../store/selectors';
 import { range } from '../../utils/numbers';
+import KeepsakeTile from './components/KeepsakeTile';
 import StageTile from './components/StageTile';
 
 const Growth = () => {
@@ -20,47 +22,41 @@ const Growth = () => {
   const next = keepsakeAt(progress.level + 1);
 
   return (
-    <Screen header={<ScreenHeader title={titles.growth} />}>
-      <Section title={growth.stagesTitle}>
-        <Grid columns={3}>
-          {range(STAGE_COUNT).map(stage => (
-            <StageTile key={stage} stage={stage} />
-          ))}
-        </Grid>
-      </Section>
-      <Section title={growth.keepsakesTitle}>
-        <Phrases variant="caption" tone="inkSoft">
-          {next ? growth.keepsakesHelp : growth.allKeepsakes}
-        </Phrases>
-        {next && (
-          <Card className="p-3">
-            <PictureRow
-              picture={<Keepsake isHidden keepsake={next} size={52} />}
-              title={growth.nextKeepsake}
-              detail={growth.nextKeepsakeAt(
-                next.level,
-                wayToNextLevel(progress).xpLeft,
-              )}
-            />
-          </Card>
-        )}
-        <Grid columns={3} firstRows={1}>
-          {keepsakesUpTo(progress.level)
-            .reverse()
-            .map(keepsake => (
-              <Card
-                key={keepsake.level}
-                className="grow items-center gap-1 py-3"
-              >
-                <Keepsake keepsake={keepsake} size={52} />
-                <Phrases isCentered variant="label">
-                  {keepsake.name}
-                </Phrases>
-              </Card>
+    <Page header={<ScreenHeader title={titles.growth} />}>
+      <LongGrid
+        data={keepsakesUpTo(progress.level).reverse()}
+        columns={3}
+        minTileHeight={106}
+        minHeightAbove={460}
+        keyExtractor={keepsake => keepsake.motif}
+        renderTile={keepsake => <KeepsakeTile keepsake={keepsake} />}
+      >
+        <Section title={growth.stagesTitle}>
+          <Grid columns={3}>
+            {range(STAGE_COUNT).map(stage => (
+              <StageTile key={stage} stage={stage} />
             ))}
-        </Grid>
-      </Section>
-    </Screen>
+          </Grid>
+        </Section>
+        <Section title={growth.keepsakesTitle}>
+          <Phrases variant="caption" tone="inkSoft">
+            {next ? growth.keepsakesHelp : growth.allKeepsakes}
+          </Phrases>
+          {next && (
+            <Card className="p-3">
+              <PictureRow
+                picture={<Keepsake isHidden keepsake={next} size={52} />}
+                title={growth.nextKeepsake}
+                detail={growth.nextKeepsakeAt(
+                  next.level,
+                  wayToNextLevel(progress).xpLeft,
+                )}
+              />
+            </Card>
+          )}
+        </Section>
+      </LongGrid>
+    </Page>
   );
 };
 

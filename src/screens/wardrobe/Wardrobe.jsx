@@ -1,20 +1,26 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import CoinPill from '../../components/rewards/CoinPill';
-import Grid from '../../components/ui/Grid';
+import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
-import Screen from '../../components/ui/Screen';
+import Page from '../../components/ui/Page';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Segments from '../../components/ui/Segments';
 import { wardrobe } from '../../constants/wording/collection';
 import { common, titles } from '../../constants/wording/common';
 import { itemsIn, SLOTS } from '../../content/items';
 import { useActions, useSelected } from '../../context/AppContext';
+import { useIsTextLarge } from '../../context/theme';
 import { standingOf } from '../../rules/wardrobe';
 import { selectRecords } from '../../store/selectors';
-import FittingRoom from './components/FittingRoom';
+import FittingRoom, { useFittingRoomHeight } from './components/FittingRoom';
 import ItemTile from './components/ItemTile';
 import PurchaseDialog from './components/PurchaseDialog';
+
+const SEGMENTS_HEIGHT = 64;
+
+// Another slot dresses the same tiles, which is quicker than making new ones.
+const byPlace = (item, place) => `${place}`;
 
 const Wardrobe = () => {
   const { toggleWorn } = useActions();
@@ -22,6 +28,9 @@ const Wardrobe = () => {
   const [slot, setSlot] = useState(SLOTS[0]);
   const [wanted, setWanted] = useState(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
+  const roomHeight = useFittingRoomHeight();
+  // With large text the items need all the height, so the room scrolls away.
+  const isRoomPinned = !useIsTextLarge();
 
   const handlePress = item => {
     if (item.id in records.ownedItems) {
@@ -31,43 +40,53 @@ const Wardrobe = () => {
     }
   };
 
+  const renderTile = item => (
+    <ItemTile
+      item={item}
+      standing={standingOf(item, records)}
+      onPress={() => handlePress(item)}
+    />
+  );
+
+  const room = (
+    <FittingRoom outfit={records.outfit} isCovered={wanted !== null} />
+  );
+
   const header = (
     <>
       <ScreenHeader title={titles.wardrobe}>
         <CoinPill />
       </ScreenHeader>
-      <View className="px-5 pb-2">
-        <FittingRoom outfit={records.outfit} isCovered={wanted !== null} />
-      </View>
+      {isRoomPinned && <View className="px-5 pb-2">{room}</View>}
     </>
   );
 
   return (
-    <Screen
+    <Page
       header={header}
       footer={isUnsaved && <Note isProblem>{common.notSaved}</Note>}
     >
-      <Segments
-        label={wardrobe.slotsLabel}
-        options={SLOTS}
-        nameOf={option => wardrobe.slots[option]}
-        value={slot}
-        onChange={setSlot}
-      />
-      <Grid key={slot} columns={3} firstRows={1}>
-        {itemsIn(slot).map(item => (
-          <ItemTile
-            key={item.id}
-            item={item}
-            standing={standingOf(item, records)}
-            onPress={() => handlePress(item)}
-          />
-        ))}
-      </Grid>
+      <LongGrid
+        data={itemsIn(slot)}
+        columns={3}
+        minTileHeight={150}
+        minHeightAbove={roomHeight + SEGMENTS_HEIGHT}
+        keyExtractor={byPlace}
+        renderTile={renderTile}
+      >
+        {!isRoomPinned && room}
+        <Segments
+          label={wardrobe.slotsLabel}
+          options={SLOTS}
+          nameOf={option => wardrobe.slots[option]}
+          value={slot}
+          onChange={setSlot}
+        />
+      </LongGrid>
       {wanted && (
         <PurchaseDialog item={wanted} onClose={() => setWanted(null)} />
       )}
-    </Screen>
+    </Page>
   );
 };
 

@@ -17,7 +17,6 @@ import { keepsakesUpTo } from '../../../content/keepsakes';
 import { useSelected } from '../../../context/AppContext';
 import { useScheme } from '../../../context/theme';
 import { useIsLive } from '../../../hooks/useIsLive';
-import { useIsPainted } from '../../../hooks/useIsPainted';
 import { useLook } from '../../../hooks/useLook';
 import { gardenShapes } from '../../../scenery/garden';
 import { useSpeech } from '../useSpeech';
@@ -33,12 +32,9 @@ const Garden = () => {
   const careDays = useSelected(state => state.records.tallies.careDays);
   const [line, sayNext] = useSpeech();
   const cheer = useSharedValue(0);
-  // The garden follows the first paint, so that a full one cannot slow the launch.
-  const isPainted = useIsPainted();
   const scenery = useMemo(
-    () =>
-      isPainted ? gardenShapes(careDays, keepsakesUpTo(level), scheme) : null,
-    [careDays, isPainted, level, scheme],
+    () => gardenShapes(careDays, keepsakesUpTo(level), scheme),
+    [careDays, level, scheme],
   );
 
   const box = gardenBox(look.stage);

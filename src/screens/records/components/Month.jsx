@@ -2,14 +2,12 @@ import { useState } from 'react';
 import Note from '../../../components/ui/Note';
 import { recordWords } from '../../../constants/wording/collection';
 import { useActions } from '../../../context/AppContext';
-import { useIsPainted } from '../../../hooks/useIsPainted';
 import AreaShares from './AreaShares';
 import DaySessions from './DaySessions';
 import FlowerCalendar from './FlowerCalendar';
 
 const Month = ({ month, today }) => {
   const { readMonth } = useActions();
-  const isPainted = useIsPainted();
   const [sessions] = useState(() => readMonth(month));
   const [chosen, setChosen] = useState(sessions?.at(-1)?.localDate);
 
@@ -26,7 +24,7 @@ const Month = ({ month, today }) => {
         chosen={chosen}
         onChoose={setChosen}
       />
-      {chosen && isPainted && (
+      {chosen && (
         <>
           <DaySessions
             date={chosen}

@@ -7,12 +7,14 @@ import { useSelected } from '../../../context/AppContext';
 import { useIsLive } from '../../../hooks/useIsLive';
 import { selectStage } from '../../../store/selectors';
 
+export const useFittingRoomHeight = () => useWindowDimensions().height * 0.27;
+
 const FittingRoom = ({ outfit, isCovered }) => {
   const stage = useSelected(selectStage);
   const isLive = useIsLive() && !isCovered;
-  const { height } = useWindowDimensions();
+  const height = useFittingRoomHeight();
   return (
-    <View style={{ height: height * 0.27 }}>
+    <View style={{ height }}>
       <Scene stage={stage} box={sceneBox(stage)} className="grow">
         <Mebumaru
           stage={stage}
