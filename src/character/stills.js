@@ -1,9 +1,11 @@
+import { NO_PATH } from '../drawing/paths';
 import { placed, posed } from '../drawing/shapes';
 import { closeUpBox } from './framing';
 import { desk, floorOf } from './guides/furniture';
 import { guidesOf } from './guides/guides';
 import { driftLeftAt, opacityAt, placeOf } from './guides/showing';
 import { bodyLayersOf, headLayersOf } from './layers';
+import { choreograph } from './motion/choreography';
 import { UPRIGHT } from './motion/stances';
 import { poseAt } from './motion/timeline';
 import { geometryOf } from './rig/geometry';
@@ -25,11 +27,23 @@ export const figureShapes = (pose, stage, outfit = {}) =>
   posed(layersOf(stage, outfit), geometryOf(pose, stage));
 
 const CLOSE_UPS = { color: [190, 4], scarf: [164, 34], glasses: [148, -12] };
-const UPRIGHT_GEOMETRY = geometryOf(UPRIGHT, 1);
+
+// A close-up ends above the belly, and arms that do not cross can share a path.
+const bustOf = geometry => ({
+  ...geometry,
+  legs: NO_PATH,
+  bellyPatch: NO_PATH,
+  rightSeam: geometry.rightSeam + geometry.leftSeam,
+  rightArm: geometry.arms,
+  leftSeam: NO_PATH,
+  leftArm: NO_PATH,
+});
+
+const BUST = bustOf(geometryOf(UPRIGHT, 1));
 
 /** A close-up of めぶまる wearing only `item`, as { shapes, box }. */
 export const itemStill = ({ id, slot }) => ({
-  shapes: posed(layersOf(1, { [slot]: id }), UPRIGHT_GEOMETRY),
+  shapes: posed(layersOf(1, { [slot]: id }), BUST),
   box: closeUpBox(1, ...CLOSE_UPS[slot]),
 });
 
@@ -51,4 +65,17 @@ export const actShapes = (act, stage, outfit = {}, seconds = act.keySec) => {
     placed({ y: act.shot.deskY }, desk.shapes),
     ...guides.filter(guide => !guide.isBehind).map(shown),
   ];
+};
+
+/** The first move of `routine`, as { shapes, box }. It is too small for a ghost. */
+export const routineStill = (routine, stage, outfit) => {
+  const [act] = choreograph(
+    { ...routine, steps: routine.steps.slice(0, 1) },
+    stage,
+  );
+  const move = { ...act.move, hasGhost: false };
+  return {
+    shapes: actShapes({ ...act, move }, stage, outfit),
+    box: act.shot.box,
+  };
 };

@@ -1,5 +1,4 @@
-import { choreograph } from '../../src/character/motion/choreography';
-import { actShapes } from '../../src/character/stills';
+import { routineStill } from '../../src/character/stills';
 import { areas } from '../../src/constants/wording/care';
 import {
   categories,
@@ -23,7 +22,7 @@ const routineLabel = routine => factsOf(routine).join(' ');
 
 const firstMoveOf = routine => {
   const { stage, outfit } = dressed.look;
-  return actShapes(choreograph(routine, stage)[0], stage, outfit);
+  return routineStill(routine, stage, outfit).shapes;
 };
 
 const openAreas = async () => {

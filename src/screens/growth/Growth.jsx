@@ -27,7 +27,7 @@ const Growth = () => {
         data={keepsakesUpTo(progress.level).reverse()}
         columns={3}
         minTileHeight={106}
-        minHeightAbove={460}
+        minHeightAbove={440}
         keyExtractor={keepsake => keepsake.motif}
         renderTile={keepsake => <KeepsakeTile keepsake={keepsake} />}
       >

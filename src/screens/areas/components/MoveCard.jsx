@@ -18,14 +18,16 @@ const MoveCard = ({ routine, children, ...card }) => {
   const isStacked = useIsTextLarge();
   return (
     <Card
-      className={`gap-3 p-2.5 ${isStacked ? '' : 'flex-row items-center'}`}
+      className={`gap-3 p-2.5 ${
+        isStacked ? 'items-start' : 'flex-row items-center'
+      }`}
       {...card}
     >
       <MoveThumbnail
         routine={routine}
-        className={`items-center ${TINTS[AREA_TONES[routine.category]]}`}
+        className={TINTS[AREA_TONES[routine.category]]}
       />
-      <View className="shrink grow gap-1">{children}</View>
+      <View className="max-w-full shrink grow gap-1">{children}</View>
       {!isStacked && <Icon icon={icons.right} tone="inkMuted" size={13} />}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { itemStill } from '../../../character/stills';
 import AppText from '../../../components/ui/AppText';
@@ -16,8 +16,13 @@ const STATUS_TONES = {
   tooDear: 'inkMuted',
 };
 
+const Thumbnail = memo(({ item }) => (
+  <View className="mb-1 overflow-hidden rounded-control bg-water-tint">
+    <Picture {...itemStill(item)} size={72} />
+  </View>
+));
+
 const ItemTile = ({ item, standing, onPress }) => {
-  const still = useMemo(() => itemStill(item), [item]);
   const isWorn = standing === 'worn';
   const isOwned = isWorn || standing === 'owned';
   const price = !isOwned && wardrobe.price(item.price);
@@ -32,9 +37,7 @@ const ItemTile = ({ item, standing, onPress }) => {
       }`}
       onPress={onPress}
     >
-      <View className="mb-1 overflow-hidden rounded-control bg-water-tint">
-        <Picture {...still} size={72} />
-      </View>
+      <Thumbnail item={item} />
       <AppText variant="label">{item.name}</AppText>
       <View className="min-h-5 flex-row flex-wrap items-center justify-center gap-x-1">
         <Icon

@@ -1,0 +1,43 @@
+import { expect, life, test } from './app';
+
+/** Runs in the page: the words and pictures that are at least partly in view. */
+const thingsInView = () =>
+  [...document.querySelectorAll('[dir=auto], svg')]
+    .filter(element => element.checkVisibility())
+    .filter(element => element.getBoundingClientRect().top < window.innerHeight)
+    .map(element => element.textContent || 'picture');
+
+for (const [width, height, scale] of [
+  [320, 568, 2],
+  [390, 844, 1],
+  [448, 1040, 0.8],
+]) {
+  test(`long grids open whole at ${width}×${height} with ${
+    scale * 100
+  } % text`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await app.open({ ...life({ days: 3 }), progress: { xp: 30_000 } });
+    await app.phone('setTextScale', scale);
+    for (const name of ['きせかえ', 'バッジ', /^レベル/]) {
+      // The clock stands still, so a list cannot add to its first render.
+      await app.press(name);
+      await app.control('もどる').waitFor();
+      const first = await page.evaluate(thingsInView);
+      await app.pass(3);
+      expect(await page.evaluate(thingsInView), `${name}`).toEqual(first);
+      await app.press('もどる');
+    }
+  });
+}
+
+test('きせかえ has room for a whole item at 320×568 with 200 % text', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ progress: { coins: 1000 } });
+  await app.phone('setTextScale', 2);
+  await app.press('きせかえ');
+  await app.control(/^さくら/).scrollIntoViewIfNeeded();
+  await expect(app.control(/^さくら/)).toBeInViewport({ ratio: 0.99 });
+});
