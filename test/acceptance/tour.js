@@ -7,6 +7,12 @@ export const tour = async (app, page, visit) => {
     await app.pass(1);
     await visit(name);
   };
+  // A list adds the rows below the screen's edge a few at a time.
+  const enterList = async (name, control) => {
+    await app.press(control);
+    await app.pass(15);
+    await visit(name);
+  };
   const leave = () => app.press('もどる');
 
   await visit('first notice');
@@ -39,14 +45,14 @@ export const tour = async (app, page, visit) => {
   await enter('manual timer', 'タイマーをはじめる');
   await leave();
 
-  await enter('wardrobe', 'きせかえ');
+  await enterList('wardrobe', 'きせかえ');
   await enter('purchase', /^さくら/);
   await enter('wardrobe after buying', 'こうかんする');
   await enter('scarves', 'マフラー', 'radio');
   await enter('glasses', 'めがね', 'radio');
   await leave();
 
-  await enter('badges', 'バッジ');
+  await enterList('badges', 'バッジ');
   await enter('locked badge', /^星を さがす人/);
   await leave();
   await enter('badge', /^はじめの いっぽ/);
@@ -55,7 +61,7 @@ export const tour = async (app, page, visit) => {
   await leave();
   await leave();
 
-  await enter('growth', /^レベル/);
+  await enterList('growth', /^レベル/);
   await leave();
   await enter('records', 'きろく');
   await leave();
