@@ -39,6 +39,12 @@ svg {
   flex-shrink: 0;
 }
 
+/* Native text is never wider than its room, however long a word is. */
+[dir='auto'] {
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* html2canvas finds the text baseline with an inline image. */
 img {
   display: inline-block;

@@ -15,8 +15,8 @@ const stringsIn = file =>
     .map(token => token.value);
 
 /** Every string in the app's source that holds more than ASCII. */
-const userStrings = () =>
-  filesIn('src', /\.(js|jsx|json)$/)
+const userStrings = (folder = 'src') =>
+  filesIn(folder, /\.(js|jsx|json)$/)
     .flatMap(stringsIn)
     .filter(text => JAPANESE.test(text));
 

@@ -1,17 +1,53 @@
 const KANJI = '\\u4e00-\\u9fff';
 const KATAKANA = '\\u30a1-\\u30fa';
+const HIRAGANA = '\\u3041-\\u3096';
 
-const PHRASE_ENDS = [
-  '(?<=[ 、。・！？を])',
+const breakAt = places =>
+  new RegExp(`(?:${places.join('|')})(?![\\s、。」！？っ])`);
+
+const PAUSE = breakAt(['(?<=[\\s、。・！？])']);
+
+const PARTICLE_END = breakAt([
+  '(?<=を)',
+  `(?<=[${HIRAGANA}])(?=\\d)`,
   `(?<=[にはがのや])(?=[${KANJI}${KATAKANA}])`,
   `(?<=[${KANJI}]{2})(?=[${KATAKANA}])`,
   `(?<=[${KANJI}${KATAKANA}][がに])(?![はもらりるれ])`,
-];
+]);
 
-const BREAK = new RegExp(`(?:${PHRASE_ENDS.join('|')})(?![ 、。」！？っ])`);
+const WORD_END = breakAt([
+  `(?<=[${HIRAGANA}])(?<![おご]|ひと)(?=[${KANJI}${KATAKANA}].{2})`,
+  '(?<=て)(?=み|きた)',
+  '(?<=」|ふっと|ゆっくり|やさしく|あたたかく|きもち|すこし)',
+  '(?=ください|でした|できま|しません|ではなく|だよね)',
+  '(?=ように|ところ|ための|くらい|ままで|かたむき|センサー|時刻|（)',
+]);
 
-/** Cuts Japanese text where a line may end. The pieces join back into it. */
-export const phrasesOf = text => text.split(BREAK);
+const cutIfOver = (length, place) => piece =>
+  piece.trim().length > length ? piece.split(place) : piece;
+
+/**
+ * Cuts Japanese text where a line may end, and a long phrase finer than a short
+ * one, so that it fits a line of large text. The pieces join back into the text.
+ */
+export const phrasesOf = text =>
+  text
+    .split(PAUSE)
+    .flatMap(cutIfOver(5, PARTICLE_END))
+    .flatMap(cutIfOver(6, WORD_END));
+
+/** Unicode's word joiner has no width, and forbids a line break. */
+export const JOINER = String.fromCharCode(0x2060);
+
+const JAPANESE = /[\u3001-\u9fff]/;
+
+/** Text that wraps only between phrases. Phones would break Japanese anywhere. */
+export const withPhrasesJoined = text =>
+  JAPANESE.test(text)
+    ? phrasesOf(text)
+        .map(phrase => phrase.replace(/\S(?=\S)/g, `$&${JOINER}`))
+        .join('')
+    : text;
 
 const ONE_LINE_CHARACTERS = 17;
 

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { liveThrough } from '../../dev/samples';
+import { asShown } from '../support/lineMarks';
 
 const NOW = {
   epochMs: Date.parse('2027-03-10T09:00+09:00'),
@@ -65,10 +66,12 @@ const driverOf = page => {
         .evaluate(head => head.closest('div[aria-hidden]').innerHTML),
     shows: text =>
       expect(
-        page.getByText(text).locator('visible=true').first(),
+        page.getByText(asShown(text)).locator('visible=true').first(),
       ).toBeVisible(),
     lacks: text =>
-      expect(page.getByText(text).locator('visible=true')).toHaveCount(0),
+      expect(page.getByText(asShown(text)).locator('visible=true')).toHaveCount(
+        0,
+      ),
     reads: label => expect(control(label, 'group')).toBeVisible(),
   };
 };

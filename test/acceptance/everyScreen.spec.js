@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { phrasesOf } from '../../src/utils/phrases';
 import { expect, test } from './app';
 import { tour } from './tour';
 
@@ -84,6 +85,38 @@ const layoutFaults = () => {
   ];
 };
 
+/** Runs in the page: each text, as the lines that it was really set in. */
+const linesOfTexts = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter(text => text.checkVisibility())
+    .map(({ firstChild, textContent }) => {
+      const range = document.createRange();
+      const lines = [];
+      let lineTop = -Infinity;
+      for (const { 0: letter, index } of textContent.matchAll(
+        /[^\s\p{Cf}]\s*/gu,
+      )) {
+        range.setStart(firstChild, index);
+        range.setEnd(firstChild, index + 1);
+        const { top, height } = range.getBoundingClientRect();
+        lines.push(top > lineTop + height / 2 ? letter : lines.pop() + letter);
+        lineTop = top;
+      }
+      return lines;
+    });
+
+const endsOf = pieces =>
+  pieces.map((_, index) => pieces.slice(0, index + 1).join('').length);
+
+const breaksAWord = lines => {
+  const text = lines.join('');
+  if (!/[ぁ-龥]/.test(text)) {
+    return false;
+  }
+  const allowed = endsOf(phrasesOf(text));
+  return endsOf(lines).some(end => !allowed.includes(end));
+};
+
 for (const [width, height, scale] of [
   [320, 568, 1],
   [320, 568, 2],
@@ -97,6 +130,13 @@ for (const [width, height, scale] of [
     await tour(app, page, async name => {
       await app.phone('setTextScale', scale);
       expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+      const broken = (await page.evaluate(linesOfTexts)).filter(breaksAWord);
+      expect
+        .soft(
+          broken.map(lines => lines.join('|')),
+          name,
+        )
+        .toEqual([]);
     });
   });
 }

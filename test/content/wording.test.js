@@ -1,8 +1,10 @@
 import { filesIn, inProject, readText } from '../../scripts/lib/files';
 import { charactersInUse, userStrings } from '../../scripts/lib/userText';
-import { fonts, typeScale } from '../../src/constants/tokens';
+import { fonts, largestScaleOf, typeScale } from '../../src/constants/tokens';
+import { eyeLevel } from '../../src/constants/wording/care';
 import { safety } from '../../src/constants/wording/common';
 import { steps } from '../../src/content/routines';
+import { phrasesOf } from '../../src/utils/phrases';
 import * as fontkit from 'fontkit';
 import fs from 'node:fs';
 
@@ -17,6 +19,8 @@ const texts = [
     .flatMap(folder => filesIn(folder, /\.(xml|kt|swift|plist)$/))
     .map(readText),
 ];
+
+const cues = [...steps.map(step => step.cue), ...Object.values(eyeLevel.hints)];
 
 const fontNamed = name =>
   fontkit.create(fs.readFileSync(inProject(`assets/fonts/${name}.ttf`)));
@@ -45,9 +49,55 @@ test.each(Object.values(fonts))(
   },
 );
 
-test('every cue fits one line of a 360-point screen', () => {
+describe('in the bold face', () => {
   const font = fontNamed(fonts.bold);
-  const widthOf = text =>
-    (font.layout(text).advanceWidth / font.unitsPerEm) * typeScale.cue[0];
-  expect(steps.filter(({ cue }) => widthOf(cue) > 360 - 2 * 20)).toEqual([]);
+  const widthOf = (text, size, scale = largestScaleOf(size)) =>
+    (font.layout(text.trim()).advanceWidth / font.unitsPerEm) *
+    typeScale[size][0] *
+    scale;
+  const MARGINS = 2 * 20;
+  const NARROWEST = 320 - MARGINS;
+
+  const linesOf = (text, size) =>
+    phrasesOf(text).reduce(
+      (lines, phrase) =>
+        widthOf(lines.at(-1) + phrase, size) > NARROWEST
+          ? [...lines, phrase]
+          : [...lines.slice(0, -1), lines.at(-1) + phrase],
+      [''],
+    );
+
+  test('every cue fits one line of a 360-point screen', () => {
+    expect(cues.filter(cue => widthOf(cue, 'cue', 1) > 360 - MARGINS)).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['cue', cues],
+    ['caption', [...steps.map(step => step.advice), eyeLevel.advice]],
+  ])(
+    "a session's every %s fits two whole lines of 320 points at 200 %%",
+    (size, lines) => {
+      expect(
+        lines
+          .map(text => linesOf(text, size))
+          .filter(
+            set =>
+              set.length > 2 ||
+              set.some(line => widthOf(line, size) > NARROWEST),
+          ),
+      ).toEqual([]);
+    },
+  );
+
+  test('every phrase fits a card on a 320-point screen at 200 %', () => {
+    expect(
+      ['src/constants', 'src/content']
+        .flatMap(folder => userStrings(folder))
+        .filter(text => /[ぁ-龥]/.test(text))
+        .flatMap(phrasesOf)
+        .filter(phrase => widthOf(phrase, 'body') > NARROWEST - MARGINS),
+    ).toEqual([]);
+  });
 });

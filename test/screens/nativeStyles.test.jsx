@@ -7,6 +7,7 @@ import {
   setupAllComponents,
 } from 'react-native-css-interop/test';
 import { palettes } from '../../src/constants/tokens';
+import { asShown } from '../support/lineMarks';
 import { press, renderApp } from '../support/renderApp';
 
 // The browser accepts classes that a phone ignores, so these use the phone's compiler.
@@ -37,7 +38,7 @@ test('the tokens reach native views, in light and in dark', async () => {
     borderRadius: 16,
     minHeight: 56,
   });
-  expect(screen.getByText('今日の1分')).toHaveStyle({
+  expect(screen.getByText(asShown('今日の1分'))).toHaveStyle({
     fontFamily: 'RoundedMplus1c-Bold',
     fontSize: 18,
     lineHeight: 26,

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { LINE_MARKS } from './lineMarks';
 
 export const button = name => screen.getByRole('button', { name });
 
@@ -15,7 +16,8 @@ export const wordsIn = scope =>
   within(scope)
     .queryAllByText(/./)
     .map(text => text.props.children)
-    .join('');
+    .join('')
+    .replace(LINE_MARKS, '');
 
 /** The words shown by whatever a screen reader calls `label`. */
 export const wordsAt = label => wordsIn(screen.getByLabelText(label));

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import App from '../../App';
 import { takesTaps } from '../../src/components/ui/tapGuard';
+import { wordsIn } from './finders';
 import { createTestPhone } from './testPhone';
 
 jest.mock(
@@ -61,9 +62,5 @@ export const press = async (name, role) => {
   await pressAtOnce(name, role);
 };
 
-/** All the words in view, joined, since a sentence is drawn phrase by phrase. */
-export const words = () =>
-  screen
-    .queryAllByText(/./)
-    .map(text => text.props.children)
-    .join('');
+/** All the words in view. */
+export const words = () => wordsIn(screen.UNSAFE_root);

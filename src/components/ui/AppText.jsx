@@ -1,5 +1,8 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 import { largestScaleOf } from '../../constants/tokens';
+import { withPhrasesJoined } from '../../utils/phrases';
+import { IsLabelled } from './Labelled';
 
 const VARIANTS = {
   title: { size: 'title', classes: 'font-maru-bold text-title' },
@@ -24,17 +27,27 @@ const TONES = {
   danger: 'text-danger',
 };
 
+/** Text that wraps between phrases, and is read aloud as it was written. */
 const AppText = ({
   variant = 'body',
   tone = 'ink',
   className = '',
+  children,
   ...props
-}) => (
-  <Text
-    className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
-    maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
-    {...props}
-  />
-);
+}) => {
+  const isSpokenFor = useContext(IsLabelled);
+  const text = String(children);
+  const shown = withPhrasesJoined(text);
+  return (
+    <Text
+      aria-label={isSpokenFor || shown === text ? undefined : text}
+      className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
+      {...props}
+    >
+      {shown}
+    </Text>
+  );
+};
 
 export default AppText;
