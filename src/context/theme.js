@@ -7,3 +7,9 @@ export const usePalette = () => palettes[useScheme()];
 
 /** Whether text is so large that rows should stack and grids lose columns. */
 export const useIsTextLarge = () => useWindowDimensions().fontScale > 1.2;
+
+/** Whether the window is better used in two columns. */
+export const useIsWide = () => {
+  const { width, height } = useWindowDimensions();
+  return width > Math.max(height, 540);
+};

@@ -43,9 +43,9 @@ const play = async (seconds, options) => {
 
 test("the lead-in counts down under the first cue, with the user's own めぶまる", async () => {
   await play(-2, { records: dressed.records });
-  expect(words()).toContain(`${daily.title}やめる`);
+  expect(words()).toContain(`${timeLeftAfter(0)}やめる`);
   expect(words()).toContain(
-    `${steps[0].cue}${steps[0].advice}2まもなく はじまります鏡のように まねしてね`,
+    `${steps[0].cue}${steps[0].advice}まもなく はじまります鏡のように まねしてね${daily.title}2`,
   );
   expect(ringsDrawn()).toEqual([67]);
   expect(looksDrawn()).toEqual(dressed.asDrawn);
@@ -58,9 +58,11 @@ test('every step is shown and announced, and ends on time with one pulse', async
     const next = steps[index + 1];
     expect(phone.announced.at(-1)).toBe(`${cue}。${advice}`);
     expect(words()).toContain(
-      `${cue}${advice}${durationSec}${next ? 'つぎは' : 'これで さいご'}`,
+      `${cue}${advice}${next ? 'つぎは' : 'これで さいご'}`,
     );
-    expect(words()).toContain(`${next?.cue ?? player.lastHint}一時停止`);
+    expect(words()).toContain(
+      `${next?.cue ?? player.lastHint}${daily.title}${durationSec}一時停止`,
+    );
     expect(wordsAt(`${steps.length}ステップ中 ${index + 1}番目`)).toBe(
       `${index + 1} / ${steps.length}`,
     );

@@ -8,9 +8,9 @@ import Ring from '../ui/Ring';
 const CountdownCard = ({ leftMs, totalMs, children }) => {
   const seconds = Math.ceil(leftMs / 1000);
   return (
-    <Card className="flex-row items-center gap-3 px-4 py-3">
+    <Card className="flex-row items-center gap-2 p-2">
       <Labelled role="timer" label={common.secondsLeft(seconds)}>
-        <Ring share={leftMs / totalMs} size={useIsTextLarge() ? 76 : 60}>
+        <Ring share={leftMs / totalMs} size={useIsTextLarge() ? 68 : 60}>
           <AppText variant="heading">{seconds}</AppText>
         </Ring>
       </Labelled>

@@ -3,7 +3,7 @@ import { common } from '../../constants/wording/common';
 import Button from '../ui/Button';
 import { useTapHold } from '../ui/tapGuard';
 
-const PauseButton = ({ playback, send }) => {
+const PauseButton = ({ playback, send, ...button }) => {
   const isPaused = playback.status === 'paused';
   useTapHold(isPaused);
 
@@ -12,6 +12,7 @@ const PauseButton = ({ playback, send }) => {
       label={common.resume}
       icon={icons.play}
       onPress={() => send('resume')}
+      {...button}
     />
   ) : (
     <Button
@@ -19,6 +20,7 @@ const PauseButton = ({ playback, send }) => {
       label={common.pause}
       icon={icons.pause}
       onPress={() => send('pause')}
+      {...button}
     />
   );
 };

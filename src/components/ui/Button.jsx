@@ -1,3 +1,4 @@
+import { useIsTextLarge } from '../../context/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -13,16 +14,30 @@ const KINDS = {
   quiet: { surface: '', tone: 'inkSoft', variant: 'strong' },
 };
 
-const Button = ({ label, icon, kind = 'main', className = '', onPress }) => {
+/** One that `isSquare` has a small label under its icon, to fit beside things. */
+const Button = ({
+  label,
+  icon,
+  kind = 'main',
+  isSquare,
+  className = '',
+  onPress,
+}) => {
   const { surface, tone, variant } = KINDS[kind];
+  const rowVariant = useIsTextLarge() ? 'strong' : variant;
+  const shape = isSquare ? 'h-16 w-[68px] gap-1' : 'flex-row gap-2 px-3 py-2';
   return (
     <Touchable
       label={label}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${surface} ${className}`}
+      className={`items-center justify-center rounded-control ${shape} ${surface} ${className}`}
       onPress={onPress}
     >
       {icon && <Icon icon={icon} tone={tone} />}
-      <AppText variant={variant} tone={tone} className="shrink text-center">
+      <AppText
+        variant={isSquare ? 'label' : rowVariant}
+        tone={tone}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Touchable>

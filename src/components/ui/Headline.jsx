@@ -1,12 +1,17 @@
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../context/theme';
 import Phrases from './Phrases';
 
-const Headline = ({ title, detail }) => (
-  <View>
+const Headline = ({ title, detail, style }) => (
+  <View className="justify-center" style={style}>
     <Phrases isCentered variant="cue">
       {title}
     </Phrases>
-    <Phrases isCentered tone="inkSoft">
+    <Phrases
+      isCentered
+      variant={useIsTextLarge() ? 'caption' : 'body'}
+      tone="inkSoft"
+    >
       {detail}
     </Phrases>
   </View>

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import { choreograph } from '../../character/motion/choreography';
+import CareLayout from '../../components/care/CareLayout';
+import CountdownCard from '../../components/care/CountdownCard';
 import PauseButton from '../../components/care/PauseButton';
 import UnsavedSessionDialog from '../../components/care/UnsavedSessionDialog';
-import Headline from '../../components/ui/Headline';
-import Screen from '../../components/ui/Screen';
+import Page from '../../components/ui/Page';
+import Phrases from '../../components/ui/Phrases';
 import { routineById } from '../../content/routines';
+import { useIsTextLarge } from '../../context/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLook } from '../../hooks/useLook';
 import { usePlayback } from '../../hooks/usePlayback';
@@ -16,11 +19,13 @@ import PlayerHeader from './components/PlayerHeader';
 import StopDialog from './components/StopDialog';
 import Studio from './components/Studio';
 import UpNext from './components/UpNext';
+import { outlookAt } from './outlook';
 import { useStop } from './useStop';
 
 const Player = ({ navigation, route }) => {
   const routine = routineById(route.params.routineId);
   const look = useLook();
+  const isTextLarge = useIsTextLarge();
   const [playback, send] = usePlayback(routine.durationSec);
   const { isStopped, stop, dismiss, goOn } = useStop(send);
   const session = useSession(
@@ -36,26 +41,59 @@ const Player = ({ navigation, route }) => {
     () => choreograph(routine, look.stage),
     [routine, look.stage],
   );
+  const { countdown, ...outlook } = outlookAt(
+    routine.steps,
+    position,
+    playback.elapsedMs,
+  );
 
   usePulse(position.ended);
   useAnnouncement(`${cue}。${advice}`);
 
   return (
-    <Screen
+    <Page
       header={
-        <PlayerHeader routine={routine} position={position} onStop={stop} />
+        <PlayerHeader
+          routine={routine}
+          position={position}
+          playback={playback}
+          onStop={stop}
+        />
       }
-      footer={<PauseButton playback={playback} send={send} />}
     >
-      <Studio
-        {...look}
-        acts={acts}
-        act={acts[position.index]}
-        fromSec={fromMs / 1000}
-        isPlaying={isPlaying}
-      />
-      <Headline title={cue} detail={advice} />
-      <UpNext steps={routine.steps} position={position} playback={playback} />
+      <CareLayout
+        picture={
+          <Studio
+            {...look}
+            acts={acts}
+            act={acts[position.index]}
+            fromSec={fromMs / 1000}
+            isPlaying={isPlaying}
+          />
+        }
+        cue={cue}
+        advice={advice}
+        aside={
+          isTextLarge && (
+            <>
+              <UpNext isCentered {...outlook} />
+              <Phrases isCentered variant="tiny" tone="inkSoft">
+                {routine.title}
+              </Phrases>
+            </>
+          )
+        }
+      >
+        <CountdownCard {...countdown}>
+          {!isTextLarge && <UpNext className="flex-1" {...outlook} />}
+          <PauseButton
+            playback={playback}
+            send={send}
+            isSquare={!isTextLarge}
+            className={isTextLarge ? 'flex-1' : ''}
+          />
+        </CountdownCard>
+      </CareLayout>
       {isStopped && (
         <StopDialog
           onLeave={navigation.popToTop}
@@ -64,7 +102,7 @@ const Player = ({ navigation, route }) => {
         />
       )}
       {session.isUnsaved && <UnsavedSessionDialog onRetry={session.save} />}
-    </Screen>
+    </Page>
   );
 };
 

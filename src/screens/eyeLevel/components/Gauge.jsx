@@ -48,7 +48,7 @@ const Gauge = ({ pitch, hint }) => {
     },
   ];
   return (
-    <Labelled role="img" label={eyeLevel.gauge} className="h-20 flex-1">
+    <Labelled role="img" label={eyeLevel.gauge} className="h-[68px] flex-1">
       <Canvas box={BOX}>
         <LiveShapes layers={layers} parts={{ needle }} />
       </Canvas>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import CareLayout from '../../../components/care/CareLayout';
 import Button from '../../../components/ui/Button';
-import Headline from '../../../components/ui/Headline';
 import { icons } from '../../../constants/icons';
 import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -16,20 +16,22 @@ const ManualPractice = () => {
 
   const handleStart = () => setRound(round + 1);
 
-  return (
-    <>
-      <GazeScene gaze={gaze} />
-      <Headline title={eyeLevel.unavailable} detail={eyeLevel.manualHelp} />
-      {round === 0 ? (
-        <Button
-          label={eyeLevel.manualStart}
-          icon={icons.play}
-          onPress={handleStart}
-        />
-      ) : (
-        <ManualTimer key={round} onAgain={handleStart} />
-      )}
-    </>
+  const picture = <GazeScene gaze={gaze} />;
+
+  return round === 0 ? (
+    <CareLayout
+      picture={picture}
+      cue={eyeLevel.unavailable}
+      advice={eyeLevel.manualHelp}
+    >
+      <Button
+        label={eyeLevel.manualStart}
+        icon={icons.play}
+        onPress={handleStart}
+      />
+    </CareLayout>
+  ) : (
+    <ManualTimer key={round} picture={picture} onAgain={handleStart} />
   );
 };
 

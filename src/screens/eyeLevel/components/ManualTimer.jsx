@@ -1,14 +1,14 @@
+import CareLayout from '../../../components/care/CareLayout';
 import CountdownCard from '../../../components/care/CountdownCard';
 import PauseButton from '../../../components/care/PauseButton';
 import Button from '../../../components/ui/Button';
-import Phrases from '../../../components/ui/Phrases';
 import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { usePulse } from '../../../hooks/usePulse';
 import { HOLD_SEC } from '../../../rules/eyeLevel';
 
-const ManualTimer = ({ onAgain }) => {
+const ManualTimer = ({ picture, onAgain }) => {
   const [playback, send] = usePlayback(HOLD_SEC, 0);
   const { status, elapsedMs, totalMs } = playback;
   const isFinished = status === 'finished';
@@ -18,18 +18,20 @@ const ManualTimer = ({ onAgain }) => {
   useAnnouncement(line);
 
   return (
-    <>
+    <CareLayout picture={picture} cue={line} advice={eyeLevel.unavailable}>
       <CountdownCard leftMs={totalMs - elapsedMs} totalMs={totalMs}>
-        <Phrases variant="strong" className="flex-1">
-          {line}
-        </Phrases>
+        {isFinished ? (
+          <Button
+            kind="soft"
+            label={eyeLevel.manualAgain}
+            className="flex-1"
+            onPress={onAgain}
+          />
+        ) : (
+          <PauseButton playback={playback} send={send} className="flex-1" />
+        )}
       </CountdownCard>
-      {isFinished ? (
-        <Button label={eyeLevel.manualAgain} onPress={onAgain} />
-      ) : (
-        <PauseButton playback={playback} send={send} />
-      )}
-    </>
+    </CareLayout>
   );
 };
 

@@ -1,7 +1,9 @@
 import { useDerivedValue } from 'react-native-reanimated';
+import CareLayout from '../../../components/care/CareLayout';
 import CountdownCard from '../../../components/care/CountdownCard';
-import Headline from '../../../components/ui/Headline';
+import Button from '../../../components/ui/Button';
 import Phrases from '../../../components/ui/Phrases';
+import { icons } from '../../../constants/icons';
 import { eyeLevel } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -12,28 +14,41 @@ import GazeScene from './GazeScene';
 // Speech is queued, so a count of every second would hold up the hints.
 const SPOKEN_SECONDS = [15, 10, 5];
 
-const SensedHold = ({ pitch, hint, secondsLeft, isPaused }) => {
+const SensedHold = ({ pitch, hint, secondsLeft, isPaused, resume }) => {
   const gaze = useDerivedValue(() => gazeAt(pitch.value));
-  const [title, detail] = isPaused
+  const [cue, advice] = isPaused
     ? [eyeLevel.paused, eyeLevel.pausedHelp]
     : [eyeLevel.hints[hint], eyeLevel.advice];
 
   useAnnouncement(
     SPOKEN_SECONDS.includes(secondsLeft) && common.secondsLeft(secondsLeft),
   );
-  useAnnouncement(title);
+  useAnnouncement(cue);
 
   return (
-    <>
-      <GazeScene gaze={gaze} />
-      <Headline title={title} detail={detail} />
+    <CareLayout
+      picture={<GazeScene gaze={gaze} />}
+      cue={cue}
+      advice={advice}
+      aside={
+        <Phrases isCentered variant="caption" tone="inkSoft">
+          {eyeLevel.gaugeHelp}
+        </Phrases>
+      }
+    >
       <CountdownCard leftMs={secondsLeft * 1000} totalMs={HOLD_SEC * 1000}>
-        <Gauge pitch={pitch} hint={hint} />
+        {isPaused ? (
+          <Button
+            label={common.resume}
+            icon={icons.play}
+            className="flex-1"
+            onPress={resume}
+          />
+        ) : (
+          <Gauge pitch={pitch} hint={hint} />
+        )}
       </CountdownCard>
-      <Phrases isCentered variant="caption" tone="inkSoft">
-        {eyeLevel.gaugeHelp}
-      </Phrases>
-    </>
+    </CareLayout>
   );
 };
 

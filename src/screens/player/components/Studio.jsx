@@ -16,7 +16,7 @@ const LIGHT = { light: 0.45, dark: 0.1 };
 const Studio = props => {
   const scheme = useScheme();
   return (
-    <View className="min-h-44 grow overflow-hidden rounded-dialog">
+    <View className="grow overflow-hidden rounded-dialog">
       <Gradient colors={skyGradient(props.stage, scheme)} />
       <Picture
         shapes={[filled(circle(0, 0, 50), inks.white, LIGHT[scheme])]}

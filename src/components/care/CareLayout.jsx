@@ -1,0 +1,51 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { largestScaleOf, typeScale } from '../../constants/tokens';
+import { useIsTextLarge, useIsWide } from '../../context/theme';
+import Headline from '../ui/Headline';
+
+const STACKED = {
+  both: '',
+  picture: 'mx-5 min-h-44 grow',
+  column: 'shrink',
+};
+const SIDE_BY_SIDE = {
+  both: 'flex-row',
+  picture: 'mb-3 ml-5 flex-1',
+  column: 'w-1/2 min-w-80',
+};
+
+const lineHeightOf = (size, fontScale) =>
+  typeScale[size][1] * Math.min(fontScale, largestScaleOf(size));
+
+/**
+ * Keeps a session's `picture`, `cue` and controls (the children) in view
+ * together. The picture takes the spare room. If there is none, what follows
+ * the cue scrolls: the `advice`, then any `aside`.
+ */
+const CareLayout = ({ picture, cue, advice, aside, children }) => {
+  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const classes = useIsWide() ? SIDE_BY_SIDE : STACKED;
+  // Large words may wrap, and the picture must not jump when they do.
+  const minHeight = isTextLarge
+    ? 2 * (lineHeightOf('cue', fontScale) + lineHeightOf('caption', fontScale))
+    : 0;
+
+  return (
+    <View className={`flex-1 pt-1 ${classes.both}`}>
+      <View className={classes.picture}>{picture}</View>
+      <View className={classes.column}>
+        <ScrollView
+          tabIndex={0}
+          contentContainerClassName="grow justify-center px-5 py-2"
+        >
+          <Headline title={cue} detail={advice} style={{ minHeight }} />
+          {aside && <View className="gap-2 pt-2">{aside}</View>}
+        </ScrollView>
+        <View className="gap-1 px-5 pb-3">{children}</View>
+      </View>
+    </View>
+  );
+};
+
+export default CareLayout;
