@@ -90,6 +90,12 @@ export const typeScale = {
 /** Text follows the user's size up to 200 %. Titles stop at 36 points. */
 export const largestScaleOf = size => Math.min(2, 36 / typeScale[size][0]);
 
+/** Font size and line height at the user's `fontScale`. */
+export const scaledType = (size, fontScale) =>
+  typeScale[size].map(
+    points => points * Math.min(fontScale, largestScaleOf(size)),
+  );
+
 export const radii = { control: 16, card: 24, dialog: 32 };
 
 export const BACKDROP_OPACITY = 0.6;

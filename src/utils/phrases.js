@@ -49,6 +49,10 @@ export const withPhrasesJoined = text =>
         .join('')
     : text;
 
+/** In ems, counting only Japanese characters, which are all one em wide. */
+export const widestPhraseOf = text =>
+  Math.max(...phrasesOf(text).map(phrase => phrase.split(JAPANESE).length - 1));
+
 const ONE_LINE_CHARACTERS = 17;
 
 /** Text too long for one line starts each sentence on a line of its own. */

@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { phrasesOf } from '../../src/utils/phrases';
+import { JOINER, phrasesOf } from '../../src/utils/phrases';
 import { expect, test } from './app';
 import { tour } from './tour';
 
@@ -27,6 +27,16 @@ test('11. every feature works with the network cut, and asks nothing of it', asy
   expect(requests.filter(url => !ownFile.test(url))).toEqual([]);
 });
 
+/** Runs in the page. axe would take an unseen joiner for a letter that a label lacks. */
+const audit = joiner => {
+  for (const { firstChild } of document.querySelectorAll(
+    '[dir=auto]:not(:empty)',
+  )) {
+    firstChild.data = firstChild.data.replaceAll(joiner, '');
+  }
+  return window.axe.run();
+};
+
 for (const colorScheme of ['light', 'dark']) {
   test(`axe-core finds nothing on any screen in ${colorScheme}`, async ({
     app,
@@ -36,7 +46,7 @@ for (const colorScheme of ['light', 'dark']) {
     await tour(app, page, async name => {
       await page.clock.resume();
       await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => window.axe.run());
+      const { violations } = await page.evaluate(audit, JOINER);
       expect
         .soft(
           violations.map(({ id, nodes }) => [id, nodes[0].html]),
@@ -85,6 +95,11 @@ const layoutFaults = () => {
   ];
 };
 
+const laidOut = () =>
+  new Promise(resolve =>
+    new ResizeObserver(() => resolve()).observe(document.body),
+  );
+
 /** Runs in the page: each text, as the lines that it was really set in. */
 const linesOfTexts = () =>
   [...document.querySelectorAll('[dir=auto]')]
@@ -129,14 +144,18 @@ for (const [width, height, scale] of [
     await page.setViewportSize({ width, height });
     await tour(app, page, async name => {
       await app.phone('setTextScale', scale);
-      expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
-      const broken = (await page.evaluate(linesOfTexts)).filter(breaksAWord);
-      expect
-        .soft(
-          broken.map(lines => lines.join('|')),
-          name,
-        )
+      const brokenWords = async () => {
+        await page.evaluate(laidOut);
+        await page.clock.fastForward(1);
+        return (await page.evaluate(linesOfTexts))
+          .filter(breaksAWord)
+          .map(lines => lines.join('|'));
+      };
+      await expect
+        .configure({ soft: true })
+        .poll(brokenWords, name)
         .toEqual([]);
+      expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
     });
   });
 }

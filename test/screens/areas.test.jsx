@@ -61,6 +61,6 @@ test('a tap on a routine plays that routine', async () => {
   await openAreas();
   await press(areaLabel(area));
   await press(routineLabel(routine));
-  expect(words()).toContain(`${routine.title}やめる`);
+  expect(words()).toContain(`${routine.title}3一時停止`);
   expect(words()).toContain(routine.steps[0].cue);
 });

@@ -40,8 +40,8 @@ test('the tokens reach native views, in light and in dark', async () => {
   });
   expect(screen.getByText(asShown('今日の1分'))).toHaveStyle({
     fontFamily: 'RoundedMplus1c-Bold',
-    fontSize: 18,
-    lineHeight: 26,
+    fontSize: 15,
+    lineHeight: 23,
   });
   await act(async () => colorScheme.set('dark'));
   expect(button()).toHaveStyle({

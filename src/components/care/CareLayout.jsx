@@ -1,5 +1,5 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { largestScaleOf, typeScale } from '../../constants/tokens';
+import { scaledType } from '../../constants/tokens';
 import { useIsTextLarge, useIsWide } from '../../context/theme';
 import Headline from '../ui/Headline';
 
@@ -14,9 +14,6 @@ const SIDE_BY_SIDE = {
   column: 'w-1/2 min-w-80',
 };
 
-const lineHeightOf = (size, fontScale) =>
-  typeScale[size][1] * Math.min(fontScale, largestScaleOf(size));
-
 /**
  * Keeps a session's `picture`, `cue` and controls (the children) in view
  * together. The picture takes the spare room. If there is none, what follows
@@ -28,7 +25,8 @@ const CareLayout = ({ picture, cue, advice, aside, children }) => {
   const classes = useIsWide() ? SIDE_BY_SIDE : STACKED;
   // Large words may wrap, and the picture must not jump when they do.
   const minHeight = isTextLarge
-    ? 2 * (lineHeightOf('cue', fontScale) + lineHeightOf('caption', fontScale))
+    ? 2 *
+      (scaledType('cue', fontScale)[1] + scaledType('caption', fontScale)[1])
     : 0;
 
   return (

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { largestScaleOf } from '../../constants/tokens';
 import { withPhrasesJoined } from '../../utils/phrases';
 import { IsLabelled } from './Labelled';
+import { useFittedType } from './useFittedType';
 
 const VARIANTS = {
   title: { size: 'title', classes: 'font-maru-bold text-title' },
@@ -38,11 +39,14 @@ const AppText = ({
   const isSpokenFor = useContext(IsLabelled);
   const text = String(children);
   const shown = withPhrasesJoined(text);
+  const { key, ...fitted } = useFittedType(text, VARIANTS[variant].size);
   return (
     <Text
+      key={key}
       aria-label={isSpokenFor || shown === text ? undefined : text}
       className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
       maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
+      {...fitted}
       {...props}
     >
       {shown}
