@@ -18,7 +18,7 @@ const MAY_IMPORT = {
   'components/ui': ['hooks', 'context', ...BASICS],
   components: ['hooks', ...PICTURES, ...STATE, ...BASICS],
   screens: ['components', 'hooks', ...PICTURES, ...STATE, ...BASICS],
-  stacks: ['screens', 'components/ui', 'context', 'content', 'constants'],
+  stacks: ['screens', 'components/ui', 'context', 'content', ...BASICS],
 };
 
 const AREAS = require('node:fs').readdirSync(`${__dirname}/src/screens`);

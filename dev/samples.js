@@ -1,13 +1,9 @@
 import { items } from '../src/content/items';
-import {
-  DAILY_ROUTINE_ID,
-  routineById,
-  routines,
-} from '../src/content/routines';
+import { dailyRoutineOn, routines } from '../src/content/routines';
 import { routineSession, completeSession } from '../src/rules/completion';
 import { freshRecords } from '../src/rules/freshRecords';
 import { afterPurchase } from '../src/rules/wardrobe';
-import { isoOf } from '../src/utils/calendar';
+import { dateOf, isoOf } from '../src/utils/calendar';
 import { range } from '../src/utils/numbers';
 import { randomId } from '../src/utils/randomId';
 import { toPlainRecords } from './phone/plainRecords';
@@ -38,7 +34,7 @@ export const liveThrough = (
     for (const turn of range(perDay)) {
       const routine = turn
         ? routines[(day * 5 + turn * 3) % routines.length]
-        : routineById(DAILY_ROUTINE_ID);
+        : dailyRoutineOn(dateOf(moment));
       const begun = {
         ...routineSession(routine),
         id: randomId(),

@@ -12,7 +12,7 @@ import Mover from '../drawing/Mover';
 import Viewport from '../drawing/Viewport';
 import Figure from './Figure';
 import { actBodyBoxOf } from './canvases';
-import { desk, floorOf } from './guides/furniture';
+import { desks, floorOf } from './guides/furniture';
 import Guide from './guides/Guide';
 import { guidesOf } from './guides/guides';
 import { lastFramedSec, lastMovedSec, poseAt, shotAt } from './motion/timeline';
@@ -22,6 +22,7 @@ import { lastFramedSec, lastMovedSec, poseAt, shotAt } from './motion/timeline';
  * frozen there. `act` is the one under way.
  */
 const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
+  const { endSec } = acts.at(-1);
   const guides = useMemo(() => guidesOf(act, stage), [act, stage]);
   const bodyBox = useMemo(() => actBodyBoxOf(act, stage), [act, stage]);
   const seconds = useSharedValue(fromSec);
@@ -38,7 +39,6 @@ const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
   );
 
   useEffect(() => {
-    const { endSec } = acts.at(-1);
     seconds.value = fromSec;
     if (isPlaying) {
       seconds.value = withTiming(endSec, {
@@ -48,7 +48,7 @@ const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
         reduceMotion: ReduceMotion.Never,
       });
     }
-  }, [acts, fromSec, isPlaying, seconds]);
+  }, [endSec, fromSec, isPlaying, seconds]);
 
   const renderGuide = (guide, index) => (
     <Guide key={`${act.startSec} ${index}`} guide={guide} seconds={guideSec} />
@@ -67,7 +67,7 @@ const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
         floor={floorOf(act)}
       />
       <Mover matrix={deskPlace}>
-        <Cel {...desk} />
+        <Cel {...desks[act.setting]} />
       </Mover>
       {guides.filter(guide => !guide.isBehind).map(renderGuide)}
     </Viewport>

@@ -30,14 +30,17 @@ export const bodyBoxOf = (poses, stage) =>
   boxAround(poses.flatMap(pose => discsOf(pose, stage)));
 
 /** The same for all of an act, less what the desk hides. */
-export const actBodyBoxOf = (act, stage) => {
+export const actBodyBoxOf = ({ departure, ...act }, stage) => {
   const poses = act.phases
     .filter(({ round = 1 }) => round === 1)
     .flatMap(({ startSec, sec }) =>
       [0, 0.33, 0.5, 0.67].map(share => poseAt([act], startSec + sec * share)),
     );
-  const deskY = Math.max(act.shot.deskY, act.shotBefore.deskY);
-  return cutBelow(bodyBoxOf(poses, stage), deskY + 3);
+  const shots = [act.shot, act.shotBefore, departure?.shot ?? act.shot];
+  return cutBelow(
+    bodyBoxOf([...poses, departure?.pose ?? act.last], stage),
+    Math.max(...shots.map(shot => shot.deskY)) + 3,
+  );
 };
 
 export const HEAD_BOX = [-68, -51, 136, 102];

@@ -1,7 +1,7 @@
 import { NO_PATH } from '../drawing/paths';
 import { placed, posed } from '../drawing/shapes';
 import { closeUpBox } from './framing';
-import { desk, floorOf } from './guides/furniture';
+import { desks, floorOf } from './guides/furniture';
 import { guidesOf } from './guides/guides';
 import { driftLeftAt, opacityAt, placeOf } from './guides/showing';
 import { bodyLayersOf, headLayersOf } from './layers';
@@ -62,7 +62,7 @@ export const actShapes = (act, stage, outfit = {}, seconds = act.keySec) => {
     { matrix: geometry.floor, children: floorOf(act).shapes ?? [] },
     ...guides.filter(guide => guide.isBehind).map(shown),
     ...posed(layersOf(stage, outfit), geometry),
-    placed({ y: act.shot.deskY }, desk.shapes),
+    placed({ y: act.shot.deskY }, desks[act.setting].shapes),
     ...guides.filter(guide => !guide.isBehind).map(shown),
   ];
 };

@@ -6,14 +6,19 @@ import { useStayAwake } from './useStayAwake';
 
 /**
  * A timer that starts when its screen is first seen and pauses when it is not.
- * Returns its state and a function that takes 'pause' or 'resume'.
+ * It also ticks at each of `marksMs`. Returns its state and a function that takes 'pause' or 'resume'.
  */
-export const usePlayback = (durationSec, leadInMs) => {
+export const usePlayback = (durationSec, { leadInMs, marksMs }) => {
   const { clock } = useDevice();
   const isLive = useIsLive();
   const [playback, setPlayback] = useState(newPlayback(durationSec, leadInMs));
   const latest = useRef(playback);
   const timer = useRef(null);
+  const marks = useRef(marksMs);
+
+  useEffect(() => {
+    marks.current = marksMs;
+  }, [marksMs]);
 
   const send = useCallback(
     type => {
@@ -23,7 +28,11 @@ export const usePlayback = (durationSec, leadInMs) => {
       setPlayback(next);
       clearTimeout(timer.current);
       if (next.status === 'playing') {
-        timer.current = setTimeout(send, msUntilTick(next, atMs), 'tick');
+        timer.current = setTimeout(
+          send,
+          msUntilTick(next, atMs, marks.current),
+          'tick',
+        );
       }
     },
     [clock],

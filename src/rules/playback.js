@@ -1,6 +1,6 @@
 export const LEAD_IN_MS = 3000;
 
-const TICKS_PER_SECOND = 3;
+const TICKS_PER_SECOND = 2;
 
 // After a longer freeze the user has missed the demonstration, so it waits.
 const FREEZE_MS = 2000;
@@ -48,11 +48,17 @@ const transitions = {
 export const nextPlayback = (playback, { type, atMs }) =>
   transitions[playback.status][type]?.(playback, atMs) ?? playback;
 
-/** Ticks aim at a grid of routine time, so a late one does not delay the next. */
-export const msUntilTick = ({ elapsedMs, readAtMs }, nowMs) => {
+/**
+ * Ticks aim at a grid of routine time, so a late one does not delay the next,
+ * and also at each of `marksMs`, where something on screen changes.
+ */
+export const msUntilTick = ({ elapsedMs, readAtMs }, nowMs, marksMs = []) => {
   const tick = Math.floor((elapsedMs * TICKS_PER_SECOND) / 1000) + 1;
-  const dueAtMs = readAtMs + (tick * 1000) / TICKS_PER_SECOND - elapsedMs;
-  return Math.max(0, Math.ceil(dueAtMs - nowMs));
+  const nextMs = Math.min(
+    (tick * 1000) / TICKS_PER_SECOND,
+    marksMs.find(markMs => markMs > elapsedMs) ?? Infinity,
+  );
+  return Math.max(0, Math.ceil(readAtMs + nextMs - elapsedMs - nowMs));
 };
 
 /** Which step is on show at `elapsedMs`, and how many have ended. */

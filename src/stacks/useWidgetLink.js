@@ -1,13 +1,15 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { WIDGET_LINK } from '../constants/links';
 import { routes } from '../constants/routes';
-import { DAILY_ROUTINE_ID } from '../content/routines';
+import { dailyRoutineOn } from '../content/routines';
 import { useActions, useDevice } from '../context/AppContext';
+import { dateOf } from '../utils/calendar';
 
-const DAILY_PLAYER = {
+const dailyPlayerAt = moment => ({
   name: routes.player,
-  params: { routineId: DAILY_ROUTINE_ID },
-};
+  params: { routineId: dailyRoutineOn(dateOf(moment)).id },
+});
+
 const SESSIONS = [routes.player, routes.eyeLevel];
 
 /**
@@ -15,7 +17,7 @@ const SESSIONS = [routes.player, routes.eyeLevel];
  * safety notice, so call the returned function whenever the stack changes.
  */
 export const useWidgetLink = navigation => {
-  const { links } = useDevice();
+  const { clock, links } = useDevice();
   const { deferUnreadWelcome } = useActions();
   const waiting = useRef(null);
 
@@ -30,10 +32,11 @@ export const useWidgetLink = navigation => {
     if (SESSIONS.includes(stack.at(-1).name)) {
       return;
     }
-    const next = url === WIDGET_LINK ? [stack[0], DAILY_PLAYER] : [stack[0]];
+    const next =
+      url === WIDGET_LINK ? [stack[0], dailyPlayerAt(clock.now())] : [stack[0]];
     navigation.reset({ index: next.length - 1, routes: next });
     deferUnreadWelcome();
-  }, [deferUnreadWelcome, navigation]);
+  }, [clock, deferUnreadWelcome, navigation]);
 
   useEffect(
     () =>

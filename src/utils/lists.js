@@ -8,3 +8,8 @@ export const countBy = (rows, keyOf) => {
   }
   return counts;
 };
+
+export const toggled = (list, value) =>
+  list.includes(value)
+    ? list.filter(other => other !== value)
+    : [...list, value];

@@ -31,6 +31,7 @@ export const tour = async (app, page, visit) => {
   await enter('routines', /^肩/);
   await enter('Player', /^会議のあいまに/);
   await enter('paused Player', '一時停止');
+  await enter('Player, resting', 'この動きは お休み');
   await enter('Stop', 'やめる');
   await app.press('ホームへもどる');
   await doDailyMinute(app);

@@ -2,19 +2,22 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { guidesOf } from '../../src/character/guides/guides';
 import { props } from '../../src/character/guides/props';
+import { headLayersOf } from '../../src/character/layers';
 import { choreograph } from '../../src/character/motion/choreography';
 import { poseAt } from '../../src/character/motion/timeline';
+import { geometryOf } from '../../src/character/rig/geometry';
 import { actShapes, figureShapes } from '../../src/character/stills';
 import { player } from '../../src/constants/wording/care';
 import { safety } from '../../src/constants/wording/common';
 import { moves } from '../../src/content/moves';
 import {
   categoryById,
-  DAILY_ROUTINE_ID,
-  routineById,
+  dailyRoutineOn,
   routines,
 } from '../../src/content/routines';
+import { posed } from '../../src/drawing/shapes';
 import { LEAD_IN_MS } from '../../src/rules/playback';
+import { withRests } from '../../src/rules/rests';
 import { dialog, wordsAt, wordsIn } from '../support/finders';
 import {
   barsDrawn,
@@ -28,7 +31,7 @@ import { failWrites } from '../support/testPhone';
 import { dressed } from '../support/users';
 
 const LEAD_IN_SEC = LEAD_IN_MS / 1000;
-const daily = routineById(DAILY_ROUTINE_ID);
+const daily = dailyRoutineOn('2027-03-10');
 const { steps } = daily;
 
 const timeLeftAfter = seconds => player.timeLeft(daily.durationSec - seconds);
@@ -45,7 +48,7 @@ test("the lead-in counts down under the first cue, with the user's own めぶま
   await play(-2, { records: dressed.records });
   expect(words()).toContain(`${timeLeftAfter(0)}やめる`);
   expect(words()).toContain(
-    `${steps[0].cue}${steps[0].advice}まもなく はじまります鏡のように まねしてね${daily.title}2`,
+    `${steps[0].cue}${steps[0].advice}${player.rest}まもなく はじまります鏡のように まねしてね${daily.title}2`,
   );
   expect(ringsDrawn()).toEqual([67]);
   expect(looksDrawn()).toEqual(dressed.asDrawn);
@@ -58,7 +61,7 @@ test('every step is shown and announced, and ends on time with one pulse', async
     const next = steps[index + 1];
     expect(phone.announced.at(-1)).toBe(`${cue}。${advice}`);
     expect(words()).toContain(
-      `${cue}${advice}${next ? 'つぎは' : 'これで さいご'}`,
+      `${cue}${advice}${player.rest}${next ? 'つぎは' : 'これで さいご'}`,
     );
     expect(words()).toContain(
       `${next?.cue ?? player.lastHint}${daily.title}${durationSec}一時停止`,
@@ -100,6 +103,47 @@ test('めぶまる and the guides hold the move through a pause, then go on', as
   await press('再開');
   await pass(1);
   expect(isDrawn(figure)).toBe(false);
+});
+
+test('the word under the figure changes on the moment, counts repeats, and says when paused', async () => {
+  const [repeat, stretch] = choreograph(daily, 0);
+  const secondRound = repeat.phases.find(phase => phase.round === 2);
+  await play(secondRound.startSec - 0.02);
+  expect(words()).toContain('もどして1 / 2');
+  await pass(0.04);
+  expect(words()).toContain('ひいて2 / 2');
+  await pass(stretch.keySec + 1 - secondRound.startSec);
+  expect(words()).toContain(`そのまま${steps[1].cue}`);
+  await press('一時停止');
+  expect(words()).toContain(`一時停止中${steps[1].cue}`);
+});
+
+test('resting a move turns it into quiet breathing, until 設定 brings it back', async () => {
+  const { phone, stored } = await play(2);
+  const [{ animationKey, cue }] = steps;
+  await press('この動きは お休み');
+  expect(phone.announced.at(-1)).toBe(
+    `しずかに 息をする。「${cue}」は お休み中`,
+  );
+  await pass(3);
+  const [{ ready }] = choreograph(withRests(daily, [animationKey]), 0);
+  expect(isDrawn(posed(headLayersOf({}), geometryOf(ready, 0)))).toBe(true);
+  expect(stored().settings.restedMoves).toEqual([animationKey]);
+
+  await press('やめる');
+  await press('ホームへもどる');
+  await press('設定');
+  await press(`${cue} もどす`);
+  expect(stored().settings.restedMoves).toEqual([]);
+  expect(words()).not.toContain('お休み中の動き');
+});
+
+test('a rest that cannot be saved says so, and the move goes on', async () => {
+  const { storage } = await play(2);
+  failWrites(storage);
+  await press('この動きは お休み');
+  expect(words()).toContain('保存できませんでした');
+  expect(words()).toContain(steps[0].advice);
 });
 
 test("a move's prop comes with its step", async () => {

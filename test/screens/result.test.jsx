@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { CHEERING } from '../../src/character/motion/stances';
 import { badgeById, badges } from '../../src/content/badges';
 import { keepsakeAt } from '../../src/content/keepsakes';
-import { DAILY_ROUTINE_ID, routineById } from '../../src/content/routines';
+import { dailyRoutineOn } from '../../src/content/routines';
 import { NO_PATH } from '../../src/drawing/paths';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { LEAD_IN_MS } from '../../src/rules/playback';
@@ -29,7 +29,7 @@ const NO_BADGE_LEFT = {
 const finishTheMinute = async options => {
   const app = await renderApp(options);
   await press('今日の1分');
-  await pass(LEAD_IN_MS / 1000 + routineById(DAILY_ROUTINE_ID).durationSec);
+  await pass(LEAD_IN_MS / 1000 + dailyRoutineOn('2027-03-10').durationSec);
   return app;
 };
 

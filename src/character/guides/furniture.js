@@ -1,16 +1,35 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { ellipse, roundedRect } from '../../drawing/paths';
+import { specks } from '../../drawing/pen';
 import { filled, outlined, placed, stroked } from '../../drawing/shapes';
+import { range } from '../../utils/numbers';
 
-/** Drawn down from its far edge, and wider than any scene. */
-export const desk = {
+const front = (fill, ...details) => ({
   box: [-360, -3, 720, 52],
   shapes: [
-    filled('M-360 0H360V49H-360Z', inks.woodLight),
-    stroked('M-104 12h34M-122 21h28M68 19h40M96 10h36', inks.wood, 1.8, 0.5),
+    filled('M-360 0H360V49H-360Z', fill),
+    ...details,
     stroked('M-360 0H360'),
   ],
+});
+
+const QUILT_DOTS = range(45).map(index => [
+  index * 16 - 352,
+  9 + (index % 2) * 12,
+]);
+
+/**
+ * What めぶまる is waist up behind, for each setting of a routine. Each is drawn
+ * down from its far edge, and is wider than any scene.
+ */
+export const desks = {
+  desk: front(
+    inks.woodLight,
+    stroked('M-104 12h34M-122 21h28M68 19h40M96 10h36', inks.wood, 1.8, 0.5),
+  ),
+  train: front(paints.stone, filled('M-360 9H360V21H-360Z', paints.green)),
+  bed: front(paints.pink, specks(inks.white, 2.6, ...QUILT_DOTS)),
 };
 
 const rug = [

@@ -1,3 +1,4 @@
+import { player } from '../../constants/wording/care';
 import { moves } from '../../content/moves';
 import { range, sum } from '../../utils/numbers';
 import { shotOf } from '../framing';
@@ -10,10 +11,15 @@ const READY_SEC = 1.5;
 const STRETCH_EASE_SEC = 2.2;
 
 /** A stretch is one round: ease in, hold for whatever time is left, ease out. */
-const stretchPhases = (stretch, spanSec) => [
+const stretchPhases = ({ backWord = player.back, ...stretch }, spanSec) => [
   { ...stretch, sec: STRETCH_EASE_SEC },
-  { ...stretch, sec: 0, pause: spanSec - 2 * STRETCH_EASE_SEC },
-  { sec: STRETCH_EASE_SEC, reverses: true },
+  {
+    ...stretch,
+    word: player.hold,
+    sec: 0,
+    pause: spanSec - 2 * STRETCH_EASE_SEC,
+  },
+  { word: backWord, sec: STRETCH_EASE_SEC, reverses: true },
 ];
 
 /** As many whole rounds of a move's phases as fit, slowed to fill `spanSec`. */
@@ -26,7 +32,9 @@ const roundsOf = (move, spanSec) => {
   return range(rounds).flatMap(done =>
     phases.map(({ sec, pause = 0, guides, ...phase }, index) => ({
       ...phase,
+      word: phases.findLast((other, at) => at <= index && other.word).word,
       round: done + 1,
+      rounds,
       sec: sec * pace,
       pause: pause * pace,
       guides: phase.reverses ? phases[index - 1].guides : guides,
@@ -34,7 +42,7 @@ const roundsOf = (move, spanSec) => {
   );
 };
 
-const actOf = (step, stage, { stance, endSec: startSec, ...before }) => {
+const actOf = (step, stage, { endSec: startSec, ...before }) => {
   const move = moves[step.animationKey];
   const neutralIn = name =>
     poseOf({
@@ -42,6 +50,8 @@ const actOf = (step, stage, { stance, endSec: startSec, ...before }) => {
       sit: name === 'seated' ? 1 : 0,
       legsTucked: move.frame === 'whole' ? 0 : 1,
     });
+  // The move that would have stood めぶまる up may be resting.
+  const stance = move.needs ?? before.stance;
   const leaves = move.leaves ?? stance;
   const [neutral, last] = [stance, leaves].map(neutralIn);
   const shot = shotOf(move.frame, neutral, last, stage);
@@ -86,6 +96,7 @@ const actOf = (step, stage, { stance, endSec: startSec, ...before }) => {
   return {
     move,
     side: step.side,
+    setting: before.setting,
     phases,
     ready,
     last,
@@ -102,10 +113,12 @@ const actOf = (step, stage, { stance, endSec: startSec, ...before }) => {
  * Lays a routine's steps out in time, as acts for `timeline.js` to play. An
  * act's phases turn to its view, get ready, do the move and come back to rest.
  */
-export const choreograph = ({ steps, stance }, stage) => {
+export const choreograph = ({ steps, stance, setting = 'desk' }, stage) => {
   const acts = [];
   for (const step of steps) {
-    acts.push(actOf(step, stage, acts.at(-1) ?? { stance, endSec: 0 }));
+    acts.push(
+      actOf(step, stage, acts.at(-1) ?? { stance, setting, endSec: 0 }),
+    );
   }
   return acts;
 };

@@ -3,6 +3,7 @@ import { twoDigits } from '../../utils/calendar';
 export const home = {
   streak: days => `れんぞく ${days}日`,
   welcome: 'おかえりなさい。今日からまた はじめましょう。',
+  themeIs: '今日は',
   talk: 'めぶまると おはなし',
   doneToday: '今日のケア できました',
   toNextLevel: xp => `つぎまで ${xp} XP`,
@@ -12,6 +13,12 @@ export const home = {
 export const player = {
   leadIn: 'まもなく はじまります',
   leadInHint: '鏡のように まねしてね',
+  hold: 'そのまま',
+  back: 'もどして',
+  paused: '一時停止中',
+  rest: 'この動きは お休み',
+  unrest: 'もとの動きに もどす',
+  resting: name => `「${name}」は お休み中`,
   next: 'つぎは',
   last: 'これで さいご',
   lastHint: 'ゆっくり いきましょう',
@@ -46,6 +53,8 @@ export const result = {
 export const areas = {
   prompt: '気になるところだけ どうぞ',
   seconds: seconds => `${seconds}秒`,
+  recent: 'さいきんのケア',
+  at: place => `${place}で`,
   places: { desk: 'デスク', train: '電車', home: 'おうち' },
 };
 

@@ -18,7 +18,7 @@ const conditions = {
   totalSessions: count => `ケア ${count}回`,
   levelReached: level => `レベル ${level}`,
   eyeLevelCount: count => `目線チャレンジ ${count}回`,
-  categoryTried: count => `えらぶケア ${count}種類`,
+  categoryTried: count => `${count}種類のケア`,
 };
 
 export const badgeWords = {

@@ -30,6 +30,8 @@ export const reminderWords = {
 
 export const settingsWords = {
   haptics: '振動で お知らせ',
+  restedTitle: 'お休み中の動き',
+  unrest: 'もどす',
   about: 'このアプリについて',
   version: 'バージョン',
   recordsTitle: '記録について',

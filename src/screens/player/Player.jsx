@@ -1,11 +1,14 @@
-import { useMemo } from 'react';
-import { choreograph } from '../../character/motion/choreography';
+import { phaseAt } from '../../character/motion/timeline';
 import CareLayout from '../../components/care/CareLayout';
 import CountdownCard from '../../components/care/CountdownCard';
 import PauseButton from '../../components/care/PauseButton';
 import UnsavedSessionDialog from '../../components/care/UnsavedSessionDialog';
+import Note from '../../components/ui/Note';
 import Page from '../../components/ui/Page';
 import Phrases from '../../components/ui/Phrases';
+import { player } from '../../constants/wording/care';
+import { common } from '../../constants/wording/common';
+import { moveNameOf } from '../../content/moves';
 import { routineById } from '../../content/routines';
 import { useIsTextLarge } from '../../context/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -15,40 +18,52 @@ import { usePulse } from '../../hooks/usePulse';
 import { useSession } from '../../hooks/useSession';
 import { routineSession } from '../../rules/completion';
 import { positionIn } from '../../rules/playback';
+import PhaseWord from './components/PhaseWord';
 import PlayerHeader from './components/PlayerHeader';
+import RestButton from './components/RestButton';
 import StopDialog from './components/StopDialog';
 import Studio from './components/Studio';
 import UpNext from './components/UpNext';
 import { outlookAt } from './outlook';
+import { useActs } from './useActs';
 import { useStop } from './useStop';
 
 const Player = ({ navigation, route }) => {
   const routine = routineById(route.params.routineId);
   const look = useLook();
   const isTextLarge = useIsTextLarge();
-  const [playback, send] = usePlayback(routine.durationSec);
+  const { steps, acts, marksMs, toggleRest, isUnsaved } = useActs(
+    routine,
+    look.stage,
+  );
+  const [playback, send] = usePlayback(routine.durationSec, { marksMs });
   const { isStopped, stop, dismiss, goOn } = useStop(send);
   const session = useSession(
     routineSession(routine),
     playback.status === 'finished',
   );
 
-  const position = positionIn(routine.steps, playback.elapsedMs);
-  const { cue, advice } = routine.steps[position.index];
+  const position = positionIn(steps, playback.elapsedMs);
+  const atSec = playback.elapsedMs / 1000;
+  const step = steps[position.index];
+  const move = routine.steps[position.index].animationKey;
+  const isRested = step.animationKey !== move;
+  const advice = isRested ? player.resting(moveNameOf(move)) : step.advice;
+  const { word, round, rounds } = phaseAt(acts, atSec);
   const isPlaying = playback.status === 'playing';
   const fromMs = isPlaying ? playback.playedFromMs : playback.elapsedMs;
-  const acts = useMemo(
-    () => choreograph(routine, look.stage),
-    [routine, look.stage],
-  );
   const { countdown, ...outlook } = outlookAt(
-    routine.steps,
+    steps,
     position,
     playback.elapsedMs,
   );
 
   usePulse(position.ended);
-  useAnnouncement(`${cue}。${advice}`);
+  useAnnouncement(`${step.cue}。${advice}`);
+
+  const restButton = (
+    <RestButton isRested={isRested} onPress={() => toggleRest(move, atSec)} />
+  );
 
   return (
     <Page
@@ -63,19 +78,28 @@ const Player = ({ navigation, route }) => {
     >
       <CareLayout
         picture={
-          <Studio
-            {...look}
-            acts={acts}
-            act={acts[position.index]}
-            fromSec={fromMs / 1000}
-            isPlaying={isPlaying}
-          />
+          <>
+            <Studio
+              {...look}
+              acts={acts}
+              act={acts[position.index]}
+              fromSec={fromMs / 1000}
+              isPlaying={isPlaying}
+            />
+            <PhaseWord
+              word={word}
+              round={round}
+              rounds={rounds}
+              isPaused={playback.status === 'paused'}
+            />
+          </>
         }
-        cue={cue}
+        cue={step.cue}
         advice={advice}
         aside={
           isTextLarge && (
             <>
+              {restButton}
               <UpNext isCentered {...outlook} />
               <Phrases isCentered variant="tiny" tone="inkSoft">
                 {routine.title}
@@ -84,6 +108,7 @@ const Player = ({ navigation, route }) => {
           )
         }
       >
+        {isUnsaved && <Note isProblem>{common.notSaved}</Note>}
         <CountdownCard {...countdown}>
           {!isTextLarge && <UpNext className="flex-1" {...outlook} />}
           <PauseButton
@@ -93,6 +118,7 @@ const Player = ({ navigation, route }) => {
             className={isTextLarge ? 'flex-1' : ''}
           />
         </CountdownCard>
+        {!isTextLarge && restButton}
       </CareLayout>
       {isStopped && (
         <StopDialog

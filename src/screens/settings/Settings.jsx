@@ -14,6 +14,7 @@ import { settingsWords } from '../../constants/wording/settings';
 import { useActions, useSelected } from '../../context/AppContext';
 import { selectSettings } from '../../store/selectors';
 import Reminders from './components/Reminders';
+import RestedMoves from './components/RestedMoves';
 import Row from './components/Row';
 
 const Settings = ({ navigation }) => {
@@ -36,6 +37,7 @@ const Settings = ({ navigation }) => {
           onPress={() => setIsSaved(switchHaptics(!hapticsOn))}
         />
       </Card>
+      <RestedMoves onSaveResult={setIsSaved} />
       <Section title={settingsWords.about}>
         <Card className="px-4 py-1">
           <Row

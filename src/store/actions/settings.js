@@ -1,4 +1,5 @@
 import { planReminders } from '../../rules/reminderTimes';
+import { toggled } from '../../utils/lists';
 
 export const settingsActions = ({ device, get, set, amend, syncReminders }) => {
   let switchCount = 0;
@@ -13,6 +14,11 @@ export const settingsActions = ({ device, get, set, amend, syncReminders }) => {
     acknowledgeSafety: () => amend('settings', { safetyAcknowledged: true }),
 
     switchHaptics: hapticsOn => amend('settings', { hapticsOn }),
+
+    toggleRested: move =>
+      amend('settings', {
+        restedMoves: toggled(get().records.settings.restedMoves, move),
+      }),
 
     switchReminders: async remindersOn => {
       const turn = ++switchCount;

@@ -1,3 +1,4 @@
+import { withRecentRoutine } from '../../rules/recentRoutines';
 import { offsetsOf } from '../../rules/sessionTime';
 import { stampOf } from '../../utils/calendar';
 
@@ -5,6 +6,11 @@ import { stampOf } from '../../utils/calendar';
 const toFormatTwo = (records, { clock, sessions }) => ({
   ...records,
   progress: { ...records.progress, keptRuns: [] },
+  settings: { ...records.settings, voiceOn: false, restedMoves: [] },
+  tallies: {
+    ...records.tallies,
+    recentRoutines: sessions.reduce(withRecentRoutine, []),
+  },
   earnedBadges: Object.fromEntries(
     Object.entries(records.earnedBadges).map(([id, seconds]) => [
       id,

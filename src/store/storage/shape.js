@@ -64,6 +64,8 @@ const records = type({
     windowEnd: time,
     reminderWeekdays: array(size(integer(), 0, 6)),
     hapticsOn: boolean(),
+    voiceOn: boolean(),
+    restedMoves: array(id),
   }),
   ownedItems: record(id, epochSeconds),
   outfit: type({
@@ -79,6 +81,7 @@ const records = type({
     careSeconds: count,
     eyeLevelCount: count,
     categoriesTried: array(id),
+    recentRoutines: array(id),
   }),
   recentDays: array(
     type({ date, xp: count, coins: count, eyeLevelCount: count }),

@@ -9,7 +9,7 @@ import { usePulse } from '../../../hooks/usePulse';
 import { HOLD_SEC } from '../../../rules/eyeLevel';
 
 const ManualTimer = ({ picture, onAgain }) => {
-  const [playback, send] = usePlayback(HOLD_SEC, 0);
+  const [playback, send] = usePlayback(HOLD_SEC, { leadInMs: 0 });
   const { status, elapsedMs, totalMs } = playback;
   const isFinished = status === 'finished';
   const line = isFinished ? eyeLevel.manualDone : eyeLevel.manualRunning;

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import Grid from '../../../components/ui/Grid';
 import { dates } from '../../../constants/wording/common';
+import { toggled } from '../../../utils/lists';
 import Chip from './Chip';
 
 // Narrower than this, seven in a row would be too small for a thumb.
@@ -9,12 +10,7 @@ const ONE_ROW_FROM_WIDTH = 380;
 const WeekdayChips = ({ chosen, onChange }) => {
   const { width } = useWindowDimensions();
 
-  const handlePress = weekday =>
-    onChange(
-      chosen.includes(weekday)
-        ? chosen.filter(other => other !== weekday)
-        : [...chosen, weekday].sort(),
-    );
+  const handlePress = weekday => onChange(toggled(chosen, weekday).sort());
 
   return (
     <Grid

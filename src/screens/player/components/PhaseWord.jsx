@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import AppText from '../../../components/ui/AppText';
+import Icon from '../../../components/ui/Icon';
+import { icons } from '../../../constants/icons';
+import { player } from '../../../constants/wording/care';
+import { common } from '../../../constants/wording/common';
+import { useIsTextLarge } from '../../../context/theme';
+
+/** Lies over the picture, and says what to do this moment, or that time has stopped. */
+const PhaseWord = ({ word, round, rounds, isPaused }) => {
+  // At its usual size, large text would hide めぶまる's shoulders.
+  const [variant, countVariant, padding] = useIsTextLarge()
+    ? ['tiny', 'tiny', 'px-3']
+    : ['heading', 'label', 'px-4 py-1'];
+  return (
+    <View className="pointer-events-none absolute inset-0 items-center justify-end pb-1">
+      {isPaused && (
+        <View className="absolute inset-0 rounded-dialog bg-page-top opacity-50" />
+      )}
+      {(isPaused || word) && (
+        <View
+          className={`flex-row items-center gap-2 rounded-full bg-card ${padding}`}
+        >
+          {isPaused && <Icon icon={icons.pause} tone="inkSoft" />}
+          <AppText variant={variant}>{isPaused ? player.paused : word}</AppText>
+          {!isPaused && rounds > 1 && (
+            <AppText variant={countVariant} tone="inkSoft">
+              {common.fraction(round, rounds)}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default memo(PhaseWord);
