@@ -4,6 +4,7 @@ import { withSessionCounted } from '../../src/rules/dayTotals';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { freshRecords } from '../../src/rules/freshRecords';
 import { levelAt } from '../../src/rules/growth';
+import { withRecentRoutine } from '../../src/rules/recentRoutines';
 import {
   everyMonth,
   mergeSessions,
@@ -49,6 +50,7 @@ const summaryOf = sessions => {
       categoriesTried: unique(
         routines.map(routine => routine?.category),
       ).filter(categoryById),
+      recentRoutines: sessions.reduce(withRecentRoutine, []),
     },
   };
 };

@@ -3,6 +3,7 @@ import { dateOf, isoOf, stampOf } from '../utils/calendar';
 import { badgesDue } from './badges';
 import { emptyDay, totalsOn, withSessionCounted } from './dayTotals';
 import { levelAt } from './growth';
+import { withRecentRoutine } from './recentRoutines';
 import { rewardFor } from './rewards';
 import { localTimeOf } from './sessionTime';
 import { isWelcomeDue, streakAfterSession } from './streak';
@@ -32,6 +33,7 @@ const grownTallies = (tallies, begun, date, isNewDay) => ({
   categoriesTried: categoryById(begun.category)
     ? [...new Set([...tallies.categoriesTried, begun.category])]
     : tallies.categoriesTried,
+  recentRoutines: withRecentRoutine(tallies.recentRoutines, begun),
 });
 
 const withBadges = (records, badgeIds, stamp) => ({

@@ -8,6 +8,7 @@ import {
 import { button, labels, wordsIn } from '../support/finders';
 import { isDrawn } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
+import { doSession } from '../support/testPhone';
 import { dressed } from '../support/users';
 
 const areaLabel = ({ title, summary }) => `${title} ${summary}`;
@@ -63,4 +64,33 @@ test('a tap on a routine plays that routine', async () => {
   await press(routineLabel(routine));
   expect(words()).toContain(`${routine.title}3一時停止`);
   expect(words()).toContain(routine.steps[0].cue);
+});
+
+test('a place lists its routines from every area', async () => {
+  await openAreas();
+  await press('電車');
+  expect(labels(/秒/).map(label => label.replace(/ \d+秒.*/, ''))).toEqual([
+    '電車で こっそり首ケア',
+    '電車で 肩をすとん',
+    '電車で すっと背のび',
+    'つり革をもって すっと',
+    '電車で ひと息',
+    '電車の スマホ時間に',
+  ]);
+});
+
+test('the three routines last chosen come first, and start with one tap', async () => {
+  const done = 'rest-desk neck-desk habit-sofa neck-train neck-desk thorough';
+  await renderApp({
+    prepare: ({ launch }) =>
+      done.split(' ').forEach(id => doSession(launch(), id)),
+  });
+  await press('ケアをえらぶ');
+  expect(labels(/秒/)).toEqual([
+    'デスクで 首のひと休み 60秒',
+    '電車で こっそり首ケア 30秒',
+    'ソファで スマホ休けい 60秒',
+  ]);
+  await press(/^ソファで/);
+  expect(words()).toContain(routineById('habit-sofa').steps[0].cue);
 });
