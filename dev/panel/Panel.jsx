@@ -80,10 +80,23 @@ const Panel = ({ phone }) => {
           onChange={scale => phone.setTextScale(Number(scale))}
         />
       </Group>
+      <Group title="Voice (audible if this browser has an offline Japanese one)">
+        <Choice
+          label="Japanese voice"
+          options={['installed', 'none']}
+          onChange={choice => phone.setVoice(choice === 'installed')}
+        />
+        <Choice
+          label="Screen reader"
+          options={['off', 'on']}
+          onChange={choice => phone.setScreenReader(choice === 'on')}
+        />
+      </Group>
       <Group title="What the app asked for">
         <ul>
           <li>Pulses: {phone.pulses}</li>
           <li>Screen kept on: {phone.awake ? 'yes' : 'no'}</li>
+          <li>Lines spoken: {phone.spoken.length}</li>
           <li>Reminders: {phone.reminders.join(', ') || 'none'}</li>
         </ul>
       </Group>

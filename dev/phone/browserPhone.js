@@ -3,6 +3,7 @@ import { SHARED_CARD_PIXELS } from '../../src/constants/tokens';
 import { storage } from '../../src/device/storage';
 import { setTextScale } from '../web/windowDimensions';
 import { pressBack } from '../web/backHandler';
+import { browserVoice } from './browserVoice';
 import { readPlainRecords, writePlainRecords } from './plainRecords';
 import { createStandInDevice } from './standInDevice';
 
@@ -16,7 +17,11 @@ const capture = async view =>
 
 /** The stand-in device on the browser's storage, with the preview's extra controls. */
 export const createBrowserPhone = () => {
-  const { device, phone } = createStandInDevice({ storage, capture });
+  const { device, phone } = createStandInDevice({
+    storage,
+    capture,
+    speaker: browserVoice,
+  });
   const { setPermission } = phone;
 
   // Like a phone's, the answer outlives a restart of the app.

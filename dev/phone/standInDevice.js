@@ -24,13 +24,17 @@ export const createStandInDevice = ({
   capture,
   clock = localClock,
   launchLink,
+  speaker,
 }) => {
   const reminders = createMemoryScheduler();
   const pitch = createScriptedPitch();
   const stateListeners = new Set();
   const linkListeners = new Set();
+  const readerListeners = new Set();
   const unopenedLinks = launchLink ? [launchLink] : [];
   let isActive = true;
+  let isReaderOn = false;
+  let hasVoice = true;
 
   const phone = {
     pulses: 0,
@@ -38,6 +42,8 @@ export const createStandInDevice = ({
     widget: null,
     shared: [],
     announced: [],
+    spoken: [],
+    isSilenced: true,
     focusMoves: 0,
     settingsOpened: 0,
     isSplashShown: true,
@@ -55,6 +61,13 @@ export const createStandInDevice = ({
     setAppState: state => {
       isActive = state === 'active';
       stateListeners.forEach(listener => listener(isActive));
+    },
+    setVoice: isInstalled => {
+      hasVoice = isInstalled;
+    },
+    setScreenReader: isOn => {
+      isReaderOn = isOn;
+      readerListeners.forEach(listener => listener(isOn));
     },
     openLink: url =>
       linkListeners.size
@@ -91,7 +104,26 @@ export const createStandInDevice = ({
     },
     screenReader: {
       announce: text => phone.announced.push(text),
+      subscribe: listener => {
+        listener(isReaderOn);
+        return subscriberOf(readerListeners)(listener);
+      },
       focus: () => phone.focusMoves++,
+    },
+    voice: {
+      prepare: async () => {
+        speaker?.prepare();
+        return hasVoice;
+      },
+      speak: text => {
+        phone.spoken.push(text);
+        phone.isSilenced = false;
+        speaker?.speak(text);
+      },
+      silence: () => {
+        phone.isSilenced = true;
+        speaker?.silence();
+      },
     },
     system: {
       openSettings: () => phone.settingsOpened++,

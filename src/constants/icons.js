@@ -25,6 +25,8 @@ import { faShirt } from '@fortawesome/free-solid-svg-icons/faShirt';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
 import { faTrainSubway } from '@fortawesome/free-solid-svg-icons/faTrainSubway';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faVolumeHigh } from '@fortawesome/free-solid-svg-icons/faVolumeHigh';
+import { faVolumeXmark } from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 
 export const icons = {
   attention: faCircleExclamation,
@@ -53,4 +55,6 @@ export const icons = {
   shirt: faShirt,
   stop: faStop,
   train: faTrainSubway,
+  voice: faVolumeHigh,
+  voiceOff: faVolumeXmark,
 };

@@ -9,6 +9,7 @@ import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { storage } from './storage';
 import { system } from './system';
+import { voice } from './voice';
 import { widget } from './widget';
 
 /** Everything that the app asks of a phone. */
@@ -24,5 +25,6 @@ export const device = {
   sharing,
   storage,
   system,
+  voice,
   widget,
 };

@@ -9,6 +9,22 @@ export const screenReader = {
       queue: true,
     }),
 
+  /** Tells `listener` whether one is on, first and at each change. */
+  subscribe: listener => {
+    let isSubscribed = true;
+    AccessibilityInfo.isScreenReaderEnabled().then(
+      isOn => isSubscribed && listener(isOn),
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      listener,
+    );
+    return () => {
+      isSubscribed = false;
+      subscription.remove();
+    };
+  },
+
   focus: ref => {
     setTimeout(
       () =>

@@ -32,6 +32,9 @@ Object.assign(NativeModules, {
   MebukubiPhone: {
     utcOffsetMinutes: () => 345,
     writeWidgetSnapshot: recorded('writeWidgetSnapshot'),
+    prepareVoice: jest.fn(),
+    speak: recorded('speak'),
+    silence: recorded('silence'),
     ...Platform.select({
       android: { shareImage: recorded('shareImage') },
       ios: { pulse: recorded('pulse') },
@@ -39,10 +42,12 @@ Object.assign(NativeModules, {
   },
   AccessibilityInfo: {
     isReduceMotionEnabled: () => {},
+    isTouchExplorationEnabled: answer => answer(true),
     announceForAccessibility: recorded('announce'),
   },
   AccessibilityManager: {
     getCurrentReduceMotionState: () => {},
+    getCurrentVoiceOverState: answer => answer(true),
     announceForAccessibilityWithOptions: recorded('announce'),
   },
   ActionSheetManager: {
@@ -143,6 +148,39 @@ test('announcements, system settings and the splash reach the phone', () => {
     ['openSettings'],
     ['hideSplash', true],
   ]);
+});
+
+test.each([true, false])(
+  'the phone answers %s to having a voice',
+  async has => {
+    NativeModules.MebukubiPhone.prepareVoice.mockResolvedValue(has);
+    expect(await device.voice.prepare()).toBe(has);
+  },
+);
+
+test('the voice is handed readings, and can be silenced', () => {
+  device.voice.speak('気持ちいいところで 止めましょう');
+  device.voice.silence();
+  expect(calls).toEqual([
+    ['speak', '気持ちいいところで とめましょう'],
+    ['silence'],
+  ]);
+});
+
+test('a screen reader is reported first and at each change, to those still listening', async () => {
+  const [listener, gone] = [jest.fn(), jest.fn()];
+  device.screenReader.subscribe(listener);
+  device.screenReader.subscribe(gone)();
+  await settle();
+  DeviceEventEmitter.emit(
+    Platform.select({
+      android: 'touchExplorationDidChange',
+      ios: 'screenReaderChanged',
+    }),
+    false,
+  );
+  expect(listener.mock.calls.flat()).toEqual([true, false]);
+  expect(gone).not.toHaveBeenCalled();
 });
 
 test('the stand-in device has every method of the real one', () => {

@@ -2,6 +2,7 @@ import { agreementChecks } from './checks/agreement';
 import { androidChecks } from './checks/android';
 import { iosChecks } from './checks/ios';
 import { syntaxChecks } from './checks/syntax';
+import { voiceChecks } from './checks/voice';
 import { openProject } from './project';
 
 describe.each([
@@ -9,6 +10,7 @@ describe.each([
   ...androidChecks,
   ...iosChecks,
   ...agreementChecks,
+  ...voiceChecks,
 ])('$name', ({ check, planted }) => {
   test('holds', () => {
     check(openProject());

@@ -1,7 +1,10 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { scaledType } from '../../constants/tokens';
+import { voiceWords } from '../../constants/wording/common';
 import { useIsTextLarge, useIsWide } from '../../context/theme';
 import Headline from '../ui/Headline';
+import Note from '../ui/Note';
+import VoiceButton from './VoiceButton';
 
 const STACKED = {
   both: '',
@@ -17,9 +20,9 @@ const SIDE_BY_SIDE = {
 /**
  * Keeps a session's `picture`, `cue` and controls (the children) in view
  * together. The picture takes the spare room. If there is none, what follows
- * the cue scrolls: the `advice`, then any `aside`.
+ * the cue scrolls: the `advice`, any note on the `voice`, then any `aside`.
  */
-const CareLayout = ({ picture, cue, advice, aside, children }) => {
+const CareLayout = ({ picture, voice, cue, advice, aside, children }) => {
   const { fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const classes = useIsWide() ? SIDE_BY_SIDE : STACKED;
@@ -31,13 +34,23 @@ const CareLayout = ({ picture, cue, advice, aside, children }) => {
 
   return (
     <View className={`flex-1 pt-1 ${classes.both}`}>
-      <View className={classes.picture}>{picture}</View>
+      <View className={classes.picture}>
+        {picture}
+        <View className="absolute left-2 top-2">
+          <VoiceButton voice={voice} />
+        </View>
+      </View>
       <View className={classes.column}>
         <ScrollView
           tabIndex={0}
           contentContainerClassName="grow justify-center px-5 py-2"
         >
           <Headline title={cue} detail={advice} style={{ minHeight }} />
+          {voice.trouble && (
+            <View className="pt-2">
+              <Note isProblem>{voiceWords.notes[voice.trouble]}</Note>
+            </View>
+          )}
           {aside && <View className="gap-2 pt-2">{aside}</View>}
         </ScrollView>
         <View className="gap-1 px-5 pb-3">{children}</View>

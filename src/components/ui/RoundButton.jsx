@@ -2,14 +2,14 @@ import { cardShadow } from '../../constants/tokens';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const RoundButton = ({ icon, disabled, ...props }) => (
+const RoundButton = ({ icon, tone = 'inkSoft', disabled, ...props }) => (
   <Touchable
     className="w-11 items-center justify-center rounded-full bg-card"
     style={!disabled && cardShadow}
     disabled={disabled}
     {...props}
   >
-    <Icon icon={icon} tone={disabled ? 'edge' : 'inkSoft'} size={18} />
+    <Icon icon={icon} tone={disabled ? 'edge' : tone} size={18} />
   </Touchable>
 );
 

@@ -50,6 +50,17 @@ export const safety = {
   accept: 'わかりました',
 };
 
+export const voiceWords = {
+  title: '声のガイド',
+  sample: 'この声で ご案内します',
+  farewell: 'おしまいです。おつかれさま',
+  notes: {
+    missing: 'スマホに 日本語の声が ありません。',
+    givingWay: '画面の読み上げ中は、声のガイドは お休みです。',
+    unsaved: common.notSaved,
+  },
+};
+
 export const trouble = {
   notLoaded: '記録を読みこめませんでした',
   notLoadedHelp:

@@ -30,6 +30,8 @@ export const reminderWords = {
 
 export const settingsWords = {
   haptics: '振動で お知らせ',
+  addVoice:
+    '日本語の声が ありません。スマホの 読み上げの設定から ダウンロードできます。',
   restedTitle: 'お休み中の動き',
   unrest: 'もどす',
   about: 'このアプリについて',

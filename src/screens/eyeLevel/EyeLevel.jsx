@@ -4,6 +4,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { titles } from '../../constants/wording/common';
 import { usePulse } from '../../hooks/usePulse';
 import { useSession } from '../../hooks/useSession';
+import { useVoice } from '../../hooks/useVoice';
 import { EYE_LEVEL_SESSION } from '../../rules/eyeLevel';
 import ManualPractice from './components/ManualPractice';
 import SensedHold from './components/SensedHold';
@@ -11,6 +12,7 @@ import { useHold } from './useHold';
 
 const EyeLevel = () => {
   const { hasSensor, ...hold } = useHold();
+  const voice = useVoice();
   const isFinished = hold.secondsLeft === 0;
   const session = useSession(EYE_LEVEL_SESSION, isFinished);
 
@@ -18,7 +20,11 @@ const EyeLevel = () => {
 
   return (
     <Page header={<ScreenHeader title={titles.eyeLevel} />}>
-      {hasSensor ? <SensedHold {...hold} /> : <ManualPractice />}
+      {hasSensor ? (
+        <SensedHold {...hold} voice={voice} />
+      ) : (
+        <ManualPractice voice={voice} />
+      )}
       {session.isUnsaved && <UnsavedSessionDialog onRetry={session.save} />}
     </Page>
   );

@@ -16,6 +16,7 @@ import { useLook } from '../../hooks/useLook';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePulse } from '../../hooks/usePulse';
 import { useSession } from '../../hooks/useSession';
+import { useVoice } from '../../hooks/useVoice';
 import { routineSession } from '../../rules/completion';
 import { positionIn } from '../../rules/playback';
 import PhaseWord from './components/PhaseWord';
@@ -26,11 +27,13 @@ import Studio from './components/Studio';
 import UpNext from './components/UpNext';
 import { outlookAt } from './outlook';
 import { useActs } from './useActs';
+import { useNarration } from './useNarration';
 import { useStop } from './useStop';
 
 const Player = ({ navigation, route }) => {
   const routine = routineById(route.params.routineId);
   const look = useLook();
+  const voice = useVoice();
   const isTextLarge = useIsTextLarge();
   const { steps, acts, marksMs, toggleRest, isUnsaved } = useActs(
     routine,
@@ -60,6 +63,7 @@ const Player = ({ navigation, route }) => {
 
   usePulse(position.ended);
   useAnnouncement(`${step.cue}。${advice}`);
+  useNarration(voice, playback, step, acts[position.index]);
 
   const restButton = (
     <RestButton isRested={isRested} onPress={() => toggleRest(move, atSec)} />
@@ -94,6 +98,7 @@ const Player = ({ navigation, route }) => {
             />
           </>
         }
+        voice={voice}
         cue={step.cue}
         advice={advice}
         aside={

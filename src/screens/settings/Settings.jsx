@@ -16,6 +16,7 @@ import { selectSettings } from '../../store/selectors';
 import Reminders from './components/Reminders';
 import RestedMoves from './components/RestedMoves';
 import Row from './components/Row';
+import VoiceRow from './components/VoiceRow';
 
 const Settings = ({ navigation }) => {
   const { switchHaptics } = useActions();
@@ -36,6 +37,7 @@ const Settings = ({ navigation }) => {
           isOn={hapticsOn}
           onPress={() => setIsSaved(switchHaptics(!hapticsOn))}
         />
+        <VoiceRow />
       </Card>
       <RestedMoves onSaveResult={setIsSaved} />
       <Section title={settingsWords.about}>

@@ -15,6 +15,8 @@ export const settingsActions = ({ device, get, set, amend, syncReminders }) => {
 
     switchHaptics: hapticsOn => amend('settings', { hapticsOn }),
 
+    switchVoice: voiceOn => amend('settings', { voiceOn }),
+
     toggleRested: move =>
       amend('settings', {
         restedMoves: toggled(get().records.settings.restedMoves, move),

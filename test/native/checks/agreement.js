@@ -18,7 +18,7 @@ const signatures = found =>
       ([name, parameters]) =>
         `${name}/${
           parameters
-            .replace(/\(.*\)|, promise: Promise/, '')
+            .replace(/\(.*\)|(, )?promise: Promise|_ resolve: .*/, '')
             .split(',')
             .filter(Boolean).length
         }`,
@@ -125,6 +125,8 @@ export const agreementChecks = [
     planted: [
       ['PhoneModule.kt', '(json: String)', '(json: String, stage: Int)'],
       ['MebukubiPhoneBridge.m', '(pulse)', '(pulse:(double)strength)'],
+      ['MebukubiPhoneBridge.m', ' reject:', ' rejecter:'],
+      ['PhoneModule.kt', 'fun silence', 'fun hush'],
       ['widget.js', 'writeWidgetSnapshot', 'writeSnapshot'],
     ],
   },

@@ -5,14 +5,16 @@ import Button from '../../../components/ui/Button';
 import { icons } from '../../../constants/icons';
 import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useSpoken } from '../../../hooks/useVoice';
 import GazeScene from './GazeScene';
 import ManualTimer from './ManualTimer';
 
 /** Stands in when there is no sensor. It records nothing. */
-const ManualPractice = () => {
+const ManualPractice = ({ voice }) => {
   const gaze = useSharedValue(1);
   const [round, setRound] = useState(0);
   useAnnouncement(eyeLevel.unavailable);
+  useSpoken(eyeLevel.unavailable, { isHeard: voice.canSpeak && round === 0 });
 
   const handleStart = () => setRound(round + 1);
 
@@ -21,6 +23,7 @@ const ManualPractice = () => {
   return round === 0 ? (
     <CareLayout
       picture={picture}
+      voice={voice}
       cue={eyeLevel.unavailable}
       advice={eyeLevel.manualHelp}
     >
@@ -31,7 +34,12 @@ const ManualPractice = () => {
       />
     </CareLayout>
   ) : (
-    <ManualTimer key={round} picture={picture} onAgain={handleStart} />
+    <ManualTimer
+      key={round}
+      picture={picture}
+      voice={voice}
+      onAgain={handleStart}
+    />
   );
 };
 

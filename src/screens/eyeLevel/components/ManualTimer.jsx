@@ -6,9 +6,10 @@ import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { usePulse } from '../../../hooks/usePulse';
+import { useSpoken } from '../../../hooks/useVoice';
 import { HOLD_SEC } from '../../../rules/eyeLevel';
 
-const ManualTimer = ({ picture, onAgain }) => {
+const ManualTimer = ({ picture, voice, onAgain }) => {
   const [playback, send] = usePlayback(HOLD_SEC, { leadInMs: 0 });
   const { status, elapsedMs, totalMs } = playback;
   const isFinished = status === 'finished';
@@ -16,9 +17,18 @@ const ManualTimer = ({ picture, onAgain }) => {
 
   usePulse(isFinished ? 1 : 0);
   useAnnouncement(line);
+  useSpoken(line, {
+    isHeard: voice.canSpeak && status !== 'paused',
+    isLast: isFinished,
+  });
 
   return (
-    <CareLayout picture={picture} cue={line} advice={eyeLevel.unavailable}>
+    <CareLayout
+      picture={picture}
+      voice={voice}
+      cue={line}
+      advice={eyeLevel.unavailable}
+    >
       <CountdownCard leftMs={totalMs - elapsedMs} totalMs={totalMs}>
         {isFinished ? (
           <Button

@@ -1,0 +1,16 @@
+import { icons } from '../../constants/icons';
+import { voiceWords } from '../../constants/wording/common';
+import RoundButton from '../ui/RoundButton';
+
+const VoiceButton = ({ voice: { isOn, toggle } }) => (
+  <RoundButton
+    role="switch"
+    aria-checked={isOn}
+    label={voiceWords.title}
+    icon={isOn ? icons.voice : icons.voiceOff}
+    tone={isOn ? 'leaf' : 'inkSoft'}
+    onPress={toggle}
+  />
+);
+
+export default VoiceButton;
