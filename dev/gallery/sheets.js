@@ -8,6 +8,13 @@ import { poseOf } from '../../src/character/rig/pose';
 import { WIDGET_BOX, widgetShapes } from '../../src/scenery/widgetScene';
 import { actShapes, figureShapes } from '../../src/character/stills';
 import { badges } from '../../src/content/badges';
+import { flowers } from '../../src/content/flowers';
+import {
+  BLOOM_BOX,
+  FLOWER_BOX,
+  bloomShapes,
+  flowerShapes,
+} from '../../src/scenery/flowers';
 import { items } from '../../src/content/items';
 import { keepsakes } from '../../src/content/keepsakes';
 import { routines } from '../../src/content/routines';
@@ -52,6 +59,18 @@ export const sheets = {
     ),
     box: portraitBox(STAGE),
     size: 120,
+  })),
+  Flowers: flowers.map(({ id, name }) => ({
+    caption: name,
+    frames: [flowerShapes(id)],
+    box: FLOWER_BOX,
+    size: 120,
+  })),
+  Blooms: flowers.map(({ id, name }) => ({
+    caption: name,
+    frames: [bloomShapes(id)],
+    box: BLOOM_BOX,
+    size: 72,
   })),
   Badges: badges.map(badge => ({
     caption: badge.title,

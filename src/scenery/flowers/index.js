@@ -1,18 +1,29 @@
-import { inks } from '../../constants/tokens';
-import { paints } from '../../drawing/paints';
-import { petalRing } from '../../drawing/plants';
-import { outlined, stroked } from '../../drawing/shapes';
+import { autumn } from './autumn';
+import { spring } from './spring';
+import { summer } from './summer';
+import { winter } from './winter';
+
+/*
+ * Each flower is { color, bloom(color), plant(bloom, color) }: the bloom is
+ * drawn about (0, 0), and the plant carries copies of it.
+ */
+const drawings = { ...spring, ...summer, ...autumn, ...winter };
+
+const drawnOnce = draw => {
+  const drawn = {};
+  return id => (drawn[id] ??= draw(id));
+};
 
 export const FLOWER_BOX = [-30, -58, 60, 60];
 export const BLOOM_BOX = [-18, -18, 36, 36];
 
-export const flowerColor = () => paints.pink;
+/** What a drift of this flower looks like from afar. */
+export const flowerColor = id => drawings[id].color;
 
-export const bloomShapes = id => [
-  outlined(petalRing(0, 0, 16), flowerColor(id), 1.4),
-];
+/** The bloom alone, for where the whole plant would be too small to know. */
+export const bloomShapes = drawnOnce(id => drawings[id].bloom(flowerColor(id)));
 
-export const flowerShapes = id => [
-  stroked('M0 0V-30', inks.stem, 2),
-  outlined(petalRing(0, -38, 16), flowerColor(id), 1.4),
-];
+/** The whole plant, rooted at (0, 0). */
+export const flowerShapes = drawnOnce(id =>
+  drawings[id].plant(bloomShapes(id), flowerColor(id)),
+);
