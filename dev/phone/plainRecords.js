@@ -2,6 +2,7 @@ import { itemById } from '../../src/content/items';
 import { categoryById, routineById } from '../../src/content/routines';
 import { withSessionCounted } from '../../src/rules/dayTotals';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
+import { findsAfter } from '../../src/rules/finds/collection';
 import { freshRecords } from '../../src/rules/freshRecords';
 import { levelAt } from '../../src/rules/growth';
 import { withRecentRoutine } from '../../src/rules/recentRoutines';
@@ -39,6 +40,7 @@ const summaryOf = sessions => {
   const routines = sessions.map(session => routineById(session.routineId));
   return {
     recentDays: sessions.reduce(withSessionCounted, freshRecords).recentDays,
+    finds: findsAfter(sessions),
     tallies: {
       firstCareDate: dates[0] ?? null,
       latestCareDate: dates.at(-1) ?? null,

@@ -2,6 +2,8 @@ import { categoryById } from '../content/routines';
 import { dateOf, isoOf, stampOf } from '../utils/calendar';
 import { badgesDue } from './badges';
 import { emptyDay, totalsOn, withSessionCounted } from './dayTotals';
+import { flowerOn } from './finds/almanac';
+import { findsOn, withDayOfCare } from './finds/collection';
 import { levelAt } from './growth';
 import { withRecentRoutine } from './recentRoutines';
 import { rewardFor } from './rewards';
@@ -72,6 +74,7 @@ export const completeSession = (
     ...withSessionCounted(before, session),
     progress: grownProgress(before.progress, reward, date),
     tallies: grownTallies(before.tallies, begun, date, !knownDay),
+    finds: knownDay ? before.finds : withDayOfCare(before.finds, date),
     unloggedSessions: [...before.unloggedSessions, session],
   };
   const badgeIds = badgesDue(grown).map(badge => badge.id);
@@ -84,6 +87,8 @@ export const completeSession = (
       levelBefore: before.progress.level,
       level: grown.progress.level,
       flowerNumber: knownDay ? null : grown.tallies.careDays,
+      flowerId: knownDay ? null : flowerOn(date).id,
+      finds: knownDay ? [] : findsOn(before.finds, date),
       isWelcome: isWelcomeDue(before.progress, date),
     },
   };

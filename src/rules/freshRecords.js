@@ -1,3 +1,4 @@
+import { noFinds } from './finds/collection';
 import { EVERY_WEEKDAY } from './reminderTimes';
 
 /** Everything that the rules know about a user, as it is at first launch. */
@@ -27,6 +28,7 @@ export const freshRecords = {
   ownedItems: {},
   outfit: { color: null, scarf: null, glasses: null },
   earnedBadges: {},
+  finds: noFinds,
   tallies: {
     firstCareDate: null,
     latestCareDate: null,

@@ -36,6 +36,14 @@ export const addDays = (date, days) =>
 export const daysBetween = (from, to) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** [year, month, day], as numbers. */
+export const partsOf = date => date.split('-').map(Number);
+
+/** Days since 1970 began. */
+export const dayNumberOf = date => Date.parse(date) / DAY_MS;
+
+export const dateOfDayNumber = days => utcDate(days * DAY_MS);
+
 /** An instant and its date, stored small: [epoch seconds, days past UTC's date]. */
 export const stampOf = (moment, date = dateOf(moment)) => [
   epochSecondsOf(moment),
@@ -49,6 +57,10 @@ export const dateOfStamp = ([seconds, days]) =>
 export const weekdayOf = date => new Date(date).getUTCDay();
 
 export const monthOf = date => date.slice(0, 7);
+
+/** For a month's number. Spring is March to May. */
+export const seasonOf = number =>
+  ['winter', 'spring', 'summer', 'autumn'][Math.floor(number / 3) % 4];
 
 export const addMonths = (month, months) => {
   const [year, number] = month.split('-').map(Number);

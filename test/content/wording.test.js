@@ -13,6 +13,9 @@ const MEDICAL =
 const BLAMING = 'サボ 三日坊主 途切れ 失敗 未達成 残念 日ぶり さみし ノルマ';
 const DISMISSAL = 'クビ';
 
+// In the names of the 72 seasons, and not in the whole face. The phone's own font sets them.
+const RARE_KANJI = [...'睍睆脉靆蚓笋螳螂溽鶺鴒蟋蟀霎盞鱖麋雊'].sort();
+
 const texts = [
   ...userStrings(),
   ...['android/app/src', 'ios/Mebukubi', 'ios/MebukubiWidget']
@@ -45,7 +48,7 @@ test.each(Object.values(fonts))(
       charactersInUse().filter(
         character => !font.hasGlyphForCodePoint(character.codePointAt(0)),
       ),
-    ).toEqual([]);
+    ).toEqual(RARE_KANJI);
   },
 );
 

@@ -1,3 +1,4 @@
+import { findsAfter } from '../../rules/finds/collection';
 import { withRecentRoutine } from '../../rules/recentRoutines';
 import { offsetsOf } from '../../rules/sessionTime';
 import { stampOf } from '../../utils/calendar';
@@ -17,6 +18,7 @@ const toFormatTwo = (records, { clock, sessions }) => ({
       Number.isInteger(seconds) && stampOf(clock.at(seconds * 1000)),
     ]),
   ),
+  finds: findsAfter(sessions),
   pastOffsets: offsetsOf(sessions, clock.at),
 });
 

@@ -30,6 +30,7 @@ const epochSeconds = integer();
 const date = onCalendar(/^\d{4}-\d\d-\d\d$/);
 const instant = onCalendar(/^\d{4}-\d\d-\d\dT/);
 const time = pattern(string(), /^([01]\d|2[0-3]):[0-5]\d$/);
+const datesById = most => record(id, size(array(date), 1, most));
 
 // Rows are never migrated, so a field that format 1 lacks must be optional.
 const session = type({
@@ -74,6 +75,12 @@ const records = type({
     glasses: nullable(id),
   }),
   earnedBadges: record(id, tuple([epochSeconds, size(integer(), -2, 1)])),
+  finds: type({
+    visitor: datesById(3),
+    flower: datesById(1),
+    microSeason: datesById(1),
+    recentDates: array(date),
+  }),
   tallies: type({
     firstCareDate: nullable(date),
     latestCareDate: nullable(date),

@@ -2,6 +2,7 @@ import { freshRecords } from '../../rules/freshRecords';
 import { seal, unseal } from './envelope';
 import { flush, openExisting, put, wipe } from './files';
 import { FORMAT_VERSION, isNewerFormat, migrate } from './migrations';
+import { pack, unpack } from './packing';
 import { everyMonth, mergeSessions } from './sessionLog';
 import { isRecords } from './shape';
 
@@ -12,6 +13,10 @@ const otherThan = file => (file === FIRST ? SECOND : FIRST);
 
 const isNumbered = ({ version, sequence }) =>
   [version, sequence].every(Number.isInteger);
+
+// Format 1 packed nothing.
+const unpacked = ({ version, records }) =>
+  version === 1 ? records : unpack(records);
 
 const orNull = work => {
   try {
@@ -38,7 +43,7 @@ export const openVault = ({ storage, clock }, log) => {
   const write = (file, text) => put(storage.open(file), KEY, text);
 
   const writeBoth = (sequence, records) => {
-    const text = seal({ sequence, records });
+    const text = seal({ sequence, records: pack(records) });
     const spare = otherThan(trusted.file);
     write(spare, text);
     trusted = { file: spare, sequence };
@@ -55,7 +60,7 @@ export const openVault = ({ storage, clock }, log) => {
 
   // One file only, so that a first launch that is cut off is still a first launch.
   const begin = () => {
-    write(FIRST, seal({ sequence: 0, records: freshRecords }));
+    write(FIRST, seal({ sequence: 0, records: pack(freshRecords) }));
     trusted = { file: FIRST, sequence: 0 };
     return freshRecords;
   };
@@ -74,13 +79,13 @@ export const openVault = ({ storage, clock }, log) => {
 
   const recordsIn = copy => {
     if (copy.version === FORMAT_VERSION) {
-      return copy.records;
+      return orNull(() => unpacked(copy));
     }
     // A month that will not open fails the load. A step that throws fails only this copy.
     const rows = everyMonth().flatMap(log.read);
     return orNull(() => {
       const sessions = mergeSessions(rows, copy.records.unloggedSessions);
-      return migrate(copy, { clock, sessions });
+      return migrate({ ...copy, records: unpacked(copy) }, { clock, sessions });
     });
   };
 

@@ -1,0 +1,10 @@
+import { findById } from '../utils/lists';
+import microSeasonRows from './data/microSeasons.json';
+
+/**
+ * The 七十二候 of the 略本暦, from 立春. Each starts on a fixed day, `from`, which
+ * an almanac may put a day or so earlier or later.
+ */
+export const microSeasons = microSeasonRows;
+
+export const microSeasonById = findById(microSeasons);
