@@ -1,6 +1,7 @@
 // One import an icon: the package root would add a megabyte to the app.
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
@@ -32,6 +33,7 @@ export const icons = {
   attention: faCircleExclamation,
   bell: faBell,
   bin: faTrashCan,
+  book: faBookOpen,
   calendar: faCalendarDays,
   check: faCheck,
   coins: faCoins,

@@ -10,6 +10,8 @@ export const routes = {
   badges: 'Badges',
   badge: 'Badge',
   records: 'Records',
+  album: 'Album',
+  find: 'Find',
   growth: 'Growth',
   settings: 'Settings',
   notice: 'Notice',

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { holdTaps } from '../components/ui/tapGuard';
 import { routes } from '../constants/routes';
+import Album from '../screens/album/Album';
+import FindDetail from '../screens/album/FindDetail';
 import Areas from '../screens/areas/Areas';
 import Routines from '../screens/areas/Routines';
 import BadgeDetail from '../screens/badges/BadgeDetail';
@@ -49,6 +51,8 @@ const AppStack = ({ isAcknowledged }) => (
         <Stack.Screen name={routes.wardrobe} component={Wardrobe} />
         <Stack.Screen name={routes.badges} component={Badges} />
         <Stack.Screen name={routes.badge} component={BadgeDetail} />
+        <Stack.Screen name={routes.album} component={Album} />
+        <Stack.Screen name={routes.find} component={FindDetail} />
         <Stack.Screen name={routes.records} component={Records} />
         <Stack.Screen name={routes.growth} component={Growth} />
         <Stack.Screen name={routes.settings} component={Settings} />

@@ -1,3 +1,5 @@
+import { partsOf } from '../../utils/calendar';
+
 export const common = {
   appName: 'めぶくび',
   back: 'もどる',
@@ -22,12 +24,11 @@ export const titles = {
   wardrobe: 'きせかえ',
   badges: 'バッジ',
   records: 'きろく',
+  album: 'ずかん',
   growth: 'せいちょう',
   settings: '設定',
   licences: 'ライセンス',
 };
-
-const partsOf = date => date.split('-').map(Number);
 
 export const dates = {
   weekdays: ['日', '月', '火', '水', '木', '金', '土'],

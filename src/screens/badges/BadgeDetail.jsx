@@ -1,13 +1,11 @@
 import { View } from 'react-native';
 import BadgeCard from '../../components/rewards/BadgeCard';
 import Medal from '../../components/rewards/Medal';
-import Button from '../../components/ui/Button';
+import ShareButton from '../../components/rewards/ShareButton';
 import Card from '../../components/ui/Card';
 import Headline from '../../components/ui/Headline';
-import Note from '../../components/ui/Note';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { icons } from '../../constants/icons';
 import { badgeWords } from '../../constants/wording/collection';
 import { titles } from '../../constants/wording/common';
 import { badgeById } from '../../content/badges';
@@ -21,14 +19,8 @@ const BadgeDetail = ({ route }) => {
   const badge = badgeById(route.params.badgeId);
   const isEarned = useEarnedDate(badge) !== null;
   const count = useSelected(state => countToward(badge, state.records));
-  const { cardRef, share, hasFailed } = useCardSharing();
-
-  const footer = isEarned && (
-    <>
-      {hasFailed && <Note isProblem>{badgeWords.shareFailed}</Note>}
-      <Button label={badgeWords.share} icon={icons.share} onPress={share} />
-    </>
-  );
+  const { cardRef, ...sharing } = useCardSharing();
+  const footer = isEarned && <ShareButton {...sharing} />;
 
   return (
     <Screen header={<ScreenHeader title={titles.badges} />} footer={footer}>

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { contentOf } from '../../content/finds';
+import Picture from '../../drawing/Picture';
+import { silhouette } from '../../drawing/shapes';
+import { FIND_BOXES, findShapes } from '../../scenery/finds';
+import { NAME_BOX } from '../../scenery/microSeasons';
+import Inset from './Inset';
+import Lettering from './Lettering';
+
+/** A find with nothing behind it. Given a `shade`, only its silhouette. */
+const FindArt = ({ find, size, shade }) => {
+  const box = FIND_BOXES[find.kind];
+  const shapes = findShapes(find);
+  const unit = size / box[2];
+  return (
+    <View aria-hidden>
+      <Picture
+        shapes={shade ? silhouette(shapes, shade) : shapes}
+        box={box}
+        size={size}
+      />
+      {find.kind === 'microSeason' && !shade && (
+        <Inset box={NAME_BOX} unit={unit}>
+          <Lettering size={15.5 * unit} leading={1.08}>
+            {[...contentOf(find).name].join('\n')}
+          </Lettering>
+        </Inset>
+      )}
+    </View>
+  );
+};
+
+export default FindArt;
