@@ -1,21 +1,23 @@
-const { fonts, palettes, radii, typeScale } = require('./src/constants/tokens');
+const {
+  fonts,
+  palettes,
+  radii,
+  typeScale,
+  variablesOf,
+} = require('./src/constants/tokens');
 
 const px = size => `${size}px`;
-const kebab = name => name.replace(/[A-Z]/g, '-$&').toLowerCase();
-const variable = role => `--${kebab(role)}`;
 const mapEntries = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(convert));
-const rootVariables = palette => ({
-  ':root': mapEntries(palette, ([role, color]) => [variable(role), color]),
-});
+const rootVariables = palette => ({ ':root': variablesOf(palette) });
 
 module.exports = {
   content: ['./App.jsx', './src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
   theme: {
-    colors: mapEntries(palettes.light, ([role]) => [
-      kebab(role),
-      `var(${variable(role)})`,
+    colors: mapEntries(variablesOf(palettes.light), ([variable]) => [
+      variable.slice(2),
+      `var(${variable})`,
     ]),
     fontFamily: { maru: [fonts.medium], 'maru-bold': [fonts.bold] },
     fontSize: mapEntries(typeScale, ([name, sizes]) => [name, sizes.map(px)]),

@@ -5,15 +5,18 @@ const { sprouts } = require('../../src/character/sprouts');
 const { closeUpBox } = require('../../src/character/framing');
 const { WAVING } = require('../../src/character/motion/stances');
 const { poseOf } = require('../../src/character/rig/pose');
-const { skyGradient } = require('../../src/scenery/sky');
-const { WIDGET_BOX, widgetShapes } = require('../../src/scenery/widgetScene');
+const {
+  WIDGET_BOX,
+  widgetGradient,
+  widgetShapes,
+} = require('../../src/scenery/widgetScene');
 const { figureShapes } = require('../../src/character/stills');
 const { inks } = require('../../src/constants/tokens');
 const { shareOf } = require('../../src/utils/numbers');
 const { renderShapes } = require('./renderShapes');
 
 const STAGE = 1;
-const SKY = skyGradient(4, 'light');
+const SKY = ['#76C1F8', '#E3FAE6'];
 const portrait = figureShapes(poseOf({ tilt: 8, mouthOpen: 0.6 }), STAGE, {
   scarf: 'coral',
 });
@@ -70,7 +73,7 @@ const pictures = {
         widgetShapes(stage, scheme),
         WIDGET_BOX,
         width,
-        skyGradient(stage, scheme),
+        widgetGradient(stage, scheme),
       ),
     ),
 };

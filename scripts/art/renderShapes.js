@@ -12,9 +12,13 @@ const toMarkup = ({ matrix, children, strokeWidth, ...rest }) =>
       `${children.map(toMarkup).join('')}</g>`
     : `<path ${attributes({ ...rest, 'stroke-width': strokeWidth })}/>`;
 
-const gradientMarkup = ([x, y, width, height], [top, bottom]) =>
-  `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="${top}"/>` +
-  `<stop offset="1" stop-color="${bottom}"/></linearGradient>` +
+const stopMarkup = (color, index, { length }) =>
+  `<stop offset="${index / (length - 1)}" stop-color="${color}"/>`;
+
+const gradientMarkup = ([x, y, width, height], colors) =>
+  `<linearGradient id="sky" x2="0" y2="1">${colors
+    .map(stopMarkup)
+    .join('')}</linearGradient>` +
   `<rect ${attributes({ x, y, width, height })} fill="url(#sky)"/>`;
 
 /** Renders the part of `shapes` inside `box` as a PNG `width` pixels wide. */

@@ -54,6 +54,15 @@ export const palettes = {
   },
 };
 
+/** A palette as the CSS variables behind Tailwind's colours, such as `--ink-soft`. */
+export const variablesOf = palette =>
+  Object.fromEntries(
+    Object.entries(palette).map(([role, color]) => [
+      `--${role.replace(/[A-Z]/g, '-$&').toLowerCase()}`,
+      color,
+    ]),
+  );
+
 /** Colours that the drawings share. They are the same in light and dark. */
 export const inks = {
   line: '#5B4636',

@@ -62,6 +62,3 @@ export const ambienceOn = (date, hour) => {
 
 /** What the garden is like at a moment, from the clock alone. */
 export const ambienceAt = moment => ambienceOn(dateOf(moment), hourAt(moment));
-
-/** A plain day in May, for pictures that do not follow the clock. */
-export const FAIR_DAY = ambienceOn('2027-05-20', 'day');

@@ -5,7 +5,8 @@ import { inks } from '../constants/tokens';
 import { circle, roundedRect } from '../drawing/paths';
 import { filled, placed, star } from '../drawing/shapes';
 import { flowerHead, flowerStem } from './garden';
-import { landShapes } from './land';
+import { groundShapes } from './land';
+import { FAIR_DAY } from './light';
 import { medalShapes } from './medals';
 
 export const BADGE_SCENE_BOX = [0, 0, 360, 360];
@@ -23,7 +24,7 @@ export const badgeSceneShapes = (badge, stage, outfit) => [
   filled(circle(106, 112, 92), inks.white, 0.35),
   filled(SPARKLES.map(sparkle => star(...sparkle, 4)).join(''), inks.white),
   placed({ x: 268, y: 246, scale: 0.8 - stage * 0.022 }, [
-    ...landShapes(0, 'light'),
+    ...groundShapes(FAIR_DAY),
     ...shadow.shapes,
     ...figureShapes(CHEERING, stage, outfit),
   ]),

@@ -1,13 +1,53 @@
+import { inks } from '../constants/tokens';
 import { paints } from '../drawing/paints';
-import { curve } from '../drawing/paths';
-import { filled, stroked } from '../drawing/shapes';
+import { circle, curve, ellipse } from '../drawing/paths';
+import { filled, placed, stroked } from '../drawing/shapes';
+import { blend, under } from '../utils/colors';
 import { range } from '../utils/numbers';
+import { festivalShapes } from './festivals';
+import {
+  CLEAREST_STAGE,
+  daylightOf,
+  FAIR_DAY,
+  isSkyDark,
+  LIGHT_ON_THINGS,
+  poolShapes,
+  seenIn,
+} from './light';
+import { treeShapes } from './tree';
 
-const RAINBOW_STAGE = 5;
+const TREE_AT = { x: -145, y: -70 };
+const FESTIVAL_AT = { x: 150, y: -70 };
+
+// For each month: the far hill, the near one, and what grows on them.
+const GROUNDS = [
+  ['#D3E0F1', '#E7EFF9', '#AFC4DD'],
+  ['#D6E4EE', '#E8F1F5', '#ABC8C6'],
+  ['#DDE9BC', '#C6E0A0', '#8DBF78'],
+  ['#D3ECBA', '#B6E09C', '#7BC077'],
+  ['#C6E8B6', '#A4DA98', '#6DB978'],
+  ['#B3E0B4', '#90D29A', '#56AC78'],
+  ['#A8DB9C', '#84CB82', '#4CA566'],
+  ['#AED992', '#8AC877', '#519F5C'],
+  ['#CBDFA0', '#AED087', '#78AA64'],
+  ['#E2DC9E', '#CBCF85', '#9AA95E'],
+  ['#EBD5A0', '#DAC585', '#B09C5A'],
+  ['#E3DCC4', '#D3CEAA', '#A3A680'],
+];
+
+/** The ground's colours in full daylight. `landShapes` dims them with the hour. */
+export const groundColors = ({ month }) => {
+  const [far, near, bed] = GROUNDS[month - 1];
+  return { far, near, bed };
+};
+
+/** The colour in which the land ends, for whatever carries it on below. */
+export const foregroundColor = (scheme, ambience, isLit) =>
+  under(daylightOf(scheme, ambience, isLit), groundColors(ambience).near);
 
 export const grass = {
-  light: { far: '#CBE8C1', near: '#A8DA9F', bed: '#6DB978' },
-  dark: { far: '#35594F', near: '#3F7352', bed: '#2B5A3E' },
+  light: groundColors(FAIR_DAY),
+  dark: groundColors(FAIR_DAY),
 };
 
 export const farHillAt = x => -100 + 9 * Math.cos(x / 52);
@@ -20,10 +60,25 @@ const hill = heightAt => {
   return `${curve(ridge.map(x => [x, heightAt(x)]))}V400H-1000Z`;
 };
 
+const RANGE = hill(x => -116 + 8 * Math.sin(x / 41));
 const FAR_HILL = hill(farHillAt);
 const NEAR_HILL = hill(nearHillAt);
 
-const TUFTS = [
+const PEAK = 'M24-104Q88-124 117-172Q130-169 143-172Q172-124 236-104Z';
+const PEAK_SNOW =
+  'M102-151.5Q110-161 117-172Q130-169 143-172Q150-161 158-151.5l-10-4l-8 8l-9-8l-10 8l-7-8Z';
+const BARE_PEAK_MONTHS = [7, 8, 9];
+
+const GROVES = [-420, -330, -236, -92, 86, 196, 290, 400]
+  .flatMap(x => [
+    [x - 11, 7],
+    [x, 11],
+    [x + 12, 8],
+  ])
+  .map(([x, radius]) => circle(x, farHillAt(x), radius))
+  .join('');
+
+const ROOTS = [
   [-128, -14],
   [-86, 12],
   [104, -20],
@@ -31,26 +86,66 @@ const TUFTS = [
   [-168, 30],
   [16, 58],
   [170, 44],
-]
-  .map(root => `M${root}l-3-6m7 6v-8m4 8l3-6`)
-  .join('');
+  [-250, 0],
+  [262, 14],
+];
+const TUFTS = ROOTS.map(root => `M${root}l-3-6m7 6v-8m4 8l3-6`).join('');
+const SNOWDRIFTS = ROOTS.map(root => `M${root}m-10 0q9-7 19-1q5-3 10 1`).join(
+  '',
+);
+const SNOWY_MONTHS = [1, 2];
 
 const rainbow = opacity =>
   [paints.pink, paints.butter, paints.lime, paints.violet].map(
     (color, band) => {
-      const radius = 176 - band * 11;
+      const radius = 176 - band * 9;
       return stroked(
-        `M${-radius} -60a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
+        `M${-radius} -70a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
         color,
-        11,
+        9,
         opacity,
       );
     },
   );
 
-export const landShapes = (stage, scheme) => [
-  ...(stage === RAINBOW_STAGE ? rainbow(scheme === 'dark' ? 0.35 : 0.85) : []),
-  filled(FAR_HILL, grass[scheme].far),
-  filled(NEAR_HILL, grass[scheme].near),
-  stroked(TUFTS, grass[scheme].bed, 2.2, 0.6),
-];
+export const groundShapes = ambience => {
+  const { month } = ambience;
+  const { far, near, bed } = groundColors(ambience);
+  return [
+    filled(RANGE + PEAK, blend('#AEC4EC', far, 0.2)),
+    ...(BARE_PEAK_MONTHS.includes(month)
+      ? []
+      : [filled(PEAK_SNOW, inks.white)]),
+    filled(GROVES, blend(far, bed, 0.6)),
+    filled(FAR_HILL, far),
+    filled(NEAR_HILL, near),
+    filled(ellipse(TREE_AT.x - 3, TREE_AT.y + 2, 38, 7), bed, 0.4),
+    stroked(SNOWY_MONTHS.includes(month) ? SNOWDRIFTS : TUFTS, bed, 2.2, 0.6),
+  ];
+};
+
+/** The hills, the tree and any `scenery` on them, in the light of the hour. */
+export const landShapes = (
+  stage,
+  scheme,
+  ambience = FAIR_DAY,
+  isLit = false,
+  scenery = [],
+) => {
+  const light = daylightOf(scheme, ambience, isLit);
+  return [
+    ...(stage === CLEAREST_STAGE
+      ? rainbow(isSkyDark(scheme, ambience) ? 0.3 : 0.8)
+      : []),
+    ...seenIn(light, groundShapes(ambience)),
+    ...(isLit ? poolShapes(scheme, ambience) : []),
+    placed(
+      TREE_AT,
+      seenIn(blend(light, inks.white, 0.3), treeShapes(ambience.month)),
+    ),
+    ...seenIn(LIGHT_ON_THINGS[ambience.hour], [
+      placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
+      ...scenery,
+    ]),
+  ];
+};

@@ -1,81 +1,218 @@
 import { inks } from '../constants/tokens';
 import { paints } from '../drawing/paints';
-import { circle } from '../drawing/paths';
-import { filled, placed, star, stroked } from '../drawing/shapes';
+import { circle, ellipse, pointAround, polygon } from '../drawing/paths';
+import { filled, star, stroked } from '../drawing/shapes';
+import { blend } from '../utils/colors';
 import { range } from '../utils/numbers';
-import { raysPath } from './motifs/skyThings';
+import { CLEAREST_STAGE, FAIR_DAY, SHINE, shineOf } from './light';
 
 export const SKY_BOX = [0, 0, 390, 390];
 
-// For each stage: the top of the sky, the horizon, and the clouds.
+// Overcast and then clear: the top of the sky, its middle, the horizon, the clouds.
 const COLORS = {
-  light: [
-    ['#C3CBD9', '#F0EFEC', '#E2E6EE'],
-    ['#B5CCE3', '#F3F3EA', '#E9EDF5'],
-    ['#A4CDEE', '#F1F6EA', '#F6F9FC'],
-    ['#8FCBF6', '#E6F7EC', '#FFFFFF'],
-    ['#76C1F8', '#E3FAE6', '#FFFFFF'],
-    ['#62B8FA', '#FFF4D2', '#FFFFFF'],
-  ],
-  dark: [
-    ['#2C3444', '#4A5363', '#454F62'],
-    ['#26334D', '#475670', '#45536E'],
-    ['#1F3056', '#41597F', '#455980'],
-    ['#192B5C', '#3B5B8C', '#465F92'],
-    ['#142560', '#3D5A9C', '#4B63A3'],
-    ['#101D5E', '#65559F', '#5A64AE'],
-  ],
+  light: {
+    dawn: [
+      ['#BFC2D6', '#DCD3DA', '#F1E2DA', '#EBE4E9'],
+      ['#86B4F6', '#FAC8D8', '#FFE7A6', '#FFF4EE'],
+    ],
+    day: [
+      ['#C0C8D6', '#D3D9E0', '#EBEDEA', '#E9ECF2'],
+      ['#4FAEFA', '#90D1FC', '#D6F4FA', '#FFFFFF'],
+    ],
+    dusk: [
+      ['#A09EB6', '#C2B0B8', '#E2C5B0', '#D2C3CA'],
+      ['#8C88E6', '#F89FAE', '#FFCA70', '#FFDCC8'],
+    ],
+    night: [
+      ['#343B50', '#434B62', '#596178', '#565E76'],
+      ['#111E6A', '#243A98', '#5560BC', '#4C5CAC'],
+    ],
+  },
+  dark: {
+    dawn: [
+      ['#383C50', '#4E4A5A', '#665A60', '#5B576B'],
+      ['#1F3F88', '#684C98', '#A45660', '#85608C'],
+    ],
+    day: [
+      ['#404A58', '#4D5864', '#5C686F', '#5C6776'],
+      ['#12509E', '#1B66AA', '#2C7494', '#44709F'],
+    ],
+    dusk: [
+      ['#383548', '#4C414F', '#65514E', '#594C5C'],
+      ['#33257E', '#80367A', '#AA522A', '#924E74'],
+    ],
+    night: [
+      ['#1C212E', '#272E3E', '#394152', '#363E50'],
+      ['#070F48', '#14226E', '#363A90', '#2E3A84'],
+    ],
+  },
 };
 
-const CLOUD =
-  'M-42 18A14 14 0 0 1-34-8A25 25 0 0 1 12-14A17 17 0 0 1 36-4A11 11 0 0 1 42 18Z';
+// The sun is low at either end of the day.
+const ORBS = {
+  dawn: { at: [338, 140], color: '#FFDF8E' },
+  day: { at: [338, 118], color: paints.yellow },
+  dusk: { at: [338, 140], color: '#FF9A62' },
+  night: { at: [338, 118], color: paints.butter },
+};
 
 // Each cloud stays until the stage at which it clears.
 const CLOUDS = [
-  { x: 188, y: 52, scale: 1.15, until: 1 },
-  { x: 348, y: 84, scale: 0.9, until: 1 },
-  { x: 18, y: 214, scale: 0.95, until: 2 },
-  { x: 300, y: 112, scale: 1.25, until: 2 },
-  { x: 286, y: 130, scale: 0.95, until: 3 },
-  { x: 356, y: 196, scale: 0.75, until: 4 },
-  { x: 62, y: 122, scale: 0.95, until: 6 },
+  { x: 214, y: 50, size: 1.3, until: 1 },
+  { x: 372, y: 70, size: 1, until: 1 },
+  { x: 24, y: 58, size: 1.1, until: 2 },
+  { x: 286, y: 96, size: 0.95, until: 2 },
+  { x: 112, y: 74, size: 1, until: 3 },
+  { x: 386, y: 146, size: 0.85, until: 4 },
+  { x: 304, y: 42, size: 0.75, until: 5 },
+  { x: 140, y: 118, size: 0.6, until: 6 },
 ];
 
-const lightOf = (stage, isNight) => {
-  const color = isNight ? paints.butter : paints.yellow;
-  return placed({ x: 326, y: 100, opacity: Math.min(1, 0.4 + stage * 0.2) }, [
-    filled(circle(0, 0, 38), color, isNight ? 0.12 : 0.3),
-    filled(circle(0, 0, 26), color),
-    ...(stage >= 4 && !isNight
-      ? [stroked(raysPath(12, 44, 52), color, 4)]
-      : []),
-  ]);
+const colorsOf = (stage, scheme, { hour }) => {
+  const [overcast, clear] = COLORS[scheme][hour];
+  return overcast.map((color, part) =>
+    blend(color, clear[part], stage / CLEAREST_STAGE),
+  );
+};
+
+/** Round bumps, each [radius, across, down], from the left end of a cloud's base. */
+const bumpsOf =
+  bumps =>
+  ({ x, y, size }) =>
+    `M${x - 42 * size} ${y + 18 * size}${bumps
+      .map(bump => bump.map(length => (length * size).toFixed(1)))
+      .map(([radius, ...to]) => `a${radius} ${radius} 0 0 1 ${to}`)
+      .join('')}Z`;
+
+const cloudPath = bumpsOf([
+  [10, 2, -20],
+  [14, 20, -11],
+  [21, 39, 1],
+  [14, 21, 11],
+  [9.6, 2, 19],
+]);
+const bellyPath = bumpsOf([
+  [24, 26, -5],
+  [30, 34, 0],
+  [22, 24, 5],
+]);
+
+export const cloudShapes = (stage, scheme, ambience) => {
+  const [, middle, , color] = colorsOf(stage, scheme, ambience);
+  const clouds = CLOUDS.filter(({ until }) => stage < until);
+  return [
+    filled(clouds.map(cloudPath).join(''), color),
+    filled(clouds.map(bellyPath).join(''), blend(color, middle, 0.35)),
+  ];
 };
 
 const starsOf = stage =>
   filled(
-    range(stage * stage * 2)
-      .map(n =>
-        star(
+    range(stage * (stage + 8))
+      .map(n => {
+        const at = [
           (n * 149 + 110) % 390,
-          ((n * n * 37 + 60) % 250) + 8,
-          2.5 + (n % 3),
-          4,
-        ),
-      )
+          ((n * n * 37 + n * 11 + 60) % 223) + 8,
+        ];
+        return n % 3 ? circle(...at, 1) : star(...at, 3 + (n % 2) * 1.5, 4);
+      })
       .join(''),
     inks.cream,
     0.85,
   );
 
-export const skyGradient = (stage, scheme) => COLORS[scheme][stage].slice(0, 2);
-
-export const skyShapes = (stage, scheme) => {
-  const isNight = scheme === 'dark';
-  const cloud = [filled(CLOUD, COLORS[scheme][stage][2])];
+const orbShapes = (stage, scheme, ambience) => {
+  const { hour, festival } = ambience;
+  const isFullMoon = festival === 'tsukimi' && ['dusk', 'night'].includes(hour);
+  const { at, color } = ORBS[hour];
+  const [x, y] = at;
+  const halo = [40, 31].map(radius =>
+    filled(circle(x, y, radius), SHINE[hour], shineOf(scheme, ambience)),
+  );
+  if (isFullMoon) {
+    const rabbit = [
+      [3, 7, 10, 8],
+      [-6, -2, 6, 5],
+      [-4, -11, 2.2, 7, 12],
+      [2, -9, 2.2, 7, 42],
+      [13, 10, 3, 3],
+    ];
+    return [
+      ...halo,
+      filled(circle(x, y, 25), paints.butter),
+      filled(
+        rabbit
+          .map(([dx, dy, ...form]) => ellipse(x + dx, y + dy, ...form))
+          .join(''),
+        '#F0D284',
+      ),
+    ];
+  }
+  if (hour === 'night') {
+    return [
+      ...halo,
+      filled(
+        `M${x + 1} ${y - 21}a21 21 0 1 1-20 30a18.5 18.5 0 0 0 20-30Z`,
+        color,
+      ),
+    ];
+  }
+  const rays = range(12).map(
+    n => `M${pointAround(x, y, 29, n * 30)}L${pointAround(x, y, 35, n * 30)}`,
+  );
   return [
-    ...(stage > 0 && isNight ? [starsOf(stage)] : []),
-    ...(stage > 0 ? [lightOf(stage, isNight)] : []),
-    ...CLOUDS.filter(({ until }) => stage < until).map(at => placed(at, cloud)),
+    ...halo,
+    filled(circle(x, y, 22), color),
+    ...(stage >= 4 && hour === 'day'
+      ? [stroked(rays.join(''), color, 3.5)]
+      : []),
+  ];
+};
+
+// Layers of rays, each ray between two bearings from the sun.
+const SHAFT = [
+  [[160, 252]],
+  [
+    [167, 181],
+    [188, 222],
+    [229, 244],
+  ],
+  [
+    [193, 203],
+    [208, 216],
+  ],
+];
+
+const shaftShapes = (scheme, ambience) => {
+  const { at } = ORBS[ambience.hour];
+  const rayPath = bearings =>
+    polygon([at, ...bearings.map(bearing => pointAround(...at, 600, bearing))]);
+  return SHAFT.map(rays =>
+    filled(
+      rays.map(rayPath).join(''),
+      SHINE[ambience.hour],
+      shineOf(scheme, ambience),
+    ),
+  );
+};
+
+/** The horizon's colour comes twice, since the land hides the lowest third. */
+export const skyGradient = (stage, scheme, ambience = FAIR_DAY) => {
+  const [top, middle, horizon] = colorsOf(stage, scheme, ambience);
+  return [top, middle, horizon, horizon];
+};
+
+export const skyShapes = (
+  stage,
+  scheme,
+  ambience = FAIR_DAY,
+  isLit = false,
+) => {
+  const hasOrb = stage > 0 || isLit || ambience.festival === 'tsukimi';
+  return [
+    ...(stage > 0 && ambience.hour === 'night' ? [starsOf(stage)] : []),
+    ...(isLit ? shaftShapes(scheme, ambience) : []),
+    ...(hasOrb ? orbShapes(stage, scheme, ambience) : []),
+    ...cloudShapes(stage, scheme, ambience),
   ];
 };

@@ -8,9 +8,11 @@ import { glasses } from '../../src/character/outfits/glasses';
 import { scarves } from '../../src/character/outfits/scarves';
 import { sprouts } from '../../src/character/sprouts';
 import { figureShapes } from '../../src/character/stills';
+import { ambienceAt } from '../../src/rules/ambience';
 import { landShapes } from '../../src/scenery/land';
 import { skyGradient, skyShapes } from '../../src/scenery/sky';
 import { range } from '../../src/utils/numbers';
+import { momentOf } from './testPhone';
 
 /*
  * Reads what is drawn on the screen in view, or inside one `scope` of it, and
@@ -93,22 +95,28 @@ export const looksDrawn = scope => {
 };
 
 /** The stages whose colours of the sky are drawn. */
-export const skiesDrawn = scope => {
+export const skiesDrawn = (scope, ambience) => {
   const gradients = propsOfEach(LinearGradient, scope).map(({ colors }) =>
     colors.join(),
   );
   return STAGES.filter(stage =>
-    gradients.includes(skyGradient(stage, scheme).join()),
+    gradients.includes(skyGradient(stage, scheme, ambience).join()),
   );
 };
 
 /** The stages whose land is drawn under the colours of their sky. */
-export const landsDrawn = scope =>
-  skiesDrawn(scope).filter(stage => isDrawn(landShapes(stage, scheme), scope));
+export const landsDrawn = (scope, ambience) =>
+  skiesDrawn(scope, ambience).filter(stage =>
+    isDrawn(landShapes(stage, scheme, ambience), scope),
+  );
 
-/** The stages whose whole scene is drawn, with its sun and clouds. */
-export const scenesDrawn = scope =>
-  landsDrawn(scope).filter(stage => isDrawn(skyShapes(stage, scheme), scope));
+/** The stages whose whole scene is drawn, as it is when the clock reads `wall`. */
+export const scenesDrawn = (scope, wall = '2027-03-10T09:00') => {
+  const ambience = ambienceAt(momentOf(wall));
+  return landsDrawn(scope, ambience).filter(stage =>
+    isDrawn(skyShapes(stage, scheme, ambience), scope),
+  );
+};
 
 /** The shapes of めぶまる in `pose` that a blink leaves alone. */
 export const steadyShapes = (pose, { stage, outfit }) => {

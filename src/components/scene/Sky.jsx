@@ -2,21 +2,25 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScheme } from '../../context/theme';
 import Picture from '../../drawing/Picture';
+import { useAmbience } from '../../hooks/useAmbience';
 import { SKY_BOX, skyGradient, skyShapes } from '../../scenery/sky';
 import Gradient from '../ui/Gradient';
+import Weather from './Weather';
 
-/** Fills its parent with the sky of a stage. */
-const Sky = ({ stage }) => {
+/** Fills its parent with the sky of a stage, at this hour. */
+const Sky = ({ stage, isLit }) => {
   const scheme = useScheme();
+  const ambience = useAmbience();
   return (
     <>
-      <Gradient colors={skyGradient(stage, scheme)} />
+      <Gradient colors={skyGradient(stage, scheme, ambience)} />
       <Picture
-        shapes={skyShapes(stage, scheme)}
+        shapes={skyShapes(stage, scheme, ambience, isLit)}
         box={SKY_BOX}
         preserveAspectRatio="xMaxYMin slice"
         style={StyleSheet.absoluteFill}
       />
+      {ambience.weather && <Weather weather={ambience.weather} />}
     </>
   );
 };
