@@ -18,6 +18,8 @@ import {
 import { items } from '../../src/content/items';
 import { keepsakes } from '../../src/content/keepsakes';
 import { routines } from '../../src/content/routines';
+import { visitors } from '../../src/content/visitors';
+import { VISITOR_BOX, visitorShapes } from '../../src/scenery/visitors';
 import { STAGE_COUNT } from '../../src/rules/growth';
 import { range } from '../../src/utils/numbers';
 
@@ -77,6 +79,12 @@ export const sheets = {
     frames: [medalShapes(badge)],
     box: MEDAL_BOX,
     size: 140,
+  })),
+  Visitors: visitors.map(({ id, name, meetings }) => ({
+    caption: name,
+    frames: meetings.map((_, meeting) => visitorShapes(id, meeting)),
+    box: VISITOR_BOX,
+    size: 120,
   })),
   Keepsakes: keepsakes.map(({ name, motif }) => ({
     caption: name,

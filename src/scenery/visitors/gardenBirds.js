@@ -1,6 +1,6 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
-import { circle, ellipse } from '../../drawing/paths';
+import { circle } from '../../drawing/paths';
 import { line, solid } from '../../drawing/pen';
 import {
   CHARCOAL,
