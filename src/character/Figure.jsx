@@ -13,9 +13,18 @@ import { sprouts } from './sprouts';
 /**
  * Draws the shared value `pose`, breathing and blinking as the shared value
  * `seconds` runs. The body and the head have a canvas each, and the rest of the
- * motion moves whole canvases.
+ * motion moves whole canvases. A body that never moves can be given as shapes.
  */
-const Figure = ({ stage, outfit, pose, seconds, felt, bodyBox, floor }) => {
+const Figure = ({
+  stage,
+  outfit,
+  pose,
+  seconds,
+  felt,
+  bodyBox,
+  floor,
+  stillBody,
+}) => {
   const bodyLayers = useMemo(() => bodyLayersOf(outfit), [outfit]);
   const headLayers = useMemo(() => headLayersOf(outfit), [outfit]);
   const breath = useDerivedValue(() => breathAt(seconds.value));
@@ -37,7 +46,7 @@ const Figure = ({ stage, outfit, pose, seconds, felt, bodyBox, floor }) => {
       )}
       <Mover matrix={breath}>
         <Cel box={bodyBox}>
-          <LiveShapes layers={bodyLayers} parts={parts} />
+          <LiveShapes layers={stillBody ?? bodyLayers} parts={parts} />
         </Cel>
         <Mover matrix={parts.head}>
           <Cel box={HEAD_BOX}>

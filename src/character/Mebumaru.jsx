@@ -9,10 +9,13 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import Cel from '../drawing/Cel';
+import { posed } from '../drawing/shapes';
 import Figure from './Figure';
 import { bodyBoxOf } from './canvases';
 import { shadow } from './guides/furniture';
+import { bodyLayersOf } from './layers';
 import { IDLE_LOOP_SEC } from './motion/idle';
+import { geometryOf } from './rig/geometry';
 import { blended } from './rig/pose';
 
 const IDLE_TIMING = { duration: IDLE_LOOP_SEC * 1000, easing: Easing.linear };
@@ -28,7 +31,9 @@ const Mebumaru = ({ stage, outfit, pose, toward = pose, share, isLive }) => {
   const shown = useDerivedValue(() =>
     blended(pose, toward, share ? share.value : 0),
   );
-  const poses = ON_THE_WAY.map(part => blended(pose, toward, part));
+  const poses = share
+    ? ON_THE_WAY.map(part => blended(pose, toward, part))
+    : [pose];
 
   useEffect(() => {
     if (!isStill) {
@@ -46,6 +51,9 @@ const Mebumaru = ({ stage, outfit, pose, toward = pose, share, isLive }) => {
         outfit={outfit}
         pose={shown}
         seconds={seconds}
+        stillBody={
+          share ? null : posed(bodyLayersOf(outfit), geometryOf(pose, stage))
+        }
         bodyBox={bodyBoxOf(poses, stage)}
       />
     </>

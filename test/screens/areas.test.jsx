@@ -1,4 +1,4 @@
-import { routineStill } from '../../src/character/stills';
+import { routineStill } from '../../src/character/thumbnails';
 import { areas } from '../../src/constants/wording/care';
 import {
   categories,
@@ -16,15 +16,13 @@ const areaLabel = ({ title, summary }) => `${title} ${summary}`;
 const factsOf = ({ title, durationSec, places }) => [
   title,
   `${durationSec}秒`,
-  ...places.map(place => areas.places[place]),
+  places.map(place => areas.places[place]).join('・'),
 ];
 
 const routineLabel = routine => factsOf(routine).join(' ');
 
-const firstMoveOf = routine => {
-  const { stage, outfit } = dressed.look;
-  return routineStill(routine, stage, outfit).shapes;
-};
+const firstMoveOf = routine =>
+  routineStill(routine, dressed.look.outfit).shapes;
 
 const openAreas = async () => {
   await renderApp({ records: dressed.records });

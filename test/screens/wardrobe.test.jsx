@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { itemStill } from '../../src/character/stills';
+import { itemStill } from '../../src/character/thumbnails';
 import { wardrobe } from '../../src/constants/wording/collection';
 import { itemsIn, SLOTS } from '../../src/content/items';
 import FittingRoom from '../../src/screens/wardrobe/components/FittingRoom';

@@ -1,7 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { boxAround } from '../../drawing/boxes';
 import { between, pointAround, polygon, polyline } from '../../drawing/paths';
-import { outlined, stroked } from '../../drawing/shapes';
+import { stroked } from '../../drawing/shapes';
 import { angleOf, mix, range } from '../../utils/numbers';
 
 const POINTS = 20;
@@ -27,19 +27,17 @@ export const arrowOf = (line, side, isReversed) => {
     .map(([x, y]) => [x * side, y]);
   const tip = points.at(-1);
   const heading = headingOf(points.at(-2), tip);
-  const shaft = polyline(points.slice(0, -1));
+  const shaft = polyline(points);
   const head = polygon([
-    pointAround(...tip, 3, heading),
-    pointAround(...tip, 10, heading + 142),
-    pointAround(...tip, 10, heading - 142),
+    pointAround(...tip, 2, heading),
+    pointAround(...tip, 8.5, heading + 142),
+    pointAround(...tip, 8.5, heading - 142),
   ]);
   const isLoop = line.arc && Math.abs(line.arc[4] - line.arc[3]) > 180;
   return {
     shapes: [
-      stroked(shaft, inks.white, 9.5),
-      outlined(head, inks.white, 7.5, inks.white),
-      stroked(shaft, inks.arrow, 5.5),
-      outlined(head, inks.arrow, 3.5, inks.arrow),
+      stroked(shaft + head, inks.white, 9.5),
+      stroked(shaft + head, inks.arrow, 5.5),
     ],
     box: boxAround([...points.map(point => [...point, 6]), [...tip, 15]]),
     drift: pointAround(0, 0, isLoop ? 0 : DRIFT, headingOf(points[0], tip)),

@@ -32,7 +32,7 @@ const picturesOf = (guide, act, isReversed) => {
 };
 
 /** Each guide of the phases once, with the [from, to] seconds in which it shows. */
-const phaseGuidesOf = act => {
+const phaseGuidesOf = (act, isWanted) => {
   const found = {};
   for (const { guides = [], reverses, startSec, endSec } of act.phases) {
     for (const guide of guides) {
@@ -43,28 +43,34 @@ const phaseGuidesOf = act => {
       spans.push([fromSec, endSec]);
     }
   }
-  return Object.values(found).flatMap(({ guide, reverses, spans }) =>
-    picturesOf(guide, act, reverses).map(picture => ({ ...picture, spans })),
-  );
+  return Object.values(found)
+    .filter(({ spans }) => isWanted(spans))
+    .flatMap(({ guide, reverses, spans }) =>
+      picturesOf(guide, act, reverses).map(picture => ({ ...picture, spans })),
+    );
 };
 
 /**
  * What is drawn around めぶまる in an act: a ghost of the starting pose, 右 or 左,
  * props and arrows. Each is a still picture that only fades and slides.
+ * Given `atSec`, the guides of other phases are left out.
  */
-export const guidesOf = (act, stage) => {
+export const guidesOf = (act, stage, atSec) => {
   const { move, phases, side } = act;
+  const isWanted = spans =>
+    atSec === undefined ||
+    spans.some(([from, to]) => from < atSec && atSec < to);
   const bones = skeletonOf(phases[0].to, stage);
-  const spans = [[phases[2].startSec, phases.at(-1).startSec]];
+  const throughout = [[phases[2].startSec, phases.at(-1).startSec]];
   const standing = [
     ...(move.hasGhost === false ? [] : [ghostOf(act, stage)]),
     ...[side, ...(move.props ?? [])].flatMap(name => props[name] ?? []),
   ];
   return [
-    ...standing.map(picture => ({ ...picture, spans })),
-    ...phaseGuidesOf(act),
-  ].map(({ at, drift = [0, 0], strength = 1, spans: shown, ...picture }) => ({
+    ...standing.map(picture => ({ ...picture, spans: throughout })),
+    ...phaseGuidesOf(act, isWanted),
+  ].map(({ at, drift = [0, 0], strength = 1, spans, ...picture }) => ({
     ...picture,
-    timing: { origin: bones[at].at, drift, strength, spans: shown },
+    timing: { origin: bones[at].at, drift, strength, spans },
   }));
 };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { itemStill } from '../../../character/stills';
+import { itemStill } from '../../../character/thumbnails';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
