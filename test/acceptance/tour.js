@@ -8,8 +8,8 @@ export const tour = async (app, page, visit) => {
     await visit(name);
   };
   // A list adds the rows below the screen's edge a few at a time.
-  const enterList = async (name, control) => {
-    await app.press(control);
+  const enterList = async (name, ...control) => {
+    await app.press(...control);
     await app.pass(15);
     await visit(name);
   };
@@ -17,7 +17,7 @@ export const tour = async (app, page, visit) => {
 
   await visit('first notice');
   await enter('first Home', 'わかりました');
-  for (const name of ['バッジ', 'きろく']) {
+  for (const name of ['バッジ', 'きろく', 'ずかん']) {
     await enter(`empty ${name}`, name);
     await leave();
   }
@@ -59,6 +59,17 @@ export const tour = async (app, page, visit) => {
   await enter('badge', /^はじめの いっぽ/);
   await app.press('画像でシェア');
   await sharedImage(app);
+  await leave();
+  await leave();
+
+  await enterList('album', 'ずかん');
+  await enter('visitor', /^しばいぬ/);
+  await leave();
+  await enter('visitor to come', /^夏 5〜8月ごろ/);
+  await leave();
+  await enterList('flowers', 'お花', 'radio');
+  await enterList('seasons', '七十二候', 'radio');
+  await enter('season', /^そうもく/);
   await leave();
   await leave();
 

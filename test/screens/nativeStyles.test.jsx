@@ -57,6 +57,7 @@ test('no screen uses a class that NativeWind cannot apply', async () => {
     '目線チャレンジ',
     'きせかえ',
     'バッジ',
+    'ずかん',
     'きろく',
     '設定',
   ]) {

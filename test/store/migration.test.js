@@ -53,6 +53,20 @@ describe('format 1', () => {
     },
   );
 
+  test('starts with the finds that living its history gives', () => {
+    const { launch, setClock } = createTestPhone();
+    const store = launch();
+    for (const { localDate } of whole.sessions) {
+      setClock(`${localDate}T09:00`);
+      doSession(store);
+    }
+    expect(whole.records.finds).toEqual(store.getState().records.finds);
+    expect(whole.records.finds).toMatchObject({
+      visitor: { whiteEye: ['2027-02-01'] },
+      microSeason: { 72: ['2027-01-31'] },
+    });
+  });
+
   test('opens on a full disk, and is stored anew by the next save', () => {
     const { storage, launch } = upgraded();
     const mend = failWrites(storage);

@@ -19,7 +19,7 @@ const visitor = id => [placed({ y: 24, scale: 0.62 }, visitorShapes(id, 1))];
 
 const PICTURES = {
   1: () => motifs.breeze,
-  2: () => motifs.bird,
+  2: () => flower('plum'),
   3: () => emblems.fish(paints.sky),
   4: emblems.rain,
   5: () => emblems.mist(paints.violet),

@@ -65,7 +65,7 @@ const Album = ({ navigation }) => {
         key={kind}
         data={entries}
         columns={3}
-        minTileHeight={140}
+        minTileHeight={128}
         minHeightAbove={SEGMENTS_HEIGHT}
         renderTile={renderTile}
       >

@@ -32,7 +32,7 @@ const FindCard = ({ entry, ref }) => {
     >
       <Inset box={WORDS_BOX} unit={unit}>
         {reading && <Lettering size={16 * unit}>{reading}</Lettering>}
-        <Lettering size={13 * unit} tone="inkSoft">
+        <Lettering size={12.5 * unit} tone="inkSoft">
           {line}
         </Lettering>
       </Inset>

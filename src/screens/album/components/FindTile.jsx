@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import FindPicture from '../../../components/rewards/FindPicture';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
@@ -5,14 +6,18 @@ import { album } from '../../../constants/wording/album';
 import { dates } from '../../../constants/wording/common';
 import { contentOf, monthsOf, seasonOfFind } from '../../../content/finds';
 
-const wordsOf = entry =>
-  entry.isFound
-    ? [contentOf(entry).name, dates.short(entry.dates[0])]
+// A season's name is in its picture, so its reading goes below.
+const wordsOf = entry => {
+  const { name, reading = name } = contentOf(entry);
+  return entry.isFound
+    ? [reading, dates.short(entry.dates[0])]
     : [album.seasons[seasonOfFind(entry)], album.months(monthsOf(entry))];
+};
 
 const FindTile = ({ entry, onPress }) => {
   const { kind, meeting, isFound } = entry;
   const [title, detail] = wordsOf(entry);
+  const size = Math.min(84, Math.floor(useWindowDimensions().width / 3) - 40);
   const bond = isFound && kind === 'visitor' && album.bonds[meeting];
 
   return (
@@ -23,7 +28,7 @@ const FindTile = ({ entry, onPress }) => {
       className="grow p-2"
       onPress={onPress}
     >
-      <FindPicture find={entry} size={84} isHidden={!isFound} />
+      <FindPicture find={entry} size={size} isHidden={!isFound} />
       <AppText
         variant="label"
         tone={isFound ? 'ink' : 'inkMuted'}

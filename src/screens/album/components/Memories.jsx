@@ -17,7 +17,7 @@ const Memories = ({ entry }) =>
         <PictureRow
           picture={<FindPicture find={find} size={56} />}
           title={album.occasions[entry.kind][meeting]}
-          detail={dates.full(date)}
+          detail={dates.short(date)}
         />
         {reading && <Phrases variant="strong">{reading}</Phrases>}
         <Phrases className="pt-1">{line}</Phrases>
