@@ -1,4 +1,4 @@
-import { monthOf } from '../utils/calendar';
+import { addMonths, monthOf } from '../utils/calendar';
 import { mergeSessions } from './storage/sessionLog';
 
 // While the log refuses rows, this many wait in the records for it to recover.
@@ -33,4 +33,24 @@ export const sessionsIn = (month, records, log) => {
   } catch {
     return null;
   }
+};
+
+/** The months that have had care, oldest first. No session is read. */
+export const monthsWithCare = ({ tallies, unloggedSessions }, log) => {
+  if (!tallies.firstCareDate) {
+    return [];
+  }
+  const known = [
+    tallies.firstCareDate,
+    tallies.latestCareDate,
+    ...unloggedSessions.map(session => session.localDate),
+  ].map(monthOf);
+  const [first, latest] = known;
+  const months = [];
+  for (let month = first; month <= latest; month = addMonths(month, 1)) {
+    if (known.includes(month) || log.has(month)) {
+      months.push(month);
+    }
+  }
+  return months;
 };

@@ -8,7 +8,7 @@ import { dateOfSession, resumedAt, startedAt } from '../../rules/sessionTime';
 import { isInStreak } from '../../rules/streak';
 import { monthOf } from '../../utils/calendar';
 import { randomId } from '../../utils/randomId';
-import { sessionsIn, withSessionsLogged } from '../history';
+import { monthsWithCare, sessionsIn, withSessionsLogged } from '../history';
 
 export const sessionActions = ({
   device,
@@ -19,6 +19,8 @@ export const sessionActions = ({
   publishDay,
 }) => {
   const readMonth = month => sessionsIn(month, get().records, log);
+
+  const listMonths = () => monthsWithCare(get().records, log);
 
   const recordsKnowing = date => {
     const { records } = get();
@@ -56,5 +58,5 @@ export const sessionActions = ({
     return true;
   };
 
-  return { beginSession, resumeSession, finishSession, readMonth };
+  return { beginSession, resumeSession, finishSession, readMonth, listMonths };
 };

@@ -37,6 +37,9 @@ export const openSessionLog = storage => ({
 
   flush: month => flush(storage.open(fileOf(month))),
 
+  /** It opens no file. */
+  has: month => storage.exists(fileOf(month)),
+
   /** A damaged row costs that row alone. A file that will not open throws. */
   read: month => {
     const file = openExisting(storage, fileOf(month));
