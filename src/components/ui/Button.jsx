@@ -12,6 +12,11 @@ const KINDS = {
     variant: 'strong',
   },
   quiet: { surface: '', tone: 'inkSoft', variant: 'strong' },
+  disabled: {
+    surface: 'min-h-14 bg-inset',
+    tone: 'inkMuted',
+    variant: 'heading',
+  },
 };
 
 /** One that `isSquare` has a small label under its icon, to fit beside things. */
@@ -20,15 +25,17 @@ const Button = ({
   icon,
   kind = 'main',
   isSquare,
+  disabled,
   className = '',
   onPress,
 }) => {
-  const { surface, tone, variant } = KINDS[kind];
+  const { surface, tone, variant } = KINDS[disabled ? 'disabled' : kind];
   const rowVariant = useIsTextLarge() ? 'strong' : variant;
   const shape = isSquare ? 'h-16 w-[68px] gap-1' : 'flex-row gap-2 px-3 py-2';
   return (
     <Touchable
       label={label}
+      disabled={disabled}
       className={`items-center justify-center rounded-control ${shape} ${surface} ${className}`}
       onPress={onPress}
     >
