@@ -138,9 +138,11 @@ test('8. a scarf at 50 waits for 50 coins, then is bought and worn', async ({
   };
   await app.open({ progress: { coins: 40 } });
   await openScarves();
-  await expect(
-    app.control('たんぽぽ 50コイン コインがたりません'),
-  ).toBeDisabled();
+  await app.press('たんぽぽ 50コイン コインがたりません');
+  await expect(app.control('こうかんする')).toBeDisabled();
+  await app.shows('コインがたりません');
+  await app.shows('あと 10コイン');
+  await app.press('また こんど');
   await app.press('もどる');
   await app.press('じっくり2分');
   await app.pass(123);

@@ -22,9 +22,10 @@ export const wordsIn = scope =>
 /** The words shown by whatever a screen reader calls `label`. */
 export const wordsAt = label => wordsIn(screen.getByLabelText(label));
 
-/** The views that show a state by nothing but the style class `name`. */
+/** The views and texts that show a state by nothing but the style class `name`. */
 export const styled = (name, scope = screen.UNSAFE_root) =>
   scope.findAll(
     ({ type, props }) =>
-      type === 'View' && props.className?.split(' ').includes(name),
+      ['View', 'Text'].includes(type) &&
+      props.className?.split(' ').includes(name),
   );

@@ -12,6 +12,9 @@ export const wardrobe = {
   cost: (price, left) =>
     `${price}コインと こうかんします。のこり${left}コインです。`,
   confirm: 'こうかんする',
+  triedOn: name => `「${name}」を おためし中`,
+  shortBy: coins => `あと ${coins}コイン`,
+  later: 'また こんど',
 };
 
 const conditions = {
@@ -53,6 +56,11 @@ export const recordWords = {
   minutesCount: count => `${count}分`,
   previousMonth: '前の月',
   nextMonth: 'つぎの月',
+  chooseMonth: '年と月を えらぶ',
+  yearsLabel: '年',
+  yearName: year => `${year}年`,
+  monthName: number => `${number}月`,
+  totalsTitle: 'これまでの あゆみ',
   dayWithCare: (day, count) => `${day} ケア ${count}回`,
   emptyMonth: 'ケアをした日に、お花が ひとつ さきます。',
   unreadableMonth:

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import CoinPill from '../../components/rewards/CoinPill';
 import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
@@ -49,7 +48,10 @@ const Wardrobe = () => {
   );
 
   const room = (
-    <FittingRoom outfit={records.outfit} isCovered={wanted !== null} />
+    <FittingRoom
+      isCovered={wanted !== null}
+      className={isRoomPinned ? 'mx-5 mb-2' : ''}
+    />
   );
 
   const header = (
@@ -57,7 +59,7 @@ const Wardrobe = () => {
       <ScreenHeader title={titles.wardrobe}>
         <CoinPill />
       </ScreenHeader>
-      {isRoomPinned && <View className="px-5 pb-2">{room}</View>}
+      {isRoomPinned && room}
     </>
   );
 
@@ -69,7 +71,7 @@ const Wardrobe = () => {
       <LongGrid
         data={itemsIn(slot)}
         columns={3}
-        minTileHeight={150}
+        minTileHeight={158}
         minHeightAbove={roomHeight + SEGMENTS_HEIGHT}
         keyExtractor={byPlace}
         renderTile={renderTile}
@@ -84,7 +86,11 @@ const Wardrobe = () => {
         />
       </LongGrid>
       {wanted && (
-        <PurchaseDialog item={wanted} onClose={() => setWanted(null)} />
+        <PurchaseDialog
+          item={wanted}
+          isTooDear={standingOf(wanted, records) === 'tooDear'}
+          onClose={() => setWanted(null)}
+        />
       )}
     </Page>
   );

@@ -1,28 +1,38 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sceneBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
 import { UPRIGHT } from '../../../character/motion/stances';
-import Scene from '../../../components/scene/Scene';
-import { useSelected } from '../../../context/AppContext';
+import Picture from '../../../drawing/Picture';
+import Viewport from '../../../drawing/Viewport';
 import { useIsLive } from '../../../hooks/useIsLive';
-import { selectStage } from '../../../store/selectors';
+import { useLook } from '../../../hooks/useLook';
+import { fittingRoomShapes, WALL_COLOR } from '../../../scenery/fittingRoom';
 
 export const useFittingRoomHeight = () => useWindowDimensions().height * 0.27;
 
-const FittingRoom = ({ outfit, isCovered }) => {
-  const stage = useSelected(selectStage);
+const FittingRoom = ({ isCovered, className }) => {
+  const { stage, outfit } = useLook();
   const isLive = useIsLive() && !isCovered;
-  const height = useFittingRoomHeight();
+  const box = sceneBox(stage);
   return (
-    <View style={{ height }}>
-      <Scene stage={stage} box={sceneBox(stage)} className="grow">
+    <View
+      className={`overflow-hidden rounded-dialog ${className}`}
+      style={{ height: useFittingRoomHeight(), backgroundColor: WALL_COLOR }}
+    >
+      <Picture
+        shapes={fittingRoomShapes}
+        box={box}
+        preserveAspectRatio="xMidYMax meet"
+        style={StyleSheet.absoluteFill}
+      />
+      <Viewport box={box}>
         <Mebumaru
           stage={stage}
           outfit={outfit}
           pose={UPRIGHT}
           isLive={isLive}
         />
-      </Scene>
+      </Viewport>
     </View>
   );
 };

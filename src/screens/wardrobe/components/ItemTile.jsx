@@ -1,25 +1,23 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { itemStill } from '../../../character/thumbnails';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
-import Icon from '../../../components/ui/Icon';
-import Phrases from '../../../components/ui/Phrases';
-import { icons } from '../../../constants/icons';
+import { radii } from '../../../constants/tokens';
 import { wardrobe } from '../../../constants/wording/collection';
 import Picture from '../../../drawing/Picture';
+import { WALL_COLOR } from '../../../scenery/fittingRoom';
 
-const STATUS_TONES = {
-  worn: 'leaf',
-  owned: 'leaf',
-  affordable: 'coin',
-  tooDear: 'inkMuted',
+const GROUND = { backgroundColor: WALL_COLOR, borderRadius: radii.control };
+
+const TAGS = {
+  worn: { tone: 'leaf', surface: 'bg-leaf-tint' },
+  owned: { tone: 'leaf', surface: 'bg-card' },
+  affordable: { tone: 'coin', surface: 'bg-coin-tint' },
+  tooDear: { tone: 'inkMuted', surface: 'bg-card' },
 };
 
 const Thumbnail = memo(({ item }) => (
-  <View className="mb-1 overflow-hidden rounded-control bg-water-tint">
-    <Picture {...itemStill(item)} size={72} />
-  </View>
+  <Picture {...itemStill(item)} height={88} style={GROUND} />
 ));
 
 const ItemTile = ({ item, standing, onPress }) => {
@@ -27,33 +25,29 @@ const ItemTile = ({ item, standing, onPress }) => {
   const isOwned = isWorn || standing === 'owned';
   const price = !isOwned && wardrobe.price(item.price);
   const status = wardrobe.standings[standing];
+  const { tone, surface } = TAGS[standing];
 
   return (
     <Card
       label={[item.name, price, status].filter(Boolean).join(' ')}
-      disabled={standing === 'tooDear'}
-      className={`grow items-center border-2 py-2 ${
+      className={`grow justify-between gap-1 border-2 p-1.5 ${
         isWorn ? 'border-leaf-bright' : 'border-card'
       }`}
       onPress={onPress}
     >
       <Thumbnail item={item} />
-      <AppText variant="label">{item.name}</AppText>
-      <View className="min-h-5 flex-row flex-wrap items-center justify-center gap-x-1">
-        <Icon
-          icon={isOwned ? icons.check : icons.coins}
-          tone={isOwned ? 'leaf' : 'coinBright'}
-          size={12}
-        />
-        {price && (
-          <AppText variant="caption" tone="inkSoft">
-            {price}
-          </AppText>
-        )}
-      </View>
-      <Phrases isCentered variant="tiny" tone={STATUS_TONES[standing]}>
-        {status}
-      </Phrases>
+      <AppText variant="label" className="text-center">
+        {item.name}
+      </AppText>
+      <AppText
+        variant={isOwned ? 'tiny' : 'caption'}
+        tone={tone}
+        className={`overflow-hidden rounded-xl text-center ${
+          isOwned ? 'py-1' : 'py-0.5'
+        } ${surface}`}
+      >
+        {price || status}
+      </AppText>
     </Card>
   );
 };
