@@ -4,6 +4,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
@@ -39,6 +40,7 @@ export const icons = {
   coins: faCoins,
   desk: faLaptop,
   document: faFileLines,
+  down: faChevronDown,
   gear: faGear,
   hand: faHand,
   heart: faHeart,

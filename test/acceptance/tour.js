@@ -47,6 +47,8 @@ export const tour = async (app, page, visit) => {
   await leave();
 
   await enterList('wardrobe', 'きせかえ');
+  await enter('trying on', /^あんず/);
+  await app.press('また こんど');
   await enter('purchase', /^さくら/);
   await enter('wardrobe after buying', 'こうかんする');
   await enter('scarves', 'マフラー', 'radio');
@@ -76,6 +78,9 @@ export const tour = async (app, page, visit) => {
   await enterList('growth', /^レベル/);
   await leave();
   await enter('records', 'きろく');
+  await enter('month picker', /年と月を えらぶ$/);
+  await app.press('2026年', 'radio');
+  await enter('a past month', '12月');
   await leave();
 
   await app.press('設定');

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import Svg from 'react-native-svg';
 import { routineById } from '../../src/content/routines';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
-import { flowerHead } from '../../src/scenery/garden';
+import { flowerOn } from '../../src/rules/finds/almanac';
+import { bloomShapes, flowerShapes } from '../../src/scenery/flowers';
 import FlowerCalendar from '../../src/screens/records/components/FlowerCalendar';
 import { sum } from '../../src/utils/numbers';
 import { button, labels, styled, wordsAt, wordsIn } from '../support/finders';
-import { isDrawn } from '../support/pictures';
+import { drawn, isDrawn } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
 import { havingDone, life } from '../support/users';
 
@@ -53,7 +55,6 @@ test('each month has a flower on its days of care and on no other', async () => 
     '3月9日 ケア 3回',
   ]);
   expect(wordsAt(/^3月8日/)).toBe('8');
-  expect(isDrawn(flowerHead(8), button(/^3月8日/))).toBe(true);
   expect(button('つぎの月')).toBeDisabled();
 
   await press('前の月');
@@ -66,11 +67,77 @@ test('each month has a flower on its days of care and on no other', async () => 
   expect(words()).toContain('2027年3月');
 });
 
+test('each day of care shows the bloom that it planted, in its own place', async () => {
+  await openRecords();
+  const calendar = screen.UNSAFE_getByType(FlowerCalendar);
+  const [, , across, down] = calendar.findByType(Svg).props.viewBox.split(' ');
+  const placesOf = ({ d }) => [
+    ...new Set(
+      [...d.matchAll(/M *([\d.]+) ([\d.]+)/g)].map(
+        ([, x, y]) =>
+          `week ${Math.floor((y / down) * 6)} ${
+            '日月火水木金土'[Math.floor((x / across) * 7)]
+          }`,
+      ),
+    ),
+  ];
+  const bloomAt = (date, ...places) =>
+    bloomShapes(flowerOn(date).id).map(({ fill }) => [fill, places]);
+  expect(drawn(calendar).map(path => [path.fill, placesOf(path)])).toEqual([
+    ...bloomAt('2027-03-01', 'week 0 月', 'week 1 火'),
+    ...bloomAt('2027-03-08', 'week 1 月'),
+  ]);
+});
+
+describe('with years between the days of care', () => {
+  const prepare = havingDone(
+    ...['2019-05-02', '2019-11-20', '2023-08-15', '2027-01-05'].map(date => [
+      `${date}T08:00`,
+      'daily-minute',
+    ]),
+  );
+
+  test('any month with care is three taps away, and no empty year is offered', async () => {
+    await openRecords({ prepare });
+    await press('2027年3月 年と月を えらぶ');
+    expect(labels(/^\d+年$/)).toEqual(['2019年', '2023年', '2027年']);
+    await press('2019年', 'radio');
+    expect(
+      screen
+        .getAllByRole('button', { name: /^\d+月$/, disabled: false })
+        .map(wordsIn),
+    ).toEqual(['5月', '11月']);
+    await press('5月');
+    expect(flowers()).toEqual(['5月2日 ケア 1回']);
+    expect(labels(/^\d+年$/)).toEqual([]);
+  });
+
+  test('the arrows pass over empty months', async () => {
+    const { phone } = await openRecords({ prepare });
+    for (const arrow of ['前の月', '前の月', 'つぎの月', 'つぎの月']) {
+      await press(arrow);
+    }
+    expect(phone.announced.filter(text => /年/.test(text)).slice(-4)).toEqual([
+      '2027年1月',
+      '2023年8月',
+      '2027年1月',
+      '2027年3月',
+    ]);
+  });
+
+  test('opening asks for no month but this one', async () => {
+    const { device } = await renderApp({ prepare });
+    const exists = jest.spyOn(device.storage, 'exists');
+    await press('きろく');
+    expect(exists.mock.calls).toEqual([['sessions-2027-03']]);
+  });
+});
+
 test('the latest day, or the one tapped, lists its own sessions alone', async () => {
   await openRecords();
   expect(words()).toContain(
     [
-      '3月9日',
+      '3月9日 もも',
       '08:10今日の1分+10 XP',
       `13:20${routineById('neck-desk').title}+10 XP`,
       '18:45目線チャレンジ+5 XP',
@@ -78,7 +145,10 @@ test('the latest day, or the one tapped, lists its own sessions alone', async ()
     ].join(''),
   );
   await press(/^3月8日/);
-  expect(words()).toContain('3月8日10:15じっくり2分+20 XPこの月のケア');
+  expect(words()).toContain(
+    '3月8日 なのはな10:15じっくり2分+20 XPこの月のケア',
+  );
+  expect(isDrawn(flowerShapes(flowerOn('2027-03-08').id))).toBe(true);
 });
 
 test('today is ringed, and the chosen day is tinted', async () => {
@@ -95,7 +165,7 @@ test("the month's care is shared out by area, in words and in a bar", async () =
     ({ type, props: { style } }) =>
       type === 'View' && style?.flex && style.backgroundColor,
   );
-  expect(words()).toMatch(/この月のケア1分・2分 3回首 1回目線 1回$/);
+  expect(words()).toMatch(/この月のケア1分・2分 3回首 1回目線 1回これまでの/);
   expect(segments.map(({ props }) => props.style.flex)).toEqual([3, 1, 1]);
   expect(words()).not.toContain(EMPTY);
 });

@@ -108,8 +108,8 @@ test('the tap that crashed a screen does not also dismiss the apology', async ()
 test('quick taps on what stays in place all count', async () => {
   const { phone, stored } = await renderApp({
     records: liveThrough(momentOf('2027-03-10T09:00'), {
-      days: 1,
-      daysAgo: 60,
+      days: 2,
+      daysAgo: 37,
     }),
   });
   const doubleTap = async (...control) => {

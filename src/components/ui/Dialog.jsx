@@ -17,7 +17,7 @@ const FADE_MS = 160;
 /**
  * Open for as long as it is rendered. It closes at once, because on iOS a
  * closing dialog takes with it whatever was opened next. `main` and `quiet` are
- * the props of its two buttons.
+ * the props of its two buttons; one that is a list of choices has no `main`.
  */
 const Dialog = ({
   title,
@@ -73,7 +73,7 @@ const Dialog = ({
           {children}
         </ScrollView>
         <View className="gap-1 px-4 pb-3 pt-1">
-          <Button {...main} />
+          {main && <Button {...main} />}
           <Button kind="quiet" label={common.cancel} {...quiet} />
         </View>
       </View>

@@ -13,9 +13,9 @@ const Records = () => {
   const [month, setMonth] = useState(monthOf(today));
   return (
     <Screen header={<ScreenHeader title={titles.records} />}>
-      <Totals />
       <MonthSwitcher month={month} today={today} onChange={setMonth} />
       <Month key={month} month={month} today={today} />
+      <Totals />
     </Screen>
   );
 };

@@ -1,38 +1,39 @@
-import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Touchable from '../../../components/ui/Touchable';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
-import Picture from '../../../drawing/Picture';
-import { flowerHead } from '../../../scenery/garden';
-
-const HEAD_BOX = [-12, -12, 24, 24];
+import { useDaySize } from '../calendarGrid';
 
 const CalendarDay = ({
   date,
   marking: { count, isToday, isChosen } = {},
   onPress,
 }) => {
-  const className = `min-h-12 grow items-center self-stretch rounded-xl border ${
+  const size = useDaySize();
+  const frame = `rounded-xl border ${
     isToday ? 'border-leaf-bright' : 'border-card'
-  } ${isChosen ? 'bg-leaf-tint' : 'bg-card'}`;
-  const number = (
-    <AppText variant="caption" tone={count ? 'ink' : 'inkMuted'}>
-      {date.day}
-    </AppText>
-  );
+  }`;
 
   return count ? (
     <Touchable
       label={recordWords.dayWithCare(dates.day(date.dateString), count)}
-      className={className}
+      className={`items-center ${frame} ${
+        isChosen ? 'bg-leaf-tint' : 'bg-card'
+      }`}
+      style={size}
       onPress={() => onPress(date)}
     >
-      {number}
-      <Picture shapes={flowerHead(date.day)} box={HEAD_BOX} size={24} />
+      <AppText variant="caption">{date.day}</AppText>
     </Touchable>
   ) : (
-    <View className={className}>{number}</View>
+    <AppText
+      variant="caption"
+      tone="inkMuted"
+      className={`text-center ${frame}`}
+      style={size}
+    >
+      {date.day}
+    </AppText>
   );
 };
 

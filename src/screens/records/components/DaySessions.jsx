@@ -1,12 +1,14 @@
 import { View } from 'react-native';
+import FindPicture from '../../../components/rewards/FindPicture';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Phrases from '../../../components/ui/Phrases';
-import Section from '../../../components/ui/Section';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates, titles } from '../../../constants/wording/common';
 import { routineById } from '../../../content/routines';
 import { useSelected } from '../../../context/AppContext';
+import { useIsTextLarge } from '../../../context/theme';
+import { flowerOn } from '../../../rules/finds/almanac';
 import { shownTimeOf } from '../../../rules/sessionTime';
 
 const titleOf = ({ kind, routineId }) =>
@@ -16,18 +18,25 @@ const titleOf = ({ kind, routineId }) =>
 
 const DaySessions = ({ date, sessions }) => {
   const pastOffsets = useSelected(state => state.records.pastOffsets);
+  const { id, name } = flowerOn(date);
   return (
-    <Section title={dates.day(date)}>
-      <Card className="gap-2 p-4">
+    <Card
+      className={`gap-3 p-3 ${useIsTextLarge() ? '' : 'flex-row items-start'}`}
+    >
+      <FindPicture find={{ kind: 'flower', id }} size={48} />
+      <View className="shrink grow gap-1">
+        <AppText role="heading" variant="strong">
+          {`${dates.day(date)} ${name}`}
+        </AppText>
         {sessions.map(session => (
           <View
             key={session.id}
-            className="flex-row flex-wrap items-center gap-x-3"
+            className="flex-row flex-wrap items-center gap-x-2"
           >
             <AppText variant="caption" tone="inkSoft">
               {shownTimeOf(session, pastOffsets)}
             </AppText>
-            <Phrases variant="strong" className="shrink grow">
+            <Phrases variant="caption" className="shrink grow">
               {titleOf(session)}
             </Phrases>
             {session.xpGained > 0 && (
@@ -37,8 +46,8 @@ const DaySessions = ({ date, sessions }) => {
             )}
           </View>
         ))}
-      </Card>
-    </Section>
+      </View>
+    </Card>
   );
 };
 

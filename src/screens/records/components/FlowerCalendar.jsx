@@ -4,15 +4,19 @@ import Calendar from 'react-native-calendars/src/calendar';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import { dates } from '../../../constants/wording/common';
+import Picture from '../../../drawing/Picture';
 import { countBy } from '../../../utils/lists';
+import { bloomsOver, useDaySize } from '../calendarGrid';
 import CalendarDay from './CalendarDay';
 
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
 const WEEKEND_TONES = { 0: 'petal', 6: 'water' };
 
-const Weekdays = () => (
-  <View aria-hidden className="flex-row pb-1">
+const NoHeader = () => null;
+
+const Weekdays = ({ width }) => (
+  <View aria-hidden className="flex-row pb-1" style={{ width }}>
     {dates.weekdays.map((name, weekday) => (
       <AppText
         key={name}
@@ -27,6 +31,8 @@ const Weekdays = () => (
 );
 
 const FlowerCalendar = ({ month, today, sessions, chosen, onChoose }) => {
+  const daySize = useDaySize();
+  const width = 7 * daySize.width;
   const counts = countBy(sessions, session => session.localDate);
   const markedDates = Object.fromEntries(
     [today, ...Object.keys(counts)].map(date => [
@@ -39,19 +45,27 @@ const FlowerCalendar = ({ month, today, sessions, chosen, onChoose }) => {
     ]),
   );
   return (
-    // Seven days of 44 points, even if that takes some of the margin.
-    <Card className="w-full min-w-[308px] self-center py-3">
-      <Calendar
-        hideExtraDays
-        disableMonthChange
-        current={`${month}-15`}
-        theme={THEME}
-        style={EDGE_TO_EDGE}
-        markedDates={markedDates}
-        customHeader={Weekdays}
-        dayComponent={CalendarDay}
-        onDayPress={day => onChoose(day.dateString)}
-      />
+    <Card className="min-w-full items-center self-center py-2.5">
+      <Weekdays width={width} />
+      <View style={{ width }}>
+        <Calendar
+          hideExtraDays
+          disableMonthChange
+          current={`${month}-15`}
+          theme={THEME}
+          style={EDGE_TO_EDGE}
+          markedDates={markedDates}
+          customHeader={NoHeader}
+          dayComponent={CalendarDay}
+          onDayPress={day => onChoose(day.dateString)}
+        />
+        <View className="pointer-events-none absolute inset-0">
+          <Picture
+            {...bloomsOver(Object.keys(counts), daySize)}
+            preserveAspectRatio="xMidYMin slice"
+          />
+        </View>
+      </View>
     </Card>
   );
 };

@@ -16,7 +16,6 @@ const Month = ({ month, today }) => {
   }
   return (
     <>
-      {!chosen && <Note>{recordWords.emptyMonth}</Note>}
       <FlowerCalendar
         month={month}
         today={today}
@@ -24,7 +23,7 @@ const Month = ({ month, today }) => {
         chosen={chosen}
         onChoose={setChosen}
       />
-      {chosen && (
+      {chosen ? (
         <>
           <DaySessions
             date={chosen}
@@ -32,6 +31,8 @@ const Month = ({ month, today }) => {
           />
           <AreaShares sessions={sessions} />
         </>
+      ) : (
+        <Note>{recordWords.emptyMonth}</Note>
       )}
     </>
   );
