@@ -1,5 +1,6 @@
 import { MEDAL_BOX, medalShapes } from '../../src/scenery/medals';
 import { portraitBox } from '../../src/character/framing';
+import { cheers } from '../../src/character/motion/cheers';
 import { choreograph } from '../../src/character/motion/choreography';
 import { VIEWS } from '../../src/character/motion/stances';
 import { moves } from '../../src/content/moves';
@@ -53,6 +54,12 @@ export const sheets = {
     frames: [widgetShapes(stage, 'light')],
     box: WIDGET_BOX,
     size: 220,
+  })),
+  Cheers: Object.entries(cheers).map(([name, pose]) => ({
+    caption: name,
+    frames: [0, 5].map(stage => figureShapes(pose, stage)),
+    box: portraitBox(5),
+    size: 170,
   })),
   Items: items.map(({ id, slot, name }) => ({
     caption: name,

@@ -4,7 +4,7 @@ const EYE_LEVEL_REWARDS_PER_DAY = 3;
 const EYE_LEVEL_REWARD = { xp: 5, coins: 3 };
 const NOTHING = { xp: 0, coins: 0 };
 
-const routineReward = durationSec => {
+export const routineReward = durationSec => {
   const xp = Math.round(durationSec / 6);
   return { xp, coins: Math.floor(xp / 2) };
 };

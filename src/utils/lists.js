@@ -13,3 +13,6 @@ export const toggled = (list, value) =>
   list.includes(value)
     ? list.filter(other => other !== value)
     : [...list, value];
+
+/** Goes round `list` as `turn` counts up from 0. */
+export const inTurn = (list, turn) => list[turn % list.length];

@@ -1,4 +1,5 @@
-import { expect, life, test } from './app';
+import { asShown } from '../support/lineMarks';
+import { doDailyMinute, expect, life, test } from './app';
 
 /** Runs in the page: the words and pictures that are at least partly in view. */
 const thingsInView = () =>
@@ -40,4 +41,43 @@ test('きせかえ has room for a whole item at 320×568 with 200 % text', async
   await app.press('きせかえ');
   await app.control(/^さくら/).scrollIntoViewIfNeeded();
   await expect(app.control(/^さくら/)).toBeInViewport({ ratio: 0.99 });
+});
+
+test.describe('at 360×640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+  const expectInView = (page, text) =>
+    expect(
+      page.getByText(asShown(text)).locator('visible=true'),
+    ).toBeInViewport({ ratio: 0.99 });
+
+  test('Result holds a level, two badges and every kind of find', async ({
+    app,
+    page,
+  }) => {
+    const before = life({ days: 79, daysAgo: 20 });
+    await app.open({ ...before, progress: { ...before.progress, xp: 2245 } });
+    await doDailyMinute(app);
+    for (const text of [
+      'レベルアップ！',
+      'はじめての花',
+      'てんとうむしの 友だち',
+      'ぐんぐん たけのこ',
+      'かおなじみ',
+      '蟄虫啓戸の ころ',
+      'つぎの バッジ',
+    ]) {
+      await expectInView(page, text);
+    }
+  });
+
+  test('きろく shows the chosen day under a month of six weeks', async ({
+    app,
+    page,
+  }) => {
+    await app.open(life({ days: 1, daysAgo: 38 }));
+    await app.press('きろく');
+    await app.press('前の月');
+    await expectInView(page, '1月31日 つばき');
+    await expectInView(page, '09:00');
+  });
 });

@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { CHEERING } from '../../src/character/motion/stances';
+import { Dimensions } from 'react-native';
+import { cheers } from '../../src/character/motion/cheers';
 import { badgeById, badges } from '../../src/content/badges';
+import { contentOf } from '../../src/content/finds';
 import { keepsakeAt } from '../../src/content/keepsakes';
 import { dailyRoutineOn } from '../../src/content/routines';
 import { NO_PATH } from '../../src/drawing/paths';
 import { HOLD_SEC } from '../../src/rules/eyeLevel';
+import { flowerOn, microSeasonOn } from '../../src/rules/finds/almanac';
 import { LEAD_IN_MS } from '../../src/rules/playback';
 import { confettiLayers } from '../../src/scenery/burst';
-import { flowerHead } from '../../src/scenery/garden';
+import { findShapes } from '../../src/scenery/finds';
+import { bloomShapes } from '../../src/scenery/flowers';
 import { medalShapes } from '../../src/scenery/medals';
 import { motifs } from '../../src/scenery/motifs';
+import { selectVisitorToday } from '../../src/store/selectors';
 import { labels, wordsAt } from '../support/finders';
 import {
   drawn,
@@ -35,10 +40,17 @@ const finishTheMinute = async options => {
 
 test('the first care of a day shows its gains and its flower, and おわる goes Home', async () => {
   const { phone } = await finishTheMinute({ records: life({ days: 7 }) });
-  expect(words()).toBe('おつかれさま！+10XP+5コイン8本めの花おわる');
+  expect(words()).toBe(
+    'その ちょうし！+10XP+5コインなのはな8本めの花あと 6回の ケアで、つぎの バッジおわる',
+  );
   expect(labels(/\+/)).toEqual(['XP +10', 'コイン +5']);
-  expect(isDrawn(flowerHead(8), screen.getByLabelText('8本めの花'))).toBe(true);
-  expect(phone.announced.at(-1)).toBe('おつかれさま！');
+  expect(
+    isDrawn(
+      bloomShapes(flowerOn('2027-03-10').id),
+      screen.getByLabelText('なのはな 8本めの花'),
+    ),
+  ).toBe(true);
+  expect(phone.announced.at(-1)).toBe('その ちょうし！');
 
   await press('おわる');
   expect(wordsAt('コイン 40枚')).toBe('40');
@@ -53,8 +65,57 @@ test('めぶまる cheers in its outfit, among petals', async () => {
   const before = petals();
   await pass(2);
   expect(petals()).toBeGreaterThan(before);
-  expect(isDrawn(steadyShapes(CHEERING, dressed.look))).toBe(true);
+  expect(isDrawn(steadyShapes(cheers.hooray, dressed.look))).toBe(true);
   expect(looksDrawn()).toEqual(dressed.asDrawn);
+});
+
+test('the next day of care has another praise and another pose', async () => {
+  await finishTheMinute({ records: life({ days: 1 }) });
+  await pass(2);
+  expect(words()).toContain('よく できました！');
+  expect(
+    Object.keys(cheers).filter(name =>
+      isDrawn(steadyShapes(cheers[name], { stage: 0 })),
+    ),
+  ).toEqual(['fistUp']);
+  expect(words()).toContain('きせかえの「さくら」と こうかんできます');
+});
+
+describe('on a day with a level, a badge and every kind of find', () => {
+  const finishOn = async height => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 360, height, scale: 2, fontScale: 1 });
+    const before = life({ days: 1, daysAgo: 20 });
+    const { launch } = await finishTheMinute({
+      records: { ...before, progress: { ...before.progress, xp: 45 } },
+    });
+    const { visitor, meeting } = selectVisitorToday(launch().getState());
+    return { kind: 'visitor', id: visitor.id, meeting };
+  };
+  afterEach(() => Dimensions.get.mockRestore());
+
+  test('each find is pictured and named', async () => {
+    const visit = await finishOn(844);
+    const season = { kind: 'microSeason', id: microSeasonOn('2027-03-10').id };
+    expect(wordsAt(/^なのはな/)).toBe('なのはなはじめての花');
+    for (const [find, label] of [
+      [visit, `${contentOf(visit).name} はじめて お庭に きてくれました`],
+      [season, '蟄虫啓戸の ころ すごもり むし とを ひらく'],
+    ]) {
+      expect(isDrawn(findShapes(find), screen.getByLabelText(label))).toBe(
+        true,
+      );
+    }
+  });
+
+  test('a short phone tells the news in fewer words', async () => {
+    const visit = await finishOn(640);
+    expect(words()).toContain(
+      'レベル 2 になりましたじょうろちいさな めばえバッジ',
+    );
+    expect(words()).toContain(`${contentOf(visit).name}はじめまして`);
+  });
 });
 
 test('a new level brings its keepsake', async () => {
@@ -83,7 +144,7 @@ test('care past the cap plants no second flower, and says the day is complete', 
     prepare: havingDone(...Array(3).fill([EARLIER_TODAY, 'thorough'])),
   });
   expect(words()).toBe(
-    'おつかれさま！+0XP+0コイン今日の成長は ここまで。たっぷり育ちました。おわる',
+    'おつかれさま！+0XP+0コイン今日の成長は ここまで。たっぷり育ちました。あと 90 XP で、お庭に おくりものおわる',
   );
 });
 
@@ -111,7 +172,7 @@ test('each new badge is shown and can be shared, again after a failure', async (
   const [care, level] = ['care-1', 'level-2'].map(badgeById);
   const cards = () => labels(/2027年3月10日$/);
   expect(words()).toContain(
-    `${care.title}ケア 1回の バッジ${level.title}レベル 2の バッジ`,
+    `${care.title}ケア 1回の バッジをシェア${level.title}レベル 2の バッジをシェア`,
   );
   expect(badges.filter(badge => isDrawn(medalShapes(badge)))).toEqual([
     care,
@@ -123,7 +184,7 @@ test('each new badge is shown and can be shared, again after a failure', async (
   await pass(1);
   expect(words()).toContain('画像を つくれませんでした');
 
-  await press(`「${level.title}」をシェア`);
+  await press(`${level.title} レベル 2の バッジをシェア`);
   expect(cards()).toEqual([expect.stringContaining(level.title)]);
   await pass(1);
   expect(capture).toHaveBeenLastCalledWith(expect.anything());

@@ -2,17 +2,15 @@ import AppText from './AppText';
 import Labelled from './Labelled';
 import { TINTS } from './tints';
 
-/** A figure, or a picture given as children, over its name. */
-const CountTile = ({ figure = '', name, tone = 'leaf', children }) => (
+/** A figure over its name. */
+const CountTile = ({ figure, name, tone = 'leaf', className = '' }) => (
   <Labelled
-    label={`${name} ${figure}`.trim()}
-    className={`grow items-center justify-center rounded-control px-1 py-2 ${TINTS[tone]}`}
+    label={`${name} ${figure}`}
+    className={`grow items-center justify-center rounded-control px-1 py-2 ${TINTS[tone]} ${className}`}
   >
-    {children ?? (
-      <AppText variant="title" tone={tone}>
-        {figure}
-      </AppText>
-    )}
+    <AppText variant="title" tone={tone}>
+      {figure}
+    </AppText>
     <AppText variant="caption" tone="inkSoft" className="text-center">
       {name}
     </AppText>

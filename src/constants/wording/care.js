@@ -33,21 +33,48 @@ export const player = {
 };
 
 export const result = {
-  title: 'おつかれさま！',
+  praises: [
+    'おつかれさま！',
+    'よく できました！',
+    'いい のびでした！',
+    '今日も ありがとう！',
+    'ひと息 つけたね！',
+    'はなまるです！',
+    'いっしょに できたね！',
+    'その ちょうし！',
+    'すてきな ひと休み！',
+    'ぱちぱちぱち！',
+    'のびのび できたね！',
+  ],
   grown: 'めぶまるが 育ちました！',
   levelUp: 'レベルアップ！',
   xp: 'XP',
   flower: number => `${number}本めの花`,
+  newFlower: 'はじめての花',
+  meetings: [
+    'はじめて お庭に きてくれました',
+    'また あそびに きてくれました',
+    'なかよしに なりました',
+  ],
+  microSeason: name => `${name}の ころ`,
   newLevel: level => `レベル ${level} になりました`,
   keepsake: name => `お庭に「${name}」が やってきました`,
   newBadge: condition => `${condition}の バッジ`,
+  near: {
+    badge: ({ left }) => `あと ${left}回の ケアで、つぎの バッジ`,
+    keepsake: ({ left }) => `あと ${left} XP で、お庭に おくりもの`,
+    item: ({ left, name }) =>
+      left > 0
+        ? `あと ${left}コインで、きせかえの「${name}」`
+        : `きせかえの「${name}」と こうかんできます`,
+  },
   capped: '今日の成長は ここまで。たっぷり育ちました。',
   coinsCut: '今日のコインは ここまで。たくさん あつまりました。',
   eyeLevelSpent:
     '目線チャレンジの ごほうびは 1日3回まで。たくさん 見あげましたね。',
   done: 'おわる',
   share: 'バッジをシェア',
-  shareOne: title => `「${title}」をシェア`,
+  shareOne: badge => `${badge}をシェア`,
 };
 
 export const areas = {

@@ -13,6 +13,7 @@ import Celebration from './components/Celebration';
 import Gains from './components/Gains';
 import News from './components/News';
 import ShareOverlay from './components/ShareOverlay';
+import WhatIsNear from './components/WhatIsNear';
 
 const Result = ({ navigation }) => {
   const outcome = useSelected(state => state.outcome);
@@ -56,6 +57,7 @@ const Result = ({ navigation }) => {
         {outcome.reward.areOnlyCoinsCut && <Note>{result.coinsCut}</Note>}
         {outcome.reward.isEyeLevelSpent && <Note>{result.eyeLevelSpent}</Note>}
         <News {...outcome} badges={badges} onShare={setShownBadge} />
+        <WhatIsNear reward={outcome.reward} />
       </Screen>
       {shownBadge && (
         <ShareOverlay

@@ -3,22 +3,25 @@ import { View } from 'react-native';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
 import { celebrationBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { CHEERING, RESTING } from '../../../character/motion/stances';
+import { cheers } from '../../../character/motion/cheers';
+import { RESTING } from '../../../character/motion/stances';
 import Land from '../../../components/scene/Land';
 import SkyHero from '../../../components/scene/SkyHero';
 import Phrases from '../../../components/ui/Phrases';
 import { result } from '../../../constants/wording/care';
+import { useSelected } from '../../../context/AppContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
 import { stageAt } from '../../../rules/growth';
+import { inTurn } from '../../../utils/lists';
 import { useReveal } from '../useReveal';
 import Burst from './Burst';
 
 const EASING = Easing.inOut(Easing.quad);
 
 const OCCASIONS = {
-  care: { title: result.title, cheerAtMs: 150, confetti: 12, glow: 0 },
+  care: { cheerAtMs: 150, confetti: 12, glow: 0 },
   level: { title: result.levelUp, cheerAtMs: 500, confetti: 24, glow: 0.82 },
   stage: {
     title: result.grown,
@@ -43,6 +46,8 @@ const Celebration = ({ levelBefore, level }) => {
     stageAt(useReducedMotion() ? level : levelBefore),
   );
   const occasion = occasionOf(levelBefore, level);
+  const turn = useSelected(state => state.records.tallies.careDays) - 1;
+  const title = occasion.title ?? inTurn(result.praises, turn);
   const cheer = useReveal(occasion.cheerAtMs, 700, EASING);
 
   // めぶまる and the sky change while the burst's veil of light hides them.
@@ -51,12 +56,12 @@ const Celebration = ({ levelBefore, level }) => {
     return () => clearTimeout(timer);
   }, [newStage, occasion]);
 
-  useAnnouncement(occasion.title);
+  useAnnouncement(title);
 
   return (
     <SkyHero stage={stage}>
       <Phrases isCentered role="heading" variant="title" className="px-5 pt-4">
-        {occasion.title}
+        {title}
       </Phrases>
       <View className="min-h-28 grow">
         <Land stage={stage} box={celebrationBox(newStage)}>
@@ -65,7 +70,7 @@ const Celebration = ({ levelBefore, level }) => {
               stage={stage}
               outfit={outfit}
               pose={RESTING[stage]}
-              toward={CHEERING}
+              toward={inTurn(Object.values(cheers), turn)}
               share={cheer}
               isLive={isLive}
             />

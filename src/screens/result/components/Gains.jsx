@@ -1,21 +1,20 @@
 import Card from '../../../components/ui/Card';
 import CountTile from '../../../components/ui/CountTile';
-import Grid from '../../../components/ui/Grid';
 import { result } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import OpeningFlower from './OpeningFlower';
+import FlowerTile from './FlowerTile';
 
-const Gains = ({ reward, flowerNumber }) => (
-  <Card className="p-2.5">
-    <Grid columns={flowerNumber ? 3 : 2} largeTextColumns={2}>
-      <CountTile figure={`+${reward.xp}`} name={result.xp} />
-      <CountTile figure={`+${reward.coins}`} name={common.coins} tone="coin" />
-      {flowerNumber && (
-        <CountTile name={result.flower(flowerNumber)} tone="petal">
-          <OpeningFlower number={flowerNumber} />
-        </CountTile>
-      )}
-    </Grid>
+const Gains = ({ reward, flowerId, flowerNumber, finds }) => (
+  <Card className="flex-row flex-wrap gap-2 p-2.5">
+    <CountTile figure={`+${reward.xp}`} name={result.xp} />
+    <CountTile figure={`+${reward.coins}`} name={common.coins} tone="coin" />
+    {flowerId && (
+      <FlowerTile
+        id={flowerId}
+        number={flowerNumber}
+        isNew={finds.some(find => find.kind === 'flower')}
+      />
+    )}
   </Card>
 );
 
