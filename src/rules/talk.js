@@ -1,35 +1,44 @@
-import topics from '../content/data/talk.json';
-import { dateOf, daysBetween, minutesIntoDay } from '../utils/calendar';
+import { dailyRoutineOn } from '../content/routines';
+import { topics } from '../content/talk';
+import { daysBetween } from '../utils/calendar';
 
-const SEASONS = ['winter', 'spring', 'summer', 'autumn'];
+/*
+ * A situation is the garden's ambience, with the `date`, めぶまる's `stage`,
+ * whether today's care `isDone`, and any `visit`.
+ */
 
-const PARTS_OF_DAY = [
-  { part: 'night', untilHour: 4 },
-  { part: 'morning', untilHour: 11 },
-  { part: 'day', untilHour: 17 },
-  { part: 'evening', untilHour: 21 },
-  { part: 'night', untilHour: 24 },
-];
+const fits = ({ when }, situation) =>
+  Object.entries(when).every(([key, wanted]) =>
+    [wanted].flat().includes(situation[key]),
+  );
 
-export const linesFor = (moment, stage, isDone) => {
-  const hour = minutesIntoDay(moment) / 60;
-  const month = Number(dateOf(moment).slice(5, 7));
-  const situation = {
-    part: PARTS_OF_DAY.find(({ untilHour }) => hour < untilHour).part,
-    season: SEASONS[Math.floor(month / 3) % 4],
-    stage,
-    isDone,
-  };
-  return topics
-    .filter(({ when }) =>
-      Object.keys(when).every(key => when[key] === situation[key]),
-    )
-    .flatMap(topic => topic.lines);
+const linesIn = (rows, situation) =>
+  rows
+    .filter(topic => fits(topic, situation))
+    .flatMap(topic => topic.lines)
+    .map(line => line.replace('{theme}', dailyRoutineOn(situation.date).theme));
+
+/** The day's news comes first. The small talk opens on another line each day. */
+export const linesFor = situation => {
+  const { visit, date } = situation;
+  const smallTalk = linesIn(
+    topics.filter(topic => !topic.isNews),
+    situation,
+  );
+  const first =
+    Math.abs(daysBetween('1970-01-01', date) * 7) % smallTalk.length;
+  return [
+    ...(visit ? [visit.visitor.meetings[visit.meeting].line] : []),
+    ...linesIn(
+      topics.filter(topic => topic.isNews),
+      situation,
+    ),
+    ...smallTalk.slice(first),
+    ...smallTalk.slice(0, first),
+  ];
 };
 
-/** Each day opens on another line, and each tap moves on to the next. */
-export const lineFor = (moment, stage, isDone, taps) => {
-  const lines = linesFor(moment, stage, isDone);
-  const day = Math.abs(daysBetween('1970-01-01', dateOf(moment)));
-  return lines[(day * 7 + taps) % lines.length];
+export const lineFor = (situation, taps) => {
+  const lines = linesFor(situation);
+  return lines[taps % lines.length];
 };

@@ -2,9 +2,10 @@ import { shadow } from '../character/guides/furniture';
 import { CHEERING } from '../character/motion/stances';
 import { figureShapes } from '../character/stills';
 import { inks } from '../constants/tokens';
+import { flowers } from '../content/flowers';
 import { circle, roundedRect } from '../drawing/paths';
 import { filled, placed, star } from '../drawing/shapes';
-import { flowerHead, flowerStem } from './garden';
+import { flowerShapes } from './flowers';
 import { groundShapes } from './land';
 import { FAIR_DAY } from './light';
 import { medalShapes } from './medals';
@@ -28,12 +29,14 @@ export const badgeSceneShapes = (badge, stage, outfit) => [
     ...shadow.shapes,
     ...figureShapes(CHEERING, stage, outfit),
   ]),
-  ...[1, 2, 3, 4].map(number =>
-    placed({ x: number * 42 - 6, y: 226 + (number % 2) * 8 }, [
-      ...flowerStem,
-      ...flowerHead(number),
-    ]),
-  ),
+  ...flowers
+    .slice(6, 10)
+    .map(({ id }, index) =>
+      placed(
+        { x: index * 44 + 34, y: 250 + (index % 2) * 8, scale: 0.7 },
+        flowerShapes(id),
+      ),
+    ),
   placed({ x: 106, y: 112, scale: 1.6 }, medalShapes(badge)),
   filled(roundedRect(14, 266, 332, 80, 20), inks.white),
 ];

@@ -1,31 +1,52 @@
-import { liveThrough } from '../../dev/samples';
 import { gardenBox } from '../../src/character/framing';
-import { keepsakesUpTo } from '../../src/content/keepsakes';
+import { flowers } from '../../src/content/flowers';
+import { keepsakes } from '../../src/content/keepsakes';
+import { flowerOn } from '../../src/rules/finds/almanac';
 import { gardenShapes } from '../../src/scenery/garden';
-import { draw, leastChange } from '../support/pixels';
-import { momentOf } from '../support/testPhone';
+import { addDays } from '../../src/utils/calendar';
+import { range } from '../../src/utils/numbers';
+import { changedPixels, draw, leastChange } from '../support/pixels';
 
-describe('the garden', () => {
-  const gardenOf = (careDays, level) =>
-    draw(
-      gardenShapes(careDays, keepsakesUpTo(level), 'light'),
-      gardenBox(0),
-      198,
-    );
+const gardenOf = (careDays, changes) =>
+  draw(
+    gardenShapes({
+      careDays,
+      recent: range(Math.min(10, careDays)).map(
+        age => flowerOn(addDays('2027-01-01', careDays - age)).id,
+      ),
+      kinds: flowers.map(({ id }) => id),
+      keepsakes: [],
+      leaves: '#6DB978',
+      ...changes,
+    }),
+    gardenBox(5),
+    198,
+  );
 
-  test('looks different after every day of a year', () => {
-    const gardens = [gardenOf(0, 1)];
-    liveThrough(momentOf('2028-01-01T09:00'), {
-      days: 365,
-      onDay: ({ tallies, progress }) =>
-        gardens.push(gardenOf(tallies.careDays, progress.level)),
-    });
-    expect(leastChange(gardens)).toBeGreaterThan(100);
-  });
+test('the garden looks different after every day of a year', () => {
+  expect(leastChange(range(366).map(days => gardenOf(days)))).toBeGreaterThan(
+    100,
+  );
+});
 
-  test.each([1000, 3650])('still shows day %i', day => {
-    expect(
-      leastChange([gardenOf(day - 1, 30), gardenOf(day, 30)]),
-    ).toBeGreaterThan(100);
-  });
+test.each([1000, 3650])('it still shows day %i', day => {
+  expect(leastChange([gardenOf(day - 1), gardenOf(day)])).toBeGreaterThan(100);
+});
+
+test('older flowers go on gathering in drifts for a thousand days', () => {
+  expect(
+    leastChange(
+      [0, 20, 200, 500, 1000].map(days => gardenOf(days, { recent: [] })),
+    ),
+  ).toBeGreaterThan(300);
+});
+
+test('in the fullest garden no keepsake is hidden', () => {
+  const fullest = gardenOf(3650, { keepsakes });
+  const isHidden = one =>
+    changedPixels(
+      fullest,
+      gardenOf(3650, { keepsakes: keepsakes.filter(other => other !== one) }),
+    ) < 40;
+  expect(keepsakes.filter(isHidden).map(({ motif }) => motif)).toEqual([]);
 });

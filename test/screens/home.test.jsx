@@ -1,9 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
-import { CHEERING, RESTING } from '../../src/character/motion/stances';
-import { keepsakes, keepsakesUpTo } from '../../src/content/keepsakes';
-import { lineFor } from '../../src/rules/talk';
+import {
+  delightOf,
+  gardenPoseOf,
+  pastimesOf,
+} from '../../src/character/motion/pastimes';
+import { icons } from '../../src/constants/icons';
+import { flowers } from '../../src/content/flowers';
+import { keepsakesUpTo } from '../../src/content/keepsakes';
+import { ambienceAt } from '../../src/rules/ambience';
+import { flowerOn } from '../../src/rules/finds/almanac';
+import { linesFor } from '../../src/rules/talk';
 import { gardenShapes } from '../../src/scenery/garden';
-import { motifs } from '../../src/scenery/motifs';
+import { groundColors, landShapes } from '../../src/scenery/land';
+import { visitorShapes } from '../../src/scenery/visitors';
+import { selectVisitorToday } from '../../src/store/selectors';
 import { wordsAt } from '../support/finders';
 import {
   barsDrawn,
@@ -21,6 +31,15 @@ import { dressed, life } from '../support/users';
 
 const WELCOME = 'おかえりなさい';
 
+const hasTick = () => drawn().some(({ d }) => d === icons.check.icon[4]);
+
+const isPosed = pose => isDrawn(steadyShapes(pose, dressed.look));
+
+const caredToday = {
+  ...dressed.records,
+  sessions: life({ days: 2, daysAgo: 0 }).sessions,
+};
+
 test('the figures are shown, and read with their names', async () => {
   const records = life({ days: 7, daysAgo: 0 });
   await renderApp({
@@ -32,15 +51,17 @@ test('the figures are shown, and read with their names', async () => {
   expect(wordsAt('れんぞく 4日')).toBe('れんぞく 4日');
   expect(wordsAt('コイン 35枚')).toBe('35');
   expect(wordsAt('レベル 2 つぎまで 80 XP 今日のケア できました')).toBe(
-    'レベル 2つぎまで 80 XP今日のケア できました',
+    'レベル 2つぎまで 80 XP',
   );
   expect([barsDrawn(), ringsDrawn()]).toEqual([[20], [20]]);
+  expect(hasTick()).toBe(true);
 });
 
 test('the top level stays full, and a day without care has no tick', async () => {
   await renderApp({ records: { progress: { xp: 30_000 } } });
   expect(wordsAt('レベル 30 まんかいです')).toBe('レベル 30まんかいです');
   expect([barsDrawn(), ringsDrawn()]).toEqual([[100], [100]]);
+  expect(hasTick()).toBe(false);
   expect(scenesDrawn()).toEqual([5]);
 });
 
@@ -50,51 +71,87 @@ test('めぶまる is drawn at its stage, in its outfit, under its sky', async (
   expect(scenesDrawn()).toEqual([2]);
 });
 
-test('the garden has a flower for each day of care and a keepsake for each level', async () => {
-  const { sessions } = life({ days: 5, perDay: 2 });
-  await renderApp({ records: { sessions, progress: { xp: 300 } } });
-  expect(isDrawn(gardenShapes(5, [], 'light'))).toBe(true);
-  expect(isDrawn(gardenShapes(6, [], 'light'))).toBe(false);
-  expect(keepsakes.filter(({ motif }) => isDrawn(motifs[motif]))).toEqual(
-    keepsakesUpTo(4),
-  );
-});
+test.each([
+  ['light', 1],
+  ['dark', 0],
+])(
+  'in %s the garden has its flowers and keepsakes, with care %i days ago',
+  async (scheme, daysAgo) => {
+    setScheme(scheme);
+    const { sessions } = life({ days: 9, daysAgo });
+    const { device } = await renderApp({
+      records: { sessions, progress: { xp: 300 } },
+    });
+    const ambience = ambienceAt(device.clock.now());
+    const garden = gardenShapes({
+      careDays: 9,
+      recent: sessions.map(({ localDate }) => flowerOn(localDate).id).reverse(),
+      kinds: flowers.filter(({ month }) => month === 3).map(({ id }) => id),
+      keepsakes: keepsakesUpTo(4),
+      leaves: groundColors(ambience).bed,
+    });
+    expect(
+      isDrawn(landShapes(0, scheme, ambience, daysAgo === 0, garden)),
+    ).toBe(true);
+    expect(words()).toContain('お花 9本');
+  },
+);
 
-test('in dark mode night falls on the sky, the land and the beds', async () => {
-  setScheme('dark');
-  await renderApp({ records: life({ days: 40 }) });
-  expect(scenesDrawn()).toEqual([0]);
-  expect(isDrawn(gardenShapes(40, [], 'dark'))).toBe(true);
-});
-
-test('めぶまる says what suits the day, and answers each tap aloud', async () => {
-  const { sessions } = life({ days: 1, daysAgo: 0 });
-  const { device, phone } = await renderApp({
-    records: { ...dressed.records, sessions },
+test("めぶまる tells of today's visitor, who answers a tap, and then of the day", async () => {
+  const { device, phone, launch } = await renderApp({ records: caredToday });
+  const visit = selectVisitorToday(launch().getState());
+  const { visitor, meeting } = visit;
+  const [news, ...smallTalk] = linesFor({
+    ...ambienceAt(device.clock.now()),
+    date: '2027-03-10',
+    stage: 2,
+    isDone: true,
+    visit,
   });
-  const lineAfter = taps => lineFor(device.clock.now(), 2, true, taps);
-  expect(words()).toContain(lineAfter(0));
-  // Only some of the lines depend on the stage and the care, so hear them all.
-  let taps = 0;
-  do {
+  const expectSaid = line => {
+    expect(phone.announced.at(-1)).toBe(line);
+    expect(words()).toContain(line);
+  };
+  expect(isDrawn(visitorShapes(visitor.id, meeting))).toBe(true);
+  expect(words()).toContain(news);
+
+  await press(`${visitor.name}に あいさつ`);
+  expectSaid(visitor.meetings[meeting].reply);
+  for (const line of smallTalk) {
     await press('めぶまると おはなし');
-    taps += 1;
-    expect(phone.announced.at(-1)).toBe(lineAfter(taps));
-    expect(words()).toContain(lineAfter(taps));
-  } while (lineAfter(taps) !== lineAfter(0));
+    expectSaid(line);
+  }
 });
 
-test('めぶまる cheers at a tap, then rests again', async () => {
-  await renderApp({ records: dressed.records });
-  const poses = () =>
-    [RESTING[2], CHEERING].filter(pose =>
-      isDrawn(steadyShapes(pose, dressed.look)),
-    );
+test.each([
+  [false, dressed.records],
+  [true, caredToday],
+])(
+  'with care done %s, めぶまる has its pose, its answer to a tap and its pastimes',
+  async (isDone, records) => {
+    await renderApp({ records });
+    await press('めぶまると おはなし');
+    await pass(0.2);
+    await pass(1);
+    expect(isPosed(delightOf(2, isDone).pose)).toBe(true);
+    await pass(3);
+    expect(isPosed(gardenPoseOf(2, isDone))).toBe(true);
+    await pass(6);
+    expect(isPosed(pastimesOf(2, isDone, false)[1].pose)).toBe(true);
+  },
+);
+
+test('at night めぶまる dozes off, and a tap wakes it', async () => {
+  await renderApp({
+    records: dressed.records,
+    prepare: ({ setClock }) => setClock('2027-03-10T23:00'),
+  });
+  const [doze] = pastimesOf(2, false, true);
+  await pass(8);
+  expect(isPosed(doze.pose)).toBe(true);
   await press('めぶまると おはなし');
-  await pass(1);
-  expect(poses()).toEqual([CHEERING]);
-  await pass(2);
-  expect(poses()).toEqual([RESTING[2]]);
+  await pass(5);
+  expect(isPosed(gardenPoseOf(2, false))).toBe(true);
 });
 
 test('めぶまる breathes, with no repaint, only while the app is in front', async () => {

@@ -12,16 +12,9 @@ export const VIEWS = {
   back: { facing: 180 },
 };
 
-const PHONE_IN_HANDS = {
-  phone: 1,
-  phoneSide: 0,
-  phoneTilt: 12,
-  both: { arm: 4, forearm: -50 },
-};
-
 /** How めぶまる stands at each stage: bowed at first, upright when grown. */
 export const RESTING = [
-  { facing: 28, slouch: 16, bow: 15, tilt: 4, ...PHONE_IN_HANDS },
+  { facing: 28, slouch: 16, bow: 15, tilt: 4, glide: 0.3 },
   { facing: 24, slouch: 11, bow: 11, glide: 0.3 },
   { facing: 18, slouch: 7, bow: 8, glide: 0.2 },
   { facing: 10, slouch: 3, bow: 4 },

@@ -3,6 +3,8 @@ import { twoDigits } from '../../utils/calendar';
 export const home = {
   streak: days => `れんぞく ${days}日`,
   welcome: 'おかえりなさい。今日からまた はじめましょう。',
+  greet: name => `${name}に あいさつ`,
+  flowers: count => `お花 ${count}本`,
   themeIs: '今日は',
   talk: 'めぶまると おはなし',
   doneToday: '今日のケア できました',

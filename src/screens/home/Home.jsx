@@ -1,13 +1,21 @@
+import { View } from 'react-native';
 import Screen from '../../components/ui/Screen';
+import { icons } from '../../constants/icons';
 import { routes } from '../../constants/routes';
+import { titles } from '../../constants/wording/common';
+import { useIsTextLarge } from '../../context/theme';
 import DailyMinute from './components/DailyMinute';
 import Garden from './components/Garden';
 import LevelCard from './components/LevelCard';
+import Shortcut from './components/Shortcut';
 import Shortcuts from './components/Shortcuts';
 
 const Home = ({ navigation }) => (
   <Screen hero={<Garden />}>
-    <LevelCard onPress={() => navigation.navigate(routes.growth)} />
+    <View className={`gap-2 ${useIsTextLarge() ? '' : 'flex-row'}`}>
+      <LevelCard onPress={() => navigation.navigate(routes.growth)} />
+      <Shortcut label={titles.album} icon={icons.book} route={routes.album} />
+    </View>
     <DailyMinute />
     <Shortcuts />
   </Screen>

@@ -4,22 +4,22 @@ import { home } from '../../constants/wording/care';
 import { useActions, useDevice, useSelected } from '../../context/AppContext';
 import { useIsLive } from '../../hooks/useIsLive';
 import { lineFor } from '../../rules/talk';
-import {
-  selectIsDoneToday,
-  selectIsWelcomeDue,
-  selectStage,
-} from '../../store/selectors';
+import { selectIsWelcomeDue } from '../../store/selectors';
 
-/** What めぶまる is saying, and a function that has it say something else. */
-export const useSpeech = () => {
-  const { clock, screenReader } = useDevice();
+const UNTOUCHED = { taps: 0, isReply: false };
+
+/**
+ * What is being said in the garden, given what it looks like. `sayNext` has
+ * めぶまる say something else, and `sayReply` passes on the visitor's answer.
+ */
+export const useSpeech = scene => {
+  const { screenReader } = useDevice();
   const { markWelcomeShown } = useActions();
-  const stage = useSelected(selectStage);
-  const isDone = useSelected(selectIsDoneToday);
+  const date = useSelected(state => state.today);
   const isWelcomeDue = useSelected(selectIsWelcomeDue);
   const isLive = useIsLive();
   const [isWelcoming, setIsWelcoming] = useState(isWelcomeDue);
-  const [taps, setTaps] = useState(0);
+  const [talk, setTalk] = useState(UNTOUCHED);
 
   useEffect(() => {
     if (isLive && isWelcomeDue) {
@@ -28,15 +28,31 @@ export const useSpeech = () => {
     }
   }, [isLive, isWelcomeDue, markWelcomeShown]);
 
-  useFocusEffect(useCallback(() => () => setIsWelcoming(false), []));
+  // Coming back to Home starts again from the day's news.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        setIsWelcoming(false);
+        setTalk(UNTOUCHED);
+      },
+      [],
+    ),
+  );
 
-  const lineAfter = count => lineFor(clock.now(), stage, isDone, count);
+  const lineOf = ({ taps, isReply }) =>
+    isReply && scene.visit
+      ? scene.visit.visitor.meetings[scene.visit.meeting].reply
+      : lineFor({ ...scene, date }, taps);
 
-  const sayNext = () => {
+  const say = next => {
     setIsWelcoming(false);
-    setTaps(taps + 1);
-    screenReader.announce(lineAfter(taps + 1));
+    setTalk(next);
+    screenReader.announce(lineOf(next));
   };
 
-  return [isWelcoming ? home.welcome : lineAfter(taps), sayNext];
+  return {
+    line: isWelcoming ? home.welcome : lineOf(talk),
+    sayNext: () => say({ taps: talk.taps + 1, isReply: false }),
+    sayReply: () => say({ ...talk, isReply: true }),
+  };
 };

@@ -1,74 +1,87 @@
-import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import {
-  useSharedValue,
-  withDelay,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { gardenBox } from '../../../character/framing';
 import Mebumaru from '../../../character/Mebumaru';
-import { CHEERING, RESTING } from '../../../character/motion/stances';
 import Land from '../../../components/scene/Land';
 import SkyHero from '../../../components/scene/SkyHero';
+import AppText from '../../../components/ui/AppText';
 import Touchable from '../../../components/ui/Touchable';
 import { home } from '../../../constants/wording/care';
-import { keepsakesUpTo } from '../../../content/keepsakes';
 import { useSelected } from '../../../context/AppContext';
-import { useScheme } from '../../../context/theme';
+import { useAmbience } from '../../../hooks/useAmbience';
 import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
-import { gardenShapes } from '../../../scenery/garden';
+import {
+  selectIsDoneToday,
+  selectVisitorToday,
+} from '../../../store/selectors';
+import { useGardenShapes } from '../useGardenShapes';
+import { usePastimes } from '../usePastimes';
 import { useSpeech } from '../useSpeech';
 import SpeechBubble from './SpeechBubble';
 import TopBar from './TopBar';
+import Visitor from './Visitor';
+
+const HOP = { duration: 700 };
 
 const Garden = () => {
-  const look = useLook();
-  const scheme = useScheme();
+  const { stage, outfit } = useLook();
   const { width } = useWindowDimensions();
   const isLive = useIsLive();
-  const level = useSelected(state => state.records.progress.level);
+  const ambience = useAmbience();
+  const isDone = useSelected(selectIsDoneToday);
+  const visit = useSelected(selectVisitorToday);
   const careDays = useSelected(state => state.records.tallies.careDays);
-  const [line, sayNext] = useSpeech();
-  const cheer = useSharedValue(0);
-  const scenery = useMemo(
-    () => gardenShapes(careDays, keepsakesUpTo(level), scheme),
-    [careDays, level, scheme],
+  const scenery = useGardenShapes(careDays, ambience);
+  const speech = useSpeech({ ...ambience, stage, isDone, visit });
+  const [poses, delight] = usePastimes(
+    stage,
+    isDone,
+    ambience.hour === 'night',
+    isLive,
   );
+  const hop = useSharedValue(0);
 
-  const box = gardenBox(look.stage);
+  const box = gardenBox(stage);
 
-  const handleTap = () => {
-    cheer.value = withSequence(
-      withTiming(1, { duration: 450 }),
-      withDelay(900, withTiming(0, { duration: 800 })),
-    );
-    sayNext();
+  const handleTalk = () => {
+    delight();
+    speech.sayNext();
+  };
+
+  const handleGreet = () => {
+    hop.value = 0;
+    hop.value = withTiming(1, HOP);
+    speech.sayReply();
   };
 
   return (
-    <SkyHero stage={look.stage}>
+    <SkyHero stage={stage} isLit={isDone}>
       <TopBar />
-      <SpeechBubble>{line}</SpeechBubble>
+      <SpeechBubble>{speech.line}</SpeechBubble>
       <View
         className="min-h-40 grow-[999] items-center"
         style={{ maxHeight: (width * box[3]) / box[2] }}
       >
-        <Land stage={look.stage} box={box} scenery={scenery}>
-          <Mebumaru
-            {...look}
-            pose={RESTING[look.stage]}
-            toward={CHEERING}
-            share={cheer}
-            isLive={isLive}
-          />
+        <Land stage={stage} box={box} scenery={scenery} isLit={isDone}>
+          <Mebumaru stage={stage} outfit={outfit} {...poses} isLive={isLive} />
+          {visit && <Visitor {...visit} hop={hop} />}
         </Land>
         <Touchable
           label={home.talk}
-          className="mb-8 w-1/2 grow"
-          onPress={handleTap}
+          className="w-1/3 grow"
+          onPress={handleTalk}
         />
+        {visit && (
+          <Touchable
+            label={home.greet(visit.visitor.name)}
+            className="absolute bottom-8 right-0 h-1/3 w-1/3"
+            onPress={handleGreet}
+          />
+        )}
+        <View className="mb-1 rounded-full bg-card px-2.5 py-0.5">
+          <AppText variant="tiny">{home.flowers(careDays)}</AppText>
+        </View>
       </View>
     </SkyHero>
   );

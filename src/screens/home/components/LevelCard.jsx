@@ -3,7 +3,6 @@ import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import Meter from '../../../components/ui/Meter';
-import Phrases from '../../../components/ui/Phrases';
 import Ring from '../../../components/ui/Ring';
 import { icons } from '../../../constants/icons';
 import { home } from '../../../constants/wording/care';
@@ -22,28 +21,24 @@ const LevelCard = ({ onPress }) => {
   return (
     <Card
       label={[level, ahead, ...(isDone ? [home.doneToday] : [])].join(' ')}
-      className="flex-row items-center gap-3 px-4 py-2.5"
+      className="shrink grow-[99] flex-row items-center gap-2 px-2.5 py-2"
       onPress={onPress}
     >
-      <Ring share={share} size={48}>
-        <Icon icon={icons.seedling} tone="leaf" size={18} />
+      <Ring share={share} size={44}>
+        <Icon
+          icon={isDone ? icons.check : icons.seedling}
+          tone="leaf"
+          size={18}
+        />
       </Ring>
-      <View className="flex-1 gap-1">
+      <View className="shrink grow gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="strong">{level}</AppText>
-          <AppText variant="caption" tone="inkSoft">
+          <AppText variant="tiny" tone="inkSoft">
             {ahead}
           </AppText>
         </View>
         <Meter share={share} />
-        {isDone && (
-          <View className="flex-row items-center gap-1">
-            <Icon icon={icons.check} tone="leaf" size={11} />
-            <Phrases variant="tiny" tone="leaf" className="flex-1">
-              {home.doneToday}
-            </Phrases>
-          </View>
-        )}
       </View>
       <Icon icon={icons.right} tone="inkMuted" size={12} />
     </Card>

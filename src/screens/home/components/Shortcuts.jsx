@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import Card from '../../../components/ui/Card';
 import Grid from '../../../components/ui/Grid';
-import IconCircle from '../../../components/ui/IconCircle';
-import Phrases from '../../../components/ui/Phrases';
 import { icons } from '../../../constants/icons';
 import { routes } from '../../../constants/routes';
 import { titles } from '../../../constants/wording/common';
 import { routineById, THOROUGH_ROUTINE_ID } from '../../../content/routines';
+import Shortcut from './Shortcut';
 
 const SHORTCUTS = [
   {
@@ -37,25 +34,12 @@ const SHORTCUTS = [
   },
 ];
 
-const Shortcuts = () => {
-  const navigation = useNavigation();
-  return (
-    <Grid columns={3}>
-      {SHORTCUTS.map(({ label, icon, tone, route, params }) => (
-        <Card
-          key={label}
-          label={label}
-          className="grow items-center gap-0.5 py-2"
-          onPress={() => navigation.navigate(route, params)}
-        >
-          <IconCircle icon={icon} tone={tone} />
-          <Phrases isCentered variant="label">
-            {label}
-          </Phrases>
-        </Card>
-      ))}
-    </Grid>
-  );
-};
+const Shortcuts = () => (
+  <Grid columns={3}>
+    {SHORTCUTS.map(shortcut => (
+      <Shortcut key={shortcut.label} {...shortcut} />
+    ))}
+  </Grid>
+);
 
 export default Shortcuts;

@@ -21,11 +21,6 @@ const TopBar = () => {
         <CoinPill />
       </View>
       <RoundButton
-        label={titles.album}
-        icon={icons.book}
-        onPress={() => navigation.navigate(routes.album)}
-      />
-      <RoundButton
         label={titles.settings}
         icon={icons.gear}
         onPress={() => navigation.navigate(routes.settings)}
