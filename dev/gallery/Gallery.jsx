@@ -6,11 +6,21 @@ const Gallery = () =>
     <section key={title} aria-label={title}>
       <h2>{title}</h2>
       <div>
-        {figures.map(({ caption, frames, box, size }) => (
+        {figures.map(({ caption, frames, gradients, box, size }) => (
           <figure key={caption}>
             <div>
               {frames.map((shapes, index) => (
-                <Picture key={index} shapes={shapes} box={box} size={size} />
+                <Picture
+                  key={index}
+                  shapes={shapes}
+                  box={box}
+                  size={size}
+                  style={
+                    gradients && {
+                      backgroundImage: `linear-gradient(${gradients[index]})`,
+                    }
+                  }
+                />
               ))}
             </div>
             <figcaption>{caption}</figcaption>

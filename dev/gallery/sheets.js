@@ -23,6 +23,7 @@ import { visitors } from '../../src/content/visitors';
 import { VISITOR_BOX, visitorShapes } from '../../src/scenery/visitors';
 import { STAGE_COUNT } from '../../src/rules/growth';
 import { range } from '../../src/utils/numbers';
+import { scenesIn } from './scenes';
 
 const STAGE = 2;
 
@@ -61,6 +62,8 @@ export const sheets = {
     box: portraitBox(5),
     size: 170,
   })),
+  'Hours and months': scenesIn('light'),
+  'Hours and months in dark': scenesIn('dark'),
   Items: items.map(({ id, slot, name }) => ({
     caption: name,
     frames: Object.values(VIEWS).map(view =>

@@ -45,12 +45,7 @@ export const groundColors = ({ month }) => {
 export const foregroundColor = (scheme, ambience, isLit) =>
   under(daylightOf(scheme, ambience, isLit), groundColors(ambience).near);
 
-export const grass = {
-  light: groundColors(FAIR_DAY),
-  dark: groundColors(FAIR_DAY),
-};
-
-export const farHillAt = x => -100 + 9 * Math.cos(x / 52);
+const farHillAt = x => -100 + 9 * Math.cos(x / 52);
 
 const nearHillAt = x => -40 - 12 * Math.cos(x / 110);
 
@@ -67,6 +62,12 @@ const NEAR_HILL = hill(nearHillAt);
 const PEAK = 'M24-104Q88-124 117-172Q130-169 143-172Q172-124 236-104Z';
 const PEAK_SNOW =
   'M102-151.5Q110-161 117-172Q130-169 143-172Q150-161 158-151.5l-10-4l-8 8l-9-8l-10 8l-7-8Z';
+const HAZE = {
+  dawn: '#BDBAF2',
+  day: '#A8C2F0',
+  dusk: '#A698F0',
+  night: '#8FA4DC',
+};
 const BARE_PEAK_MONTHS = [7, 8, 9];
 
 const GROVES = [-420, -330, -236, -92, 86, 196, 290, 400]
@@ -109,10 +110,10 @@ const rainbow = opacity =>
   );
 
 export const groundShapes = ambience => {
-  const { month } = ambience;
+  const { hour, month } = ambience;
   const { far, near, bed } = groundColors(ambience);
   return [
-    filled(RANGE + PEAK, blend('#AEC4EC', far, 0.2)),
+    filled(RANGE + PEAK, blend(HAZE[hour], far, 0.2)),
     ...(BARE_PEAK_MONTHS.includes(month)
       ? []
       : [filled(PEAK_SNOW, inks.white)]),
@@ -143,9 +144,7 @@ export const landShapes = (
       TREE_AT,
       seenIn(blend(light, inks.white, 0.3), treeShapes(ambience.month)),
     ),
-    ...seenIn(LIGHT_ON_THINGS[ambience.hour], [
-      placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
-      ...scenery,
-    ]),
+    placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
+    ...seenIn(LIGHT_ON_THINGS[ambience.hour], scenery),
   ];
 };

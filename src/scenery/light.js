@@ -71,18 +71,15 @@ const MOTES = [
   [-76, -112, 3],
 ];
 
+const poolOf = (...radii) => ellipse(6, -8, ...radii);
+
+// The beam carries the sky's rays on, down from the skyline.
+const BEAM = 'M-60-124L24-104Q88-124 117-172L156-8H-144Z';
+
 /** Where the shaft of light lands, around めぶまる. */
 export const poolShapes = (scheme, ambience) => [
-  ...[
-    [196, 66],
-    [150, 46],
-    [104, 28],
-  ].map(radii =>
-    filled(
-      ellipse(6, -8, ...radii),
-      SHINE[ambience.hour],
-      shineOf(scheme, ambience),
-    ),
+  ...[poolOf(196, 66), poolOf(150, 46) + BEAM, poolOf(104, 28)].map(d =>
+    filled(d, SHINE[ambience.hour], shineOf(scheme, ambience)),
   ),
   filled(MOTES.map(mote => star(...mote, 4)).join(''), inks.white, 0.9),
 ];

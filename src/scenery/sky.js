@@ -8,6 +8,9 @@ import { CLEAREST_STAGE, FAIR_DAY, SHINE, shineOf } from './light';
 
 export const SKY_BOX = [0, 0, 390, 390];
 
+/** The top of the sky, which a picture with no bars over it leaves out. */
+export const HEADROOM = 68;
+
 // Overcast and then clear: the top of the sky, its middle, the horizon, the clouds.
 const COLORS = {
   light: {
@@ -60,6 +63,8 @@ const ORBS = {
 const CLOUDS = [
   { x: 214, y: 50, size: 1.3, until: 1 },
   { x: 372, y: 70, size: 1, until: 1 },
+  { x: 226, y: 134, size: 0.85, until: 1 },
+  { x: 44, y: 126, size: 0.95, until: 2 },
   { x: 24, y: 58, size: 1.1, until: 2 },
   { x: 286, y: 96, size: 0.95, until: 2 },
   { x: 112, y: 74, size: 1, until: 3 },

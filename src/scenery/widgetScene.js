@@ -4,7 +4,7 @@ import { figureShapes } from '../character/stills';
 import { placed } from '../drawing/shapes';
 import { landShapes } from './land';
 import { FAIR_DAY } from './light';
-import { SKY_BOX, skyGradient, skyShapes } from './sky';
+import { HEADROOM, SKY_BOX, skyGradient, skyShapes } from './sky';
 
 export const WIDGET_BOX = SKY_BOX;
 
@@ -16,7 +16,7 @@ export const widgetGradient = (stage, scheme) =>
 
 /** The widget's picture, with room at the bottom for the streak. */
 export const widgetShapes = (stage, scheme) => [
-  ...skyShapes(stage, scheme, AMBIENCES[scheme]),
+  placed({ y: -HEADROOM }, skyShapes(stage, scheme, AMBIENCES[scheme])),
   placed({ x: 190, y: 304, scale: 1.08 - stage * 0.04 }, [
     ...landShapes(stage, scheme, AMBIENCES[scheme]),
     ...shadow.shapes,

@@ -1,4 +1,6 @@
-import { skyGradient } from '../../src/scenery/sky';
+import { HOURS } from '../../src/rules/ambience';
+import { isSkyDark } from '../../src/scenery/light';
+import { cloudShapes, skyGradient } from '../../src/scenery/sky';
 import { palettes } from '../../src/constants/tokens';
 import { range, sum } from '../../src/utils/numbers';
 
@@ -44,11 +46,23 @@ test.each(Object.entries(palettes))(
         cross([ink, inkSoft, palette[tone]], [card, palette[`${tone}Tint`]]),
       ),
       ...cross([onFill], [leaf, danger]),
-      ...cross(
-        [ink],
-        range(6).flatMap(stage => skyGradient(stage, scheme)),
-      ),
     ];
     expect(pairs.filter(pair => contrastOf(pair) < 4.5)).toEqual([]);
+  },
+);
+
+test.each(
+  Object.keys(palettes).flatMap(scheme => HOURS.map(hour => [hour, scheme])),
+)(
+  'text on the sky or a cloud has a contrast of 4.5 or more at %s in %s',
+  (hour, scheme) => {
+    const { ink } = palettes[isSkyDark(scheme, { hour }) ? 'dark' : 'light'];
+    const grounds = range(6).flatMap(stage => [
+      ...skyGradient(stage, scheme, { hour }),
+      ...cloudShapes(stage, scheme, { hour }).map(({ fill }) => fill),
+    ]);
+    expect(grounds.filter(ground => contrastOf([ink, ground]) < 4.5)).toEqual(
+      [],
+    );
   },
 );

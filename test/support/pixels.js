@@ -2,8 +2,8 @@ import { PNG } from 'pngjs';
 import { renderShapes } from '../../scripts/art/renderShapes';
 import { range } from '../../src/utils/numbers';
 
-export const draw = (shapes, box, width = 100) =>
-  PNG.sync.read(renderShapes(shapes, box, width));
+export const draw = (shapes, box, width = 100, gradient) =>
+  PNG.sync.read(renderShapes(shapes, box, width, gradient));
 
 export const changedPixels = ({ data: one }, { data: other }) => {
   let count = 0;
