@@ -18,7 +18,7 @@ const pixelsOf = ({ data, width }, color, [left, top, right, bottom]) => {
 
 for (const [button, rim] of [
   ['バッジをシェア', paints.yellow],
-  ['ちいさな めばえ レベル 2の バッジをシェア', paints.green],
+  ['小さな めばえ レベル 2の バッジをシェア', paints.green],
 ]) {
   test(`${button} shares a square card with its medal, the outfit and the words`, async ({
     app,

@@ -35,6 +35,22 @@ test.each(`${MEDICAL} ${BLAMING} ${DISMISSAL}`.split(' '))(
   },
 );
 
+test.each([
+  ['ひと休み', 'ひとやすみ|一休み'],
+  ['お休み', 'おやすみ'],
+  ['休め', 'やすめ'],
+  ['見上げ', '見あげ'],
+  ['すこし', '少し'],
+  ['いっしょ', '一緒'],
+  ['もういちど', 'もう一度'],
+  ['気持ち', 'きもち'],
+  ['小さ', 'ちいさ'],
+  ['落ち葉', 'おち葉'],
+  ['香り', 'かおり'],
+])('%s is spelled one way', (_, others) => {
+  expect(texts.filter(text => new RegExp(others).test(text))).toEqual([]);
+});
+
 test('diagnosis and treatment are named only to rule them out', () => {
   expect(texts.filter(text => /診断|治療/.test(text))).toEqual([safety.notice]);
 });

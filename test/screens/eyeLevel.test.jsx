@@ -104,8 +104,8 @@ test.each(['inactive', 'background'])(
     await leaveUntil('2027-03-13T09:00', state);
     await pass(2);
     expect(labels(/のこり/)).toEqual(['のこり 14秒']);
-    expect(words()).toContain('ひとやすみ中');
-    expect(phone.announced.at(-1)).toBe('ひとやすみ中');
+    expect(words()).toContain('ひと休み中');
+    expect(phone.announced.at(-1)).toBe('ひと休み中');
     expect([phone.isSensing, phone.awake]).toEqual([false, false]);
 
     await press('再開');

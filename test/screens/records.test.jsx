@@ -188,6 +188,6 @@ test('a month whose file will not open says so, and does not look empty', async 
   const { storage } = await openRecords();
   storage.lock(Object.keys(storage.files).find(name => /2027-02$/.test(name)));
   await press('前の月');
-  expect(words()).toContain('この月の きろくを 読みこめませんでした');
+  expect(words()).toContain('この月の 記録を 読みこめませんでした');
   expect(words()).not.toContain(EMPTY);
 });

@@ -112,7 +112,7 @@ describe('on a day with a level, a badge and every kind of find', () => {
   test('a short phone tells the news in fewer words', async () => {
     const visit = await finishOn(640);
     expect(words()).toContain(
-      'レベル 2 になりましたじょうろちいさな めばえバッジ',
+      'レベル 2 になりましたじょうろ小さな めばえバッジ',
     );
     expect(words()).toContain(`${contentOf(visit).name}はじめまして`);
   });

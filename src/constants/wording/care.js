@@ -73,7 +73,7 @@ export const result = {
   capped: '今日の成長は ここまで。たっぷり育ちました。',
   coinsCut: '今日のコインは ここまで。たくさん あつまりました。',
   eyeLevelSpent:
-    '目線チャレンジの ごほうびは 1日3回まで。たくさん 見あげましたね。',
+    '目線チャレンジの ごほうびは 1日3回まで。たくさん 見上げましたね。',
   done: 'おわる',
   share: 'バッジをシェア',
   shareOne: badge => `${badge}をシェア`,
@@ -94,7 +94,7 @@ export const eyeLevel = {
     high: 'すこし ねかせてみて',
   },
   advice: 'スマホを 目の高さで 15秒',
-  paused: 'ひとやすみ中',
+  paused: 'ひと休み中',
   pausedHelp: 'いつでも つづきから どうぞ',
   gauge: 'スマホのかたむき',
   gaugeHelp: 'みどりの はんいで タイマーが すすみます',

@@ -64,7 +64,7 @@ export const recordWords = {
   dayWithCare: (day, count) => `${day} ケア ${count}回`,
   emptyMonth: 'ケアをした日に、お花が ひとつ さきます。',
   unreadableMonth:
-    'この月の きろくを 読みこめませんでした。あとで もういちど ひらいてみてください。',
+    'この月の 記録を 読みこめませんでした。あとで もういちど ひらいてみてください。',
   areasTitle: 'この月のケア',
   otherAreas: { reset: '1分・2分', eyeLevel: '目線', other: 'そのほか' },
   retiredRoutine: 'ケア',
