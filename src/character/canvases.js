@@ -19,7 +19,7 @@ const discsOf = (pose, stage) => {
     [...pelvis.at, 53 + pose.belly * 14],
     [...waist.at, 50],
     [collar.at[0], collar.at[1] + 26, 50],
-    [...nape.at, 30],
+    [...nape.at, 21],
     ...limbDiscs(right, pose.right),
     ...limbDiscs(left, pose.left),
   ];

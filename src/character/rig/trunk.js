@@ -22,7 +22,7 @@ const edgeOf = (bones, pose, side) => {
   const shoulderX =
     girthOf(shoulders, out, 17) + clamp(push, -0.5, 1.5) * 4 + breath * front;
   return [
-    [nape, NECK_RADIUS - 2, 12, 0],
+    [nape, NECK_RADIUS - 2, 4, 0],
     [collar, NECK_RADIUS + 1, 6 + shrug * 3, 13],
     [
       shoulders,
