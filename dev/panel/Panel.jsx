@@ -1,7 +1,9 @@
 import { useEffect, useReducer } from 'react';
-import { localClock } from '../phone/standInDevice';
+import { dateOf, minutesIntoDay, timeOf } from '../../src/utils/calendar';
 import { samples } from '../samples';
 import WidgetPicture from './WidgetPicture';
+
+const wallOf = moment => `${dateOf(moment)}T${timeOf(minutesIntoDay(moment))}`;
 
 const Group = ({ title, children }) => (
   <fieldset>
@@ -33,7 +35,7 @@ const Panel = ({ phone }) => {
   }, []);
 
   const handleSample = name => {
-    phone.load(samples[name](localClock.now()));
+    phone.load(samples[name](phone.now()));
     location.reload();
   };
 
@@ -49,6 +51,15 @@ const Panel = ({ phone }) => {
             {name}
           </button>
         ))}
+      </Group>
+      <Group title="Clock (clear it for the real time)">
+        <input
+          aria-label="Date and time"
+          type="datetime-local"
+          max="2099-12-31T23:59"
+          defaultValue={wallOf(phone.now())}
+          onChange={event => phone.setClock(event.target.value)}
+        />
       </Group>
       <Group title="Tilt">
         <input

@@ -5,7 +5,7 @@ import { setTextScale } from '../web/windowDimensions';
 import { pressBack } from '../web/backHandler';
 import { browserVoice } from './browserVoice';
 import { readPlainRecords, writePlainRecords } from './plainRecords';
-import { createStandInDevice } from './standInDevice';
+import { createStandInDevice, localClock } from './standInDevice';
 
 const capture = async view =>
   (
@@ -15,11 +15,18 @@ const capture = async view =>
     })
   ).toDataURL();
 
+const clock = {
+  ...localClock,
+  now: () =>
+    localClock.at(Date.now() + Number(sessionStorage.clockShiftMs ?? 0)),
+};
+
 /** The stand-in device on the browser's storage, with the preview's extra controls. */
 export const createBrowserPhone = () => {
   const { device, phone } = createStandInDevice({
     storage,
     capture,
+    clock,
     speaker: browserVoice,
   });
   const { setPermission } = phone;
@@ -30,6 +37,13 @@ export const createBrowserPhone = () => {
   Object.assign(phone, {
     pressBack,
     setTextScale,
+    now: clock.now,
+    // As on a phone, the clock is set from outside the app.
+    setClock: wall => {
+      phone.setAppState('background');
+      sessionStorage.clockShiftMs = wall ? Date.parse(wall) - Date.now() : 0;
+      phone.setAppState('active');
+    },
     records: () => readPlainRecords(device),
     load: records => writePlainRecords(storage, records),
     setPermission: answer =>

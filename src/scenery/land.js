@@ -142,7 +142,7 @@ export const landShapes = (
     ...(isLit ? poolShapes(scheme, ambience) : []),
     placed(
       TREE_AT,
-      seenIn(blend(light, inks.white, 0.3), treeShapes(ambience.month)),
+      seenIn(blend(light, inks.white, 0.45), treeShapes(ambience.month)),
     ),
     placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
     ...seenIn(LIGHT_ON_THINGS[ambience.hour], scenery),
