@@ -43,6 +43,7 @@ const zones = [
 
 const PHONE_LIBRARIES = [
   '@notifee/react-native',
+  'expo-file-system',
   'expo-keep-awake',
   'react-native-bootsplash',
   'react-native-mmkv',

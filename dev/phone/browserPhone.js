@@ -1,8 +1,9 @@
 import html2canvas from 'html2canvas-pro';
 import { SHARED_CARD_PIXELS } from '../../src/constants/tokens';
-import { storage } from '../../src/device/storage';
 import { setTextScale } from '../web/windowDimensions';
 import { pressBack } from '../web/backHandler';
+import { browserFiles } from './browserFiles';
+import { browserStorage as storage } from './browserStorage';
 import { browserVoice } from './browserVoice';
 import { readPlainRecords, writePlainRecords } from './plainRecords';
 import { createStandInDevice, localClock } from './standInDevice';
@@ -28,6 +29,7 @@ export const createBrowserPhone = () => {
     capture,
     clock,
     speaker: browserVoice,
+    fileDialogs: browserFiles,
   });
   const { setPermission } = phone;
 

@@ -25,6 +25,7 @@ export const createStandInDevice = ({
   clock = localClock,
   launchLink,
   speaker,
+  fileDialogs,
 }) => {
   const reminders = createMemoryScheduler();
   const pitch = createScriptedPitch();
@@ -35,12 +36,15 @@ export const createStandInDevice = ({
   let isActive = true;
   let isReaderOn = false;
   let hasVoice = true;
+  let pickFile = fileDialogs?.open;
 
   const phone = {
     pulses: 0,
     awake: false,
     widget: null,
     shared: [],
+    sharedFiles: [],
+    cachedFile: null,
     announced: [],
     spoken: [],
     isSilenced: true,
@@ -61,6 +65,13 @@ export const createStandInDevice = ({
     setAppState: state => {
       isActive = state === 'active';
       stateListeners.forEach(listener => listener(isActive));
+    },
+    setPickedFile: file => {
+      pickFile = () =>
+        file && {
+          size: file.size ?? new TextEncoder().encode(file.text).length,
+          text: async () => file.text,
+        };
     },
     setVoice: isInstalled => {
       hasVoice = isInstalled;
@@ -101,6 +112,18 @@ export const createStandInDevice = ({
     widget: { write: snapshot => (phone.widget = snapshot) },
     sharing: {
       shareView: async view => phone.shared.push(await capture(view)),
+    },
+    files: {
+      share: async file => {
+        phone.cachedFile = file;
+        phone.sharedFiles.push(file);
+        fileDialogs?.save(file);
+      },
+      discardShared: () => (phone.cachedFile = null),
+      pick: async read => {
+        const file = await pickFile?.();
+        return file ? read(file) : null;
+      },
     },
     screenReader: {
       announce: text => phone.announced.push(text),

@@ -11,6 +11,7 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faHand } from '@fortawesome/free-solid-svg-icons/faHand';
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
@@ -22,6 +23,7 @@ import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { faShirt } from '@fortawesome/free-solid-svg-icons/faShirt';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
@@ -41,6 +43,7 @@ export const icons = {
   desk: faLaptop,
   document: faFileLines,
   down: faChevronDown,
+  folder: faFolderOpen,
   gear: faGear,
   hand: faHand,
   heart: faHeart,
@@ -59,6 +62,7 @@ export const icons = {
   shirt: faShirt,
   stop: faStop,
   train: faTrainSubway,
+  transfer: faRightLeft,
   voice: faVolumeHigh,
   voiceOff: faVolumeXmark,
 };

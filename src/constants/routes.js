@@ -14,6 +14,7 @@ export const routes = {
   find: 'Find',
   growth: 'Growth',
   settings: 'Settings',
+  transfer: 'Transfer',
   notice: 'Notice',
   licences: 'Licences',
 };

@@ -1,5 +1,6 @@
 import { appState } from './appState';
 import { clock } from './clock';
+import { files } from './files';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
@@ -16,6 +17,7 @@ import { widget } from './widget';
 export const device = {
   appState,
   clock,
+  files,
   haptics,
   keepAwake,
   links,

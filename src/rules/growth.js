@@ -1,6 +1,6 @@
 import { shareOf } from '../utils/numbers';
 
-const MAX_LEVEL = 30;
+export const MAX_LEVEL = 30;
 export const STAGE_COUNT = 6;
 const LEVELS_PER_STAGE = 5;
 

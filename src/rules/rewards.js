@@ -1,3 +1,5 @@
+import { clamp } from '../utils/numbers';
+
 const DAILY_CAP = { xp: 60, coins: 30 };
 const EYE_LEVEL_REWARDS_PER_DAY = 3;
 
@@ -14,7 +16,7 @@ const withinCaps = (reward, day) =>
     ? NOTHING
     : {
         xp: Math.min(reward.xp, DAILY_CAP.xp - day.xp),
-        coins: Math.min(reward.coins, DAILY_CAP.coins - day.coins),
+        coins: clamp(DAILY_CAP.coins - day.coins, 0, reward.coins),
       };
 
 /** What a session pays, given the totals of its day so far. */

@@ -17,6 +17,7 @@ import FirstNotice from '../screens/safety/FirstNotice';
 import Notice from '../screens/safety/Notice';
 import Licences from '../screens/settings/Licences';
 import Settings from '../screens/settings/Settings';
+import Transfer from '../screens/transfer/Transfer';
 import Wardrobe from '../screens/wardrobe/Wardrobe';
 
 const Stack = createNativeStackNavigator();
@@ -56,6 +57,7 @@ const AppStack = ({ isAcknowledged }) => (
         <Stack.Screen name={routes.records} component={Records} />
         <Stack.Screen name={routes.growth} component={Growth} />
         <Stack.Screen name={routes.settings} component={Settings} />
+        <Stack.Screen name={routes.transfer} component={Transfer} />
         <Stack.Screen name={routes.notice} component={Notice} />
         <Stack.Screen name={routes.licences} component={Licences} />
       </>

@@ -5,6 +5,7 @@ import { dateOf } from '../utils/calendar';
 import { lifecycleActions } from './actions/lifecycle';
 import { sessionActions } from './actions/sessions';
 import { settingsActions } from './actions/settings';
+import { transferActions } from './actions/transfer';
 import { wardrobeActions } from './actions/wardrobe';
 import { welcomeActions } from './actions/welcome';
 import { createReminderSync } from './reminderSync';
@@ -59,13 +60,14 @@ export const createAppStore = device => {
 
   const basics = { device, vault, log, get, set, commit, amend, publishDay };
   const tools = { ...basics, syncReminders: createReminderSync(basics) };
-  const actions = {
+  const everyday = {
     ...lifecycleActions(tools),
     ...sessionActions(tools),
     ...welcomeActions(tools),
     ...wardrobeActions(tools),
     ...settingsActions(tools),
   };
+  const actions = { ...everyday, ...transferActions(tools, everyday) };
 
   actions.load();
   return { ...store, actions };

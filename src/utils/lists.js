@@ -9,6 +9,15 @@ export const countBy = (rows, keyOf) => {
   return counts;
 };
 
+/** A Map from each key to its rows, in their order. */
+export const groupBy = (rows, keyOf) => {
+  const groups = new Map(rows.map(row => [keyOf(row), []]));
+  rows.forEach(row => groups.get(keyOf(row)).push(row));
+  return groups;
+};
+
+export const isDistinct = values => new Set(values).size === values.length;
+
 export const toggled = (list, value) =>
   list.includes(value)
     ? list.filter(other => other !== value)

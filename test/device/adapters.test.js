@@ -8,6 +8,7 @@ jest.unmock(
 jest.unmock('react-native/Libraries/Linking/Linking');
 jest.unmock('react-native/Libraries/Vibration/Vibration');
 
+jest.mock('expo-file-system', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
 
 const calls = [];
@@ -36,7 +37,7 @@ Object.assign(NativeModules, {
     speak: recorded('speak'),
     silence: recorded('silence'),
     ...Platform.select({
-      android: { shareImage: recorded('shareImage') },
+      android: { shareFile: recorded('shareFile') },
       ios: { pulse: recorded('pulse') },
     }),
   },
@@ -106,7 +107,7 @@ test('sharing sends a 1200-pixel PNG file, and dismissing the sheet is no failur
       { format: 'png', result: 'tmpfile', width: size, height: size },
     ],
     Platform.select({
-      android: ['shareImage', 'file:///cache/card.png'],
+      android: ['shareFile', 'file:///cache/card.png', 'image/png'],
       ios: [
         'shareSheet',
         {

@@ -1,46 +1,11 @@
 import fc from 'fast-check';
-import { itemById, items } from '../../src/content/items';
-import { routines } from '../../src/content/routines';
+import { itemById } from '../../src/content/items';
 import { planReminders } from '../../src/rules/reminderTimes';
 import { selectStreak } from '../../src/store/selectors';
-import { addDays, dateOf, timeOf } from '../../src/utils/calendar';
+import { addDays } from '../../src/utils/calendar';
 import { sum } from '../../src/utils/numbers';
-import {
-  beginSession,
-  createTestPhone,
-  doSession,
-  SEED,
-} from '../support/testPhone';
-
-const anyItem = fc.constantFrom(...items.filter(item => item.price <= 60));
-const anyTime = fc.nat(95).map(quarter => timeOf(quarter * 15));
-const event = (weight, name, ...values) => ({
-  weight,
-  arbitrary: fc.tuple(fc.constant(name), ...values),
-});
-
-const anyEvent = fc.oneof(
-  event(40, 'care', fc.constantFrom(...routines.map(({ id }) => id))),
-  event(25, 'care', fc.constant('eye-level')),
-  event(6, 'careOverMidnight'),
-  event(10, 'purchase', anyItem),
-  event(8, 'toggleWorn', anyItem),
-  event(
-    3,
-    'changeReminders',
-    fc.record({ windowStart: anyTime, windowEnd: anyTime }),
-  ),
-  event(2, 'switchHaptics', fc.boolean()),
-  event(6, 'restart'),
-  event(
-    8,
-    'travel',
-    fc.integer({ min: -80, max: 120 }),
-    fc.constantFrom(-720, -300, 0, 345, 540, 840),
-  ),
-  event(3, 'travel', fc.constantFrom(-9000, -200, 200, 9000), fc.constant(540)),
-  event(1, 'eraseEverything'),
-);
+import { anyEvent, careOverMidnight, travel } from '../support/lives';
+import { createTestPhone, doSession, SEED } from '../support/testPhone';
 
 const expectSoundBooks = ({ progress, settings, sessions, ownedItems }) => {
   const total = (rows, field) => sum(rows.map(row => row[field]));
@@ -69,17 +34,9 @@ const expectSoundBooks = ({ progress, settings, sessions, ownedItems }) => {
   }
 };
 
-const careOverMidnight = (store, { device, setClock }) => {
-  const now = device.clock.now();
-  setClock(`${dateOf(now)}T23:59:30`, now.utcOffsetMin);
-  const begun = beginSession(store);
-  setClock(`${addDays(dateOf(now), 1)}T00:00:33`, now.utcOffsetMin);
-  store.actions.finishSession(begun);
-};
-
 const live = events => {
   const testPhone = createTestPhone();
-  const { launch, stored, setClock, device } = testPhone;
+  const { launch, stored } = testPhone;
   let store = launch();
 
   for (const [name, ...values] of events) {
@@ -97,11 +54,7 @@ const live = events => {
       store = launch();
       expect(store.getState().records).toEqual(before);
     } else if (name === 'travel') {
-      const [hours, zone] = values;
-      const wall = new Date(
-        device.clock.now().epochMs + (hours * 60 + zone) * 60_000,
-      );
-      setClock(wall.toISOString().slice(0, -1), zone);
+      travel(testPhone, ...values);
     } else if (name === 'eraseEverything') {
       expectSoundBooks(stored());
       store.actions.eraseEverything();

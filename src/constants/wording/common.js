@@ -27,6 +27,7 @@ export const titles = {
   album: 'ずかん',
   growth: 'せいちょう',
   settings: '設定',
+  transfer: 'ひきつぎ',
   licences: 'ライセンス',
 };
 

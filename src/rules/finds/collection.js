@@ -1,7 +1,7 @@
 import { flowerOn, microSeasonOn } from './almanac';
 import { visitorDue } from './visits';
 
-const RECENT_DATES_KEPT = 10;
+export const RECENT_DATES_KEPT = 10;
 
 /**
  * Each kind maps an id to its dates: one for each meeting with a visitor, and

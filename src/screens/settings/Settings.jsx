@@ -65,6 +65,11 @@ const Settings = ({ navigation }) => {
             {settingsWords.whereRecordsLive}
           </Phrases>
           <Row
+            icon={icons.transfer}
+            title={titles.transfer}
+            onPress={() => navigation.navigate(routes.transfer)}
+          />
+          <Row
             icon={icons.bin}
             tone="danger"
             title={erasing.label}

@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import EraseDialog from '../../components/records/EraseDialog';
+import TransferStatus from '../../components/records/TransferStatus';
 import Button from '../../components/ui/Button';
 import Note from '../../components/ui/Note';
 import { common, trouble } from '../../constants/wording/common';
+import { transferWords } from '../../constants/wording/transfer';
 import { useActions } from '../../context/AppContext';
+import { useTransfer } from '../../hooks/useTransfer';
 import TroublePage from './TroublePage';
 
 const LoadError = () => {
   const { refresh } = useActions();
+  const transfer = useTransfer();
   const [hasRetried, setHasRetried] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
 
@@ -19,7 +23,13 @@ const LoadError = () => {
   return (
     <TroublePage title={trouble.notLoaded} help={trouble.notLoadedHelp}>
       {hasRetried && <Note isProblem>{trouble.stillNotLoaded}</Note>}
+      <TransferStatus transfer={transfer} />
       <Button label={common.retry} onPress={handleRetry} />
+      <Button
+        kind="soft"
+        label={transferWords.open.label}
+        onPress={transfer.open}
+      />
       <Button
         kind="quiet"
         label={trouble.startOver}

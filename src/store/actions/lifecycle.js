@@ -1,4 +1,5 @@
 export const lifecycleActions = ({
+  device,
   vault,
   get,
   set,
@@ -26,7 +27,11 @@ export const lifecycleActions = ({
   };
 
   const eraseEverything = () => {
-    const isErased = adopt(vault.erase);
+    const isErased = adopt(() => {
+      // First, because a launch that finishes the job knows only of the vault.
+      device.files.discardShared();
+      return vault.erase();
+    });
     if (!isErased) {
       // It may have got as far as the mark. Only the disk knows.
       load();

@@ -3,7 +3,7 @@
  * read, write and clear a file that bring them to light. Each throws on failure.
  */
 
-const FILLER_KEY = 'filler';
+export const FILLER_KEY = 'filler';
 
 // As long as the largest memory page that a phone has.
 const FILLER = ' '.repeat(16_384);

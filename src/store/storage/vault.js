@@ -3,7 +3,7 @@ import { seal, unseal } from './envelope';
 import { flush, openExisting, put, wipe } from './files';
 import { FORMAT_VERSION, isNewerFormat, migrate } from './migrations';
 import { pack, unpack } from './packing';
-import { everyMonth, mergeSessions } from './sessionLog';
+import { everyMonth, mergeSessions, otherShelf } from './sessionLog';
 import { isRecords } from './shape';
 
 const [FIRST, SECOND] = ['records-a', 'records-b'];
@@ -34,19 +34,26 @@ export const openVault = ({ storage, clock }, log) => {
   // The copy that is known to be whole, and so is written last.
   let trusted = { file: SECOND, sequence: 0 };
 
+  const trust = copy => {
+    trusted = copy;
+    log.turnTo(copy.shelf);
+  };
+
   const read = file => {
     const text = openExisting(storage, file)?.getString(KEY);
     const document = orNull(() => unseal(text));
     return document ? [{ ...document, file, text }] : [];
   };
 
+  const readBoth = () => [FIRST, SECOND].flatMap(read);
+
   const write = (file, text) => put(storage.open(file), KEY, text);
 
-  const writeBoth = (sequence, records) => {
-    const text = seal({ sequence, records: pack(records) });
+  const writeBoth = ({ sequence, shelf }, records) => {
+    const text = seal({ sequence, shelf, records: pack(records) });
     const spare = otherThan(trusted.file);
     write(spare, text);
-    trusted = { file: spare, sequence };
+    trust({ file: spare, sequence, shelf });
     // The records are saved by now. The next save or launch makes up for a failure.
     orNull(() => {
       // A power cut could take both copies if both were waiting to reach the disk.
@@ -56,12 +63,13 @@ export const openVault = ({ storage, clock }, log) => {
     return records;
   };
 
-  const save = records => writeBoth(trusted.sequence + 1, records);
+  const save = records =>
+    writeBoth({ ...trusted, sequence: trusted.sequence + 1 }, records);
 
   // One file only, so that a first launch that is cut off is still a first launch.
   const begin = () => {
     write(FIRST, seal({ sequence: 0, records: pack(freshRecords) }));
-    trusted = { file: FIRST, sequence: 0 };
+    trust({ file: FIRST, sequence: 0 });
     return freshRecords;
   };
 
@@ -71,10 +79,11 @@ export const openVault = ({ storage, clock }, log) => {
     const spare = otherThan(trusted.file);
     write(spare, mark);
     log.clear();
+    log.spare.clear();
     wipe(storage, [trusted.file]);
     write(trusted.file, mark);
     wipe(storage, [spare]);
-    return writeBoth(0, freshRecords);
+    return writeBoth({ sequence: 0 }, freshRecords);
   };
 
   const recordsIn = copy => {
@@ -90,22 +99,25 @@ export const openVault = ({ storage, clock }, log) => {
   };
 
   const load = () => {
-    const copies = [FIRST, SECOND].flatMap(read);
+    const copies = readBoth();
     const marked = copies.find(copy => copy.erasing === true);
     if (marked) {
-      trusted = marked;
+      trust(marked);
       return erase();
-    }
-    if (copies.some(copy => isNewerFormat(copy.version))) {
-      throw new Error('The records were saved by a newer release.');
     }
     const newestFirst = copies
       .filter(isNumbered)
       .sort((one, other) => other.sequence - one.sequence);
+    const newer = copies.find(copy => isNewerFormat(copy.version));
+    // Even if it does not open, an import must spare it and its history until the end.
+    trust(newer ?? newestFirst[0] ?? trusted);
+    if (newer) {
+      throw new Error('The records were saved by a newer release.');
+    }
     for (const copy of newestFirst) {
       const records = recordsIn(copy);
       if (isRecords(records)) {
-        trusted = copy;
+        trust(copy);
         const isSettled =
           copy.version === FORMAT_VERSION && copies[0].text === copies[1]?.text;
         // The records open even when the disk is too full to mend or migrate them.
@@ -121,5 +133,29 @@ export const openVault = ({ storage, clock }, log) => {
     return begin();
   };
 
-  return { load, save, erase };
+  /**
+   * Puts `records`, and the history that `fill` writes to the log it is given, in
+   * place of whatever is stored. One save turns to both at once.
+   */
+  const replace = async (records, fill) => {
+    // A copy that will not open throws: it could come back and overrule the import.
+    readBoth();
+    orNull(load);
+    log.spare.clear();
+    try {
+      await fill(log.spare);
+    } catch (error) {
+      // On a full disk, the old records need the room back.
+      orNull(log.spare.clear);
+      throw error;
+    }
+    const numbered = readBoth().filter(isNumbered);
+    const sequence = Math.max(0, ...numbered.map(copy => copy.sequence)) + 1;
+    writeBoth({ sequence, shelf: otherShelf(trusted.shelf) }, records);
+    // The old history goes only once a launch would find the new.
+    load();
+    orNull(log.spare.clear);
+  };
+
+  return { load, save, erase, replace };
 };

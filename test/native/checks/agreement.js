@@ -65,7 +65,7 @@ export const agreementChecks = [
   ),
   agreed(
     "the provider's authority",
-    ['PhoneModule.kt', '}.images', '}.files'],
+    ['PhoneModule.kt', '}.shared', '}.files'],
     ['main/AndroidManifest.xml', /\{applicationId\}(.*)"/g],
     ['PhoneModule.kt', /\{context.packageName\}(.*)"/g],
   ),
@@ -115,7 +115,7 @@ export const agreementChecks = [
             /@objc\((\w+)[\w:]*\)\s+func \w+\((.*?)\)/g,
           ),
         ),
-      ).toEqual(except('shareImage'));
+      ).toEqual(except('shareFile'));
       expect(
         project
           .find('MebukubiPhoneBridge.m', /METHOD\((.*)\)/g)

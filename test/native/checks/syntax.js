@@ -19,7 +19,7 @@ export const syntaxChecks = [
     name: 'Kotlin parses',
     check: project => expect(unparsed(project, 'kotlin', /\.kt$/)).toEqual([]),
     planted: [
-      ['PhoneModule.kt', 'fun shareImage(', 'func shareImage('],
+      ['PhoneModule.kt', 'fun shareFile(', 'func shareFile('],
       ['MinuteWidget.kt', 'refresh(context)', 'refresh(context'],
     ],
   },

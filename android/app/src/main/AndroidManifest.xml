@@ -58,13 +58,13 @@
         </receiver>
 
         <provider
-            android:name=".SharedImageProvider"
-            android:authorities="${applicationId}.images"
+            android:name=".SharedFileProvider"
+            android:authorities="${applicationId}.shared"
             android:exported="false"
             android:grantUriPermissions="true">
             <meta-data
                 android:name="android.support.FILE_PROVIDER_PATHS"
-                android:resource="@xml/shared_image_paths" />
+                android:resource="@xml/shared_file_paths" />
         </provider>
     </application>
 </manifest>

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useActions } from '../context/AppContext';
+import { useLongJob } from './useLongJob';
+
+/** The steps of ひきつぎ, with the last one's `problem`, `contents` or `isImported`. */
+export const useTransfer = () => {
+  const { exportRecords, pickRecords, importRecords } = useActions();
+  const { share, run, stop } = useLongJob();
+  const [result, setResult] = useState({});
+
+  const start = job => {
+    setResult({});
+    run(job, setResult);
+  };
+
+  return {
+    ...result,
+    share,
+    save: () => start(exportRecords),
+    open: () => start(pickRecords),
+    confirm: () =>
+      run(onProgress => importRecords(result.contents, onProgress), setResult),
+    cancel: () => {
+      stop();
+      setResult({});
+    },
+  };
+};
