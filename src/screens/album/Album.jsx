@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
 import Page from '../../components/ui/Page';
@@ -17,6 +17,11 @@ import { selectFinds } from '../../store/selectors';
 import FindTile from './components/FindTile';
 
 const SEGMENTS_HEIGHT = 56;
+const COLUMNS = 3;
+const LARGEST_PICTURE = 84;
+
+// What a tile's margins and words add to its picture.
+const AROUND_PICTURE = { width: 40, height: 63 };
 
 // A kind is explained until this many of it have been found.
 const FAMILIAR_COUNT = 3;
@@ -26,6 +31,11 @@ const Album = ({ navigation }) => {
   const today = useSelected(state => state.today);
   const entries = albumOf(useSelected(selectFinds), kind, today);
   const count = entries.filter(entry => entry.isFound).length;
+  const columnWidth = Math.floor(useWindowDimensions().width / COLUMNS);
+  const pictureSize = Math.min(
+    LARGEST_PICTURE,
+    columnWidth - AROUND_PICTURE.width,
+  );
 
   const header = (
     <>
@@ -55,6 +65,7 @@ const Album = ({ navigation }) => {
   const renderTile = entry => (
     <FindTile
       entry={entry}
+      pictureSize={pictureSize}
       onPress={() => navigation.navigate(routes.find, { kind, id: entry.id })}
     />
   );
@@ -64,8 +75,8 @@ const Album = ({ navigation }) => {
       <LongGrid
         key={kind}
         data={entries}
-        columns={3}
-        minTileHeight={128}
+        columns={COLUMNS}
+        minTileHeight={pictureSize + AROUND_PICTURE.height}
         minHeightAbove={SEGMENTS_HEIGHT}
         renderTile={renderTile}
       >

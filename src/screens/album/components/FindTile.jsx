@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import FindPicture from '../../../components/rewards/FindPicture';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
@@ -14,10 +13,9 @@ const wordsOf = entry => {
     : [album.seasons[seasonOfFind(entry)], album.months(monthsOf(entry))];
 };
 
-const FindTile = ({ entry, onPress }) => {
+const FindTile = ({ entry, pictureSize, onPress }) => {
   const { kind, meeting, isFound } = entry;
   const [title, detail] = wordsOf(entry);
-  const size = Math.min(84, Math.floor(useWindowDimensions().width / 3) - 40);
   const bond = isFound && kind === 'visitor' && album.bonds[meeting];
 
   return (
@@ -28,7 +26,7 @@ const FindTile = ({ entry, onPress }) => {
       className="grow p-2"
       onPress={onPress}
     >
-      <FindPicture find={entry} size={size} isHidden={!isFound} />
+      <FindPicture find={entry} size={pictureSize} isHidden={!isFound} />
       <AppText
         variant="label"
         tone={isFound ? 'ink' : 'inkMuted'}
