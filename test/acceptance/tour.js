@@ -67,11 +67,11 @@ export const tour = async (app, page, visit) => {
   await enterList('album', 'ずかん');
   await enter('visitor', /^しばいぬ/);
   await leave();
-  await enter('visitor to come', /^夏 5〜8月ごろ/);
+  await enter('visitor to come', /^夏 5〜8月/);
   await leave();
   await enterList('flowers', 'お花', 'radio');
   await enterList('seasons', '七十二候', 'radio');
-  await enter('season', /^そうもく/);
+  await enter('season', /そうもく/);
   await leave();
   await leave();
 

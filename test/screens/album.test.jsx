@@ -45,7 +45,7 @@ test('a visitor comes first, as last met, and its page tells only the meetings s
 });
 
 test('what is still to come is a silhouette with its season, soonest first, and cannot be shared', async () => {
-  const next = '春 3月ごろ これからの おたのしみ';
+  const next = '春 3月 これからの おたのしみ';
   await openAlbum();
   await press('お花', 'radio');
   const tile = screen.getByLabelText(next);
@@ -54,7 +54,7 @@ test('what is still to come is a silhouette with its season, soonest first, and 
     'もも 2027/3/1',
     next,
   ]);
-  expect(wordsIn(tile)).toBe('春3月ごろ');
+  expect(wordsIn(tile)).toBe('春3月');
   expect(isSilhouette(flowerShapes('violet'), tile)).toBe(true);
 
   await press(next);
@@ -81,7 +81,7 @@ test('a season shows its name, and is read aloud by its reading', async () => {
   const { name, reading, line } = microSeasonById('6');
   await openAlbum();
   await press('七十二候', 'radio');
-  await press(`${reading} 2027/3/1`);
+  await press(`草 木 萌 動 ${reading} 2027/3/1`);
   expect(
     wordsAt(`${reading} ${line} はじめて すごした日・2027年3月1日`),
   ).toContain(`${reading}${line}${name}`);

@@ -10,12 +10,11 @@ export const album = {
   },
   unknown: 'これからの おたのしみ',
   seasons: { spring: '春', summer: '夏', autumn: '秋', winter: '冬' },
-  months: months =>
-    `${[...new Set([months[0], months.at(-1)])].join('〜')}月ごろ`,
+  months: months => `${[...new Set([months[0], months.at(-1)])].join('〜')}月`,
   hints: {
-    visitor: when => `${when}、お庭に あそびに きます`,
-    flower: when => `${when}の ケアで さきます`,
-    microSeason: when => `${when}に めぐってきます`,
+    visitor: when => `${when}ごろ、お庭に あそびに きます`,
+    flower: when => `${when}ごろの ケアで さきます`,
+    microSeason: when => `${when}ごろに めぐってきます`,
   },
   // What each of a find's dates was.
   occasions: {

@@ -5,24 +5,21 @@ import { album } from '../../../constants/wording/album';
 import { dates } from '../../../constants/wording/common';
 import { contentOf, monthsOf, seasonOfFind } from '../../../content/finds';
 
-// A season's name is in its picture, so its reading goes below.
-const wordsOf = entry => {
-  const { name, reading = name } = contentOf(entry);
-  return entry.isFound
-    ? [reading, dates.short(entry.dates[0])]
-    : [album.seasons[seasonOfFind(entry)], album.months(monthsOf(entry))];
-};
-
 const FindTile = ({ entry, pictureSize, onPress }) => {
   const { kind, meeting, isFound } = entry;
-  const [title, detail] = wordsOf(entry);
+  // A season's name is spelt down its picture, so its reading goes below.
+  const { name, reading = name } = contentOf(entry);
+  const [title, detail] = isFound
+    ? [reading, dates.short(entry.dates[0])]
+    : [album.seasons[seasonOfFind(entry)], album.months(monthsOf(entry))];
   const bond = isFound && kind === 'visitor' && album.bonds[meeting];
+  const spoken = isFound
+    ? [name !== title && [...name].join(' '), title, detail, bond]
+    : [title, detail, album.unknown];
 
   return (
     <Card
-      label={[title, detail, isFound ? bond : album.unknown]
-        .filter(Boolean)
-        .join(' ')}
+      label={spoken.filter(Boolean).join(' ')}
       className="grow p-2"
       onPress={onPress}
     >
