@@ -1,10 +1,8 @@
-import { dateOf, daysBetween, minutesSince } from '../utils/calendar';
+import { dateOf, daysBetween, minutesSince, seasonOf } from '../utils/calendar';
 import { cosDeg, sinDeg } from '../utils/numbers';
 import { festivalOn } from './festivals';
 
 export const HOURS = ['dawn', 'day', 'dusk', 'night'];
-
-const SEASONS = ['winter', 'spring', 'summer', 'autumn'];
 
 const DAY_MINUTES = 24 * 60;
 
@@ -53,7 +51,7 @@ export const ambienceOn = (date, hour) => {
   );
   return {
     hour,
-    season: SEASONS[Math.floor(month / 3) % 4],
+    season: seasonOf(month),
     month,
     festival: festivalOn(date),
     weather: weather?.id ?? null,

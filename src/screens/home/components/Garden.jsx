@@ -8,6 +8,7 @@ import AppText from '../../../components/ui/AppText';
 import Touchable from '../../../components/ui/Touchable';
 import { home } from '../../../constants/wording/care';
 import { useSelected } from '../../../context/AppContext';
+import { useIsTextLarge } from '../../../context/theme';
 import { useAmbience } from '../../../hooks/useAmbience';
 import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
@@ -27,6 +28,7 @@ const HOP = { duration: 700 };
 const Garden = () => {
   const { stage, outfit } = useLook();
   const { width } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const isLive = useIsLive();
   const ambience = useAmbience();
   const isDone = useSelected(selectIsDoneToday);
@@ -79,7 +81,11 @@ const Garden = () => {
             onPress={handleGreet}
           />
         )}
-        <View className="mb-1 rounded-full bg-card px-2.5 py-0.5">
+        <View
+          className={`mx-2 mb-1 rounded-full bg-card px-2.5 ${
+            isTextLarge ? 'self-start' : 'py-0.5'
+          }`}
+        >
           <AppText variant="tiny">{home.flowers(careDays)}</AppText>
         </View>
       </View>
