@@ -144,7 +144,7 @@ export const landShapes = (
       TREE_AT,
       seenIn(blend(light, inks.white, 0.45), treeShapes(ambience.month)),
     ),
-    placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
     ...seenIn(LIGHT_ON_THINGS[ambience.hour], scenery),
+    placed(FESTIVAL_AT, festivalShapes(ambience.festival)),
   ];
 };
