@@ -2,12 +2,12 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import { device } from './src/device';
-import { watchDeliveries } from './src/device/reminders';
+import { watchReminders } from './src/device/reminderEvents';
 import { createAppStore } from './src/store/createAppStore';
 
 // On Android this also runs, with no screen, each time a reminder is delivered.
 const store = createAppStore(device);
-watchDeliveries(store.actions.refresh);
+watchReminders(store.actions);
 
 const PhoneApp = () => <App device={device} store={store} />;
 

@@ -79,6 +79,7 @@ const Panel = ({ phone }) => {
           onChange={phone.setAppState}
         />
         <button onClick={phone.pressBack}>Android Back</button>
+        <button onClick={phone.tapReminder}>Tap a reminder</button>
         <Choice
           label="Notifications"
           options={['granted', 'denied']}
@@ -109,6 +110,7 @@ const Panel = ({ phone }) => {
           <li>Screen kept on: {phone.awake ? 'yes' : 'no'}</li>
           <li>Lines spoken: {phone.spoken.length}</li>
           <li>Reminders: {phone.reminders.join(', ') || 'none'}</li>
+          <li>Next reminder: {phone.upcomingReminders(8)[0] ?? 'none'}</li>
         </ul>
       </Group>
       <Group title="Widget, and the last shared image">

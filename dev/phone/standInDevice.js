@@ -54,6 +54,7 @@ export const createStandInDevice = ({
     get reminders() {
       return reminders.times;
     },
+    upcomingReminders: days => reminders.upcoming(days, clock),
     get isSensing() {
       return pitch.isSensing();
     },
@@ -85,6 +86,7 @@ export const createStandInDevice = ({
         ? linkListeners.forEach(listener => listener(url))
         : unopenedLinks.push(url),
     tapWidget: () => phone.openLink(WIDGET_LINK),
+    tapReminder: () => phone.openLink(WIDGET_LINK),
   };
 
   const device = {

@@ -20,6 +20,7 @@ import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faLaptop } from '@fortawesome/free-solid-svg-icons/faLaptop';
 import { faMedal } from '@fortawesome/free-solid-svg-icons/faMedal';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
@@ -52,6 +53,7 @@ export const icons = {
   info: faCircleInfo,
   left: faChevronLeft,
   medal: faMedal,
+  moon: faMoon,
   mug: faMugHot,
   pause: faPause,
   phone: faMobileScreen,

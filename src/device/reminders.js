@@ -1,80 +1,63 @@
 import notifee, {
   AlarmType,
-  AndroidImportance,
   AuthorizationStatus,
-  EventType,
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import { palettes } from '../constants/tokens';
-import { common } from '../constants/wording/common';
+import { Platform } from 'react-native';
 import { notifications } from '../constants/wording/settings';
-import { EVERY_WEEKDAY, isQuietAt, repeatsFor } from '../rules/reminderTimes';
-import {
-  dateOf,
-  minutesIntoDay,
-  minutesOf,
-  weekdayOf,
-} from '../utils/calendar';
+import { androidAlarms, iosAlarms } from '../rules/reminderAlarms';
+import { EVERY_WEEKDAY } from '../rules/reminderTimes';
+import { weekdayOf } from '../utils/calendar';
 import { clock } from './clock';
+import { CHANNELS, scheduledNotice } from './reminderNotice';
 
-const CHANNEL = {
-  id: 'reminders',
-  name: notifications.channel,
-  importance: AndroidImportance.DEFAULT,
-  sound: 'default',
-};
-const SILENT_CHANNEL = {
-  id: 'late-reminders',
-  name: notifications.silentChannel,
-  importance: AndroidImportance.LOW,
-  vibration: false,
-};
-
-// Android may deliver an inexact alarm this late.
-const LATENESS_MIN = 60;
-const SHOWN_FOR_MS = 60 * 60 * 1000;
 const MOST_CANCEL_CHECKS = 50;
+const FREQUENCIES = {
+  daily: RepeatFrequency.DAILY,
+  weekly: RepeatFrequency.WEEKLY,
+};
 
-const answerOf = ({ authorizationStatus }) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
+const alarmsFor = Platform.select({ android: androidAlarms, ios: iosAlarms });
 
-const textFor = (weekday, slot) =>
-  notifications.texts[(weekday + slot) % notifications.texts.length];
+const answerOf = async ({ authorizationStatus }) => {
+  const blocked = await Promise.all(
+    CHANNELS.map(({ id }) => notifee.isChannelBlocked(id)),
+  );
+  const isAllowed = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  return isAllowed && !blocked.includes(true) ? 'granted' : 'denied';
+};
 
-const notificationOf = ({ slot, time, weekday, isDaily }) => ({
-  id: isDaily ? `daily-${slot}` : `weekly-${weekday}-${slot}`,
-  title: common.appName,
-  body: textFor(isDaily ? weekdayOf(dateOf(clock.now())) : weekday, slot),
-  android: {
-    channelId: (isQuietAt(minutesOf(time) + LATENESS_MIN)
-      ? SILENT_CHANNEL
-      : CHANNEL
-    ).id,
-    smallIcon: 'ic_notification',
-    color: palettes.light.leaf,
-    pressAction: { id: 'default' },
-    timeoutAfter: SHOWN_FOR_MS,
-  },
-  ios: {
-    sound: 'default',
-    foregroundPresentationOptions: {
-      alert: false,
-      banner: false,
-      list: false,
-      sound: false,
-      badge: false,
-    },
-  },
-});
+const setAlarm = ({ id, date, slot, atMs, repeats }) => {
+  const { texts } = notifications;
+  const body = texts[(weekdayOf(date) + slot) % texts.length];
+  return notifee.createTriggerNotification(scheduledNotice({ id, body }), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: atMs,
+    repeatFrequency: FREQUENCIES[repeats] ?? RepeatFrequency.NONE,
+    // The only kind that wakes the phone without the exact-alarm permission.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+};
 
-const triggerOf = ({ firstAtMs, isDaily }) => ({
-  type: TriggerType.TIMESTAMP,
-  timestamp: firstAtMs,
-  repeatFrequency: isDaily ? RepeatFrequency.DAILY : RepeatFrequency.WEEKLY,
-  // The only kind that wakes the phone without the exact-alarm permission.
-  alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-});
+// On Android notifee answers before its rows are deleted, and a late delete
+// would take the next plan's rows, which have the same ids.
+const cancelAllBut = async alarms => {
+  const listOthers = async () =>
+    (await notifee.getTriggerNotificationIds()).filter(id =>
+      alarms.every(alarm => alarm.id !== id),
+    );
+  let others = await listOthers();
+  if (others.length > 0) {
+    await notifee.cancelTriggerNotifications(others);
+  }
+  for (let checks = 0; others.length > 0; checks++) {
+    if (checks === MOST_CANCEL_CHECKS) {
+      throw new Error(`Cancelled reminders remain: ${others}`);
+    }
+    others = await listOthers();
+  }
+};
 
 /** The ReminderScheduler. Times are 'HH:mm', and weekdays count from Sunday. */
 export const reminders = {
@@ -83,43 +66,19 @@ export const reminders = {
 
   getPermission: async () => answerOf(await notifee.getNotificationSettings()),
 
-  schedule: async (times, weekdays = EVERY_WEEKDAY) => {
-    await notifee.createChannels([CHANNEL, SILENT_CHANNEL]);
-    await Promise.all(
-      repeatsFor(times, weekdays, clock.now(), clock.at).map(repeat =>
-        notifee.createTriggerNotification(
-          notificationOf(repeat),
-          triggerOf(repeat),
-        ),
-      ),
-    );
+  /**
+   * Replaces the plan, leaving out whatever falls by `quietUntilMs`. No alarm
+   * that is still wanted is cancelled, since the app may be frozen at any step.
+   */
+  schedule: async (times, weekdays = EVERY_WEEKDAY, quietUntilMs = 0) => {
+    const plan = { times, weekdays, quietUntilMs };
+    const alarms = alarmsFor(plan, clock.now(), clock.at);
+    await notifee.createChannels(CHANNELS);
+    await cancelAllBut(alarms);
+    await Promise.all(alarms.map(setAlarm));
   },
 
-  // On Android notifee answers before its rows are deleted, and a late delete
-  // would take the next plan's rows, which have the same ids.
-  cancelAll: async () => {
-    let ids = await notifee.getTriggerNotificationIds();
-    await notifee.cancelTriggerNotifications(ids);
-    for (let check = 0; ids.length && check < MOST_CANCEL_CHECKS; check++) {
-      ids = await notifee.getTriggerNotificationIds();
-    }
-  },
-};
+  cancelAll: () => cancelAllBut([]),
 
-/**
- * Android repeats by a fixed 24 hours and never checks the hour. So each
- * delivery is withdrawn if it came at night, and `renew` plans afresh.
- */
-export const watchDeliveries = renew => {
-  const handleEvent = async ({ type }) => {
-    if (type !== EventType.DELIVERED) {
-      return;
-    }
-    if (isQuietAt(minutesIntoDay(clock.now()))) {
-      await notifee.cancelDisplayedNotifications();
-    }
-    await renew();
-  };
-  notifee.onBackgroundEvent(handleEvent);
-  notifee.onForegroundEvent(handleEvent);
+  clearShown: () => notifee.cancelDisplayedNotifications().catch(() => {}),
 };

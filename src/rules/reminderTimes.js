@@ -1,11 +1,4 @@
-import {
-  addDays,
-  dateOf,
-  epochMsAt,
-  minutesOf,
-  timeOf,
-  weekdayOf,
-} from '../utils/calendar';
+import { minutesOf, timeOf } from '../utils/calendar';
 import { clamp, range } from '../utils/numbers';
 
 export const REMINDER_COUNTS = [1, 3, 5];
@@ -44,32 +37,4 @@ export const planReminders = settings => {
       timeOf(start + Math.floor(((index + 0.5) * (end - start)) / count)),
     ),
   };
-};
-
-/**
- * The repeating alarms that cover `times` on `weekdays`: one a time when every
- * day is chosen, otherwise one a time and weekday. That is 30 at most.
- */
-export const repeatsFor = (times, weekdays, now, momentAt) => {
-  // Daylight saving may begin or end before the first alarm.
-  const localMs = (date, time) => {
-    const guess = epochMsAt(date, time, now.utcOffsetMin);
-    return epochMsAt(date, time, momentAt(guess).utcOffsetMin);
-  };
-  const isDaily = weekdays.length === EVERY_WEEKDAY.length;
-  return times.flatMap((time, slot) =>
-    range(8)
-      .map(days => addDays(dateOf(now), days))
-      .map(date => ({
-        slot,
-        time,
-        isDaily,
-        weekday: weekdayOf(date),
-        firstAtMs: localMs(date, time),
-      }))
-      // An alarm that falls due while it is being set would be refused.
-      .filter(repeat => repeat.firstAtMs > now.epochMs + 5000)
-      .slice(0, isDaily ? 1 : 7)
-      .filter(repeat => weekdays.includes(repeat.weekday)),
-  );
 };

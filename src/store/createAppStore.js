@@ -3,6 +3,7 @@ import { freshRecords } from '../rules/freshRecords';
 import { widgetSnapshot } from '../rules/widgetSnapshot';
 import { dateOf } from '../utils/calendar';
 import { lifecycleActions } from './actions/lifecycle';
+import { reminderActions } from './actions/reminders';
 import { sessionActions } from './actions/sessions';
 import { settingsActions } from './actions/settings';
 import { transferActions } from './actions/transfer';
@@ -66,6 +67,7 @@ export const createAppStore = device => {
     ...welcomeActions(tools),
     ...wardrobeActions(tools),
     ...settingsActions(tools),
+    ...reminderActions(tools),
   };
   const actions = { ...everyday, ...transferActions(tools, everyday) };
 

@@ -12,6 +12,10 @@ export const selectProgress = state => state.records.progress;
 
 export const selectSettings = state => state.records.settings;
 
+/** 'denied', 'refused', 'unanswered' while the permission is being asked for, or null. */
+export const selectReminderTrouble = state =>
+  selectSettings(state).remindersBlocked ? 'denied' : state.reminderTrouble;
+
 export const selectOutfit = state => state.records.outfit;
 
 export const selectStage = state => stageAt(state.records.progress.level);

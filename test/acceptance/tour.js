@@ -21,6 +21,9 @@ export const tour = async (app, page, visit) => {
     await enter(`empty ${name}`, name);
     await leave();
   }
+  await doDailyMinute(app);
+  await enter('Home with the offer', 'おわる');
+  await enter('Home after the offer', 'リマインダーを使う');
 
   await app.open({
     ...life({ days: 74, daysAgo: 4 }),
@@ -92,6 +95,8 @@ export const tour = async (app, page, visit) => {
   await visit('invalid window');
   await enter('time picker', /^おわり/);
   await app.press('やめておく');
+  await enter('widget help', 'ウィジェットの おきかた');
+  await app.press('とじる');
   await enter('notice', '安全のために');
   await leave();
   await app.press('ライセンス');

@@ -1,9 +1,6 @@
 import fc from 'fast-check';
-import {
-  EVERY_WEEKDAY,
-  planReminders,
-  repeatsFor,
-} from '../../src/rules/reminderTimes';
+import { androidAlarms } from '../../src/rules/reminderAlarms';
+import { EVERY_WEEKDAY, planReminders } from '../../src/rules/reminderTimes';
 import { timeOf } from '../../src/utils/calendar';
 import { momentOf, SEED } from '../support/testPhone';
 
@@ -64,24 +61,26 @@ test('no window gives a time at night, or the same time twice', () => {
 describe('alarms', () => {
   const wednesdayNoon = momentOf('2027-03-10T12:00');
   const firstAlarms = (weekdays, now = wednesdayNoon, momentAt = () => now) =>
-    repeatsFor(['10:30', '16:30'], weekdays, now, momentAt).map(
-      repeat => repeat.firstAtMs,
-    );
+    androidAlarms(
+      { times: ['10:30', '16:30'], weekdays, quietUntilMs: 0 },
+      now,
+      momentAt,
+    ).map(alarm => alarm.atMs);
   const at = (wall, zone) => momentOf(`2027-03-${wall}`, zone).epochMs;
 
   test('a time that has passed starts tomorrow', () => {
     expect(firstAlarms(EVERY_WEEKDAY)).toEqual([
-      at('11T10:30'),
       at('10T16:30'),
+      at('11T10:30'),
     ]);
   });
 
   test('chosen weekdays each get their next occurrence, once', () => {
     expect(firstAlarms([1, 3])).toEqual([
-      at('15T10:30'),
-      at('17T10:30'),
       at('10T16:30'),
+      at('15T10:30'),
       at('15T16:30'),
+      at('17T10:30'),
     ]);
   });
 
@@ -91,6 +90,6 @@ describe('alarms', () => {
     });
     expect(
       firstAlarms(EVERY_WEEKDAY, momentOf('2027-03-13T12:00', -300), inNewYork),
-    ).toEqual([at('14T10:30', -240), at('13T16:30', -300)]);
+    ).toEqual([at('13T16:30', -300), at('14T10:30', -240)]);
   });
 });

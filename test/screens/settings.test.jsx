@@ -104,13 +104,69 @@ test('the chosen weekdays reach the scheduler, and none at all is refused', asyn
   expect(device.reminders.weekdays).toEqual([6]);
 });
 
+test('an invalid choice holds up none of the others', async () => {
+  const { stored } = await openSettings({ reminderWeekdays: [1] });
+  await pick('はじまり', 19, 0);
+  await press('5回', 'radio');
+  await press('火曜日', 'checkbox');
+  expect(words()).toContain('おわりは はじまりより あと');
+  expect(stored().settings).toMatchObject({
+    windowStart: '09:00',
+    remindersPerDay: 5,
+    reminderWeekdays: [1, 2],
+  });
+
+  await press('月曜日', 'checkbox');
+  await press('火曜日', 'checkbox');
+  await pick('おわり', 21, 0);
+  expect(stored().settings).toMatchObject({
+    windowStart: '19:00',
+    reminderWeekdays: [2],
+  });
+});
+
+test('the time dialog marks the resting hours', async () => {
+  await openSettings();
+  await press(/^おわり/);
+  const resting = '0時1時2時3時4時5時6時22時23時';
+  expect(styled('bg-water-tint', dialog()).map(wordsIn).join('')).toBe(resting);
+  expect(
+    screen
+      .getAllByHintText(/お休みの時間/)
+      .map(wordsIn)
+      .join(''),
+  ).toBe(resting);
+});
+
+test('reminders that could not be cancelled are reported, with a retry', async () => {
+  const { device, phone } = await openSettings();
+  jest
+    .spyOn(device.reminders, 'cancelAll')
+    .mockRejectedValueOnce(new Error('Busy.'));
+  await press('リマインダー', 'switch');
+  expect(words()).toContain('もういちど おためしください');
+  await press('もういちど ためす');
+  expect(words()).not.toContain('もういちど');
+  expect(phone.reminders).toEqual([]);
+});
+
+test('the widget help opens and closes', async () => {
+  await openSettings();
+  await press('ウィジェットの おきかた');
+  expect(wordsIn(dialog())).toContain(
+    '1ホーム画面の あいている ところを 長おし',
+  );
+  await press('とじる');
+  expect(words()).not.toContain('長おし');
+});
+
 test('the vibration switch moves its knob, and is saved', async () => {
   const { stored } = await openSettings();
   const row = screen.getByRole('switch', { name: '振動で お知らせ' });
   expect(styled('items-end', row)).toHaveLength(1);
   await press('振動で お知らせ', 'switch');
   expect(styled('items-start', row)).toHaveLength(1);
-  expect(chosen('switch')).toEqual(['リマインダー']);
+  expect(chosen('switch')).toEqual(['リマインダー', 'ケアのあとは お休み']);
   expect(stored().settings.hapticsOn).toBe(false);
 });
 

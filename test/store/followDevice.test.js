@@ -46,9 +46,9 @@ test('permission withdrawn in system settings turns reminders off at the next fo
   phone.setPermission('denied');
   phone.setAppState('active');
   await settle();
-  expect(store.getState()).toMatchObject({
-    reminderTrouble: 'denied',
-    records: { settings: { remindersOn: false } },
+  expect(store.getState().records.settings).toMatchObject({
+    remindersOn: false,
+    remindersBlocked: true,
   });
   expect(phone.reminders).toEqual([]);
 });

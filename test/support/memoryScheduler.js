@@ -1,22 +1,31 @@
+import { remindersAhead } from '../../src/rules/reminderAlarms';
 import { EVERY_WEEKDAY } from '../../src/rules/reminderTimes';
+
+const DAY_MS = 86_400_000;
+const NO_PLAN = { times: [], weekdays: [], quietUntilMs: 0 };
 
 /** A ReminderScheduler that keeps its plan in memory. Set `answer` to deny. */
 export const createMemoryScheduler = () => {
   const scheduler = {
+    ...NO_PLAN,
     answer: 'granted',
-    times: [],
-    weekdays: [],
     requestPermission: async () => scheduler.answer,
     getPermission: async () => scheduler.answer,
-    schedule: async (times, weekdays = EVERY_WEEKDAY) => {
-      Object.assign(scheduler, {
-        times: [...scheduler.times, ...times],
-        weekdays,
-      });
+    schedule: async (times, weekdays = EVERY_WEEKDAY, quietUntilMs = 0) => {
+      Object.assign(scheduler, { times, weekdays, quietUntilMs });
     },
     cancelAll: async () => {
-      Object.assign(scheduler, { times: [], weekdays: [] });
+      Object.assign(scheduler, NO_PLAN);
     },
+    // It delivers nothing, so nothing is ever on show.
+    clearShown: async () => {},
+
+    /** What would come in the next `days`, as 'YYYY-MM-DD HH:mm'. */
+    upcoming: (days, clock) =>
+      remindersAhead(scheduler, days, clock.now(), clock.at)
+        .filter(({ atMs }) => atMs > scheduler.quietUntilMs)
+        .filter(({ atMs }) => atMs <= clock.now().epochMs + days * DAY_MS)
+        .map(({ date, time }) => `${date} ${time}`),
   };
   return scheduler;
 };

@@ -11,6 +11,7 @@ const KINDS = {
     tone: 'leaf',
     variant: 'strong',
   },
+  small: { surface: 'bg-leaf-tint', tone: 'leaf', variant: 'strong' },
   quiet: { surface: '', tone: 'inkSoft', variant: 'strong' },
   disabled: {
     surface: 'min-h-14 bg-inset',

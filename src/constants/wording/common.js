@@ -4,6 +4,7 @@ export const common = {
   appName: 'めぶくび',
   back: 'もどる',
   cancel: 'やめておく',
+  close: 'とじる',
   retry: 'もういちど ためす',
   stop: 'やめる',
   pause: '一時停止',

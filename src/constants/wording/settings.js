@@ -7,9 +7,15 @@ export const reminderWords = {
   pickTitle: edge => `${edge}の時刻`,
   hours: '時',
   minutes: '分',
+  resting: '22時〜7時は お休みの時間',
   pickDone: 'きめる',
   weekdays: '曜日',
   times: 'お知らせする時刻',
+  careQuiets: 'ケアのあとは お休み',
+  quietSpan: count =>
+    count === 1
+      ? 'ケアが すんだ日は、お知らせしません。'
+      : 'ケアのあと 1時間は、お知らせしません。',
   clipped: ({ windowStart, windowEnd }) =>
     `22:00〜07:00 は お休みの時間なので、${windowStart}〜${windowEnd} に しました。`,
   problems: {
@@ -28,6 +34,25 @@ export const reminderWords = {
   openSystemSettings: 'スマホの設定をひらく',
 };
 
+export const offerWords = {
+  question: 'あしたも 声をかけようか？',
+  accept: 'リマインダーを使う',
+  decline: 'また こんど',
+  widget: 'ホーム画面の 長おしで、ウィジェットも おけるよ',
+  accepted: 'まかせてね。時刻は 設定で かえられるよ。',
+  notAllowed: '気がむいたら、設定を のぞいてね。',
+};
+
+export const widgetHelp = {
+  title: 'ウィジェットの おきかた',
+  purpose: 'ホーム画面の めぶまるを タップすると、今日の1分が はじまります。',
+  steps: [
+    'ホーム画面の あいている ところを 長おし',
+    '「ウィジェット」を えらぶ。iPhone は 「編集」か 「＋」から',
+    'めぶくびを えらんで、すきな場所へ',
+  ],
+};
+
 export const settingsWords = {
   haptics: '振動で お知らせ',
   addVoice:
@@ -44,7 +69,7 @@ export const settingsWords = {
 
 export const notifications = {
   channel: 'リマインダー',
-  silentChannel: '夜のリマインダー（音なし）',
+  silentChannel: 'リマインダー（音なし）',
   texts: [
     '1分だけ、顔を上げてみませんか？',
     'めぶまると いっしょに、ひと休みしませんか？',

@@ -1,22 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { home } from '../../constants/wording/care';
+import { offerWords } from '../../constants/wording/settings';
 import { useActions, useDevice, useSelected } from '../../context/AppContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLive } from '../../hooks/useIsLive';
 import { lineFor } from '../../rules/talk';
-import { selectIsWelcomeDue } from '../../store/selectors';
+import { selectIsWelcomeDue, selectSettings } from '../../store/selectors';
 
 const UNTOUCHED = { taps: 0, isReply: false };
 
 /**
  * What is being said in the garden, given what it looks like. `sayNext` has
  * めぶまる say something else, and `sayReply` passes on the visitor's answer.
+ * An offer that is due takes the place of the first line.
  */
 export const useSpeech = scene => {
   const { screenReader } = useDevice();
   const { markWelcomeShown } = useActions();
   const date = useSelected(state => state.today);
   const isWelcomeDue = useSelected(selectIsWelcomeDue);
+  const { offerDue, remindersOn } = useSelected(selectSettings);
   const isLive = useIsLive();
   const [isWelcoming, setIsWelcoming] = useState(isWelcomeDue);
   const [talk, setTalk] = useState(UNTOUCHED);
@@ -50,8 +54,15 @@ export const useSpeech = scene => {
     screenReader.announce(lineOf(next));
   };
 
+  const answer =
+    talk.isAnswer &&
+    (remindersOn ? offerWords.accepted : offerWords.notAllowed);
+  useAnnouncement(answer);
+
   return {
-    line: isWelcoming ? home.welcome : lineOf(talk),
+    line: isWelcoming ? home.welcome : answer || lineOf(talk),
+    isOffering: offerDue && !isWelcoming && talk === UNTOUCHED,
+    answerOffer: () => setTalk({ ...UNTOUCHED, isAnswer: true }),
     sayNext: () => say({ taps: talk.taps + 1, isReply: false }),
     sayReply: () => say({ ...talk, isReply: true }),
   };

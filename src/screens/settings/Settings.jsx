@@ -17,6 +17,7 @@ import Reminders from './components/Reminders';
 import RestedMoves from './components/RestedMoves';
 import Row from './components/Row';
 import VoiceRow from './components/VoiceRow';
+import WidgetRow from './components/WidgetRow';
 
 const Settings = ({ navigation }) => {
   const { switchHaptics } = useActions();
@@ -38,6 +39,7 @@ const Settings = ({ navigation }) => {
           onPress={() => setIsSaved(switchHaptics(!hapticsOn))}
         />
         <VoiceRow />
+        <WidgetRow />
       </Card>
       <RestedMoves onSaveResult={setIsSaved} />
       <Section title={settingsWords.about}>

@@ -4,8 +4,9 @@ import { planReminders } from '../../rules/reminderTimes';
 import { selectSettings } from '../../store/selectors';
 
 /**
- * The reminder settings as the user has entered them. Each valid change is
- * saved at once. An invalid one stays here, where the next change can mend it.
+ * One choice, such as the window, as the user has entered it. A valid change is
+ * saved at once. An invalid one stays here, where the next change can mend it,
+ * and holds up no other choice.
  */
 export const useReminderDraft = onSaveResult => {
   const { changeReminders } = useActions();
@@ -25,5 +26,5 @@ export const useReminderDraft = onSaveResult => {
     }
   };
 
-  return { draft, plan: planReminders(draft), wasClipped, change };
+  return { draft, problem: planReminders(draft).problem, wasClipped, change };
 };

@@ -17,6 +17,7 @@ export const sessionActions = ({
   set,
   commit,
   publishDay,
+  syncReminders,
 }) => {
   const readMonth = month => sessionsIn(month, get().records, log);
 
@@ -50,11 +51,14 @@ export const sessionActions = ({
     const date = dateOfSession(begun, moment, hasCareOn);
     const before = withSessionsLogged(recordsKnowing(date), log);
     const { records, outcome } = completeSession(before, begun, moment, date);
-    if (!commit(records)) {
+    const offerDue = records.progress.totalSessions === 1;
+    if (!commit({ ...records, settings: { ...records.settings, offerDue } })) {
       return false;
     }
     set({ outcome });
     publishDay();
+    device.reminders.clearShown();
+    syncReminders();
     return true;
   };
 

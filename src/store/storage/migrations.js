@@ -7,7 +7,14 @@ import { stampOf } from '../../utils/calendar';
 const toFormatTwo = (records, { clock, sessions }) => ({
   ...records,
   progress: { ...records.progress, keptRuns: [] },
-  settings: { ...records.settings, voiceOn: false, restedMoves: [] },
+  settings: {
+    ...records.settings,
+    careQuiets: true,
+    remindersBlocked: false,
+    offerDue: false,
+    voiceOn: false,
+    restedMoves: [],
+  },
   tallies: {
     ...records.tallies,
     recentRoutines: sessions.reduce(withRecentRoutine, []),

@@ -70,12 +70,6 @@ export const agreementChecks = [
     ['PhoneModule.kt', /\{context.packageName\}(.*)"/g],
   ),
   agreed(
-    'the reminder channel',
-    ['TimeZoneReceiver.kt', '"reminders"', '"reminder"'],
-    ['reminders.js', / CHANNEL = \{\s*id: '(.*?)'/g],
-    ['TimeZoneReceiver.kt', /deleteNotificationChannel\("(.*)"/g],
-  ),
-  agreed(
     'the version',
     ['android/app/build.gradle', 'versionName "', 'versionName "9'],
     ['package.json', /"version": "(.*)"/g],

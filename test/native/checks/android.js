@@ -18,14 +18,17 @@ export const androidChecks = [
       const named = [
         ...project.find(project.files(/\.xml$/), /@(\w+)\/(\w+)/g),
         ...project.find(project.files(/\.kt$/), /(?<![.\w])R\.(\w+)\.(\w+)/g),
-        ['drawable', ...project.find('reminders.js', /smallIcon: '(\w+)'/g)],
+        [
+          'drawable',
+          ...project.find('reminderNotice.js', /smallIcon: '(\w+)'/g),
+        ],
       ];
       expect(resourcesIn(project)).toEqual(expect.arrayContaining(named));
     },
     planted: [
       ['MinuteWidget.kt', 'R.id.widget_caption', 'R.id.widget_text'],
       [MANIFEST, '@xml/minute_widget', '@xml/widget'],
-      ['reminders.js', 'ic_notification', 'ic_sprout'],
+      ['reminderNotice.js', 'ic_notification', 'ic_sprout'],
     ],
   },
   {

@@ -49,14 +49,6 @@
                 android:resource="@xml/minute_widget" />
         </receiver>
 
-        <receiver
-            android:name=".TimeZoneReceiver"
-            android:exported="false">
-            <intent-filter>
-                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
-            </intent-filter>
-        </receiver>
-
         <provider
             android:name=".SharedFileProvider"
             android:authorities="${applicationId}.shared"

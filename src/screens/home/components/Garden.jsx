@@ -5,6 +5,7 @@ import Mebumaru from '../../../character/Mebumaru';
 import Land from '../../../components/scene/Land';
 import SkyHero from '../../../components/scene/SkyHero';
 import AppText from '../../../components/ui/AppText';
+import Phrases from '../../../components/ui/Phrases';
 import Touchable from '../../../components/ui/Touchable';
 import { home } from '../../../constants/wording/care';
 import { useSelected } from '../../../context/AppContext';
@@ -19,6 +20,7 @@ import {
 import { useGardenShapes } from '../useGardenShapes';
 import { usePastimes } from '../usePastimes';
 import { useSpeech } from '../useSpeech';
+import Offer from './Offer';
 import SpeechBubble from './SpeechBubble';
 import TopBar from './TopBar';
 import Visitor from './Visitor';
@@ -60,7 +62,13 @@ const Garden = () => {
   return (
     <SkyHero stage={stage} isLit={isDone}>
       <TopBar />
-      <SpeechBubble>{speech.line}</SpeechBubble>
+      <SpeechBubble>
+        {speech.isOffering ? (
+          <Offer onAccepted={speech.answerOffer} />
+        ) : (
+          <Phrases isCentered>{speech.line}</Phrases>
+        )}
+      </SpeechBubble>
       <View
         className="min-h-40 grow-[999] items-center"
         style={{ maxHeight: (width * box[3]) / box[2] }}

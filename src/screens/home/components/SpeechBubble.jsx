@@ -1,14 +1,11 @@
 import { View } from 'react-native';
 import Card from '../../../components/ui/Card';
-import Phrases from '../../../components/ui/Phrases';
 
 const TAIL = { transform: [{ rotate: '45deg' }] };
 
 const SpeechBubble = ({ children }) => (
   <View className="grow items-center justify-end px-5 pt-1">
-    <Card className="max-w-full px-4 py-2">
-      <Phrases isCentered>{children}</Phrases>
-    </Card>
+    <Card className="max-w-full px-4 py-2">{children}</Card>
     <View className="-mt-2 h-3.5 w-3.5 rounded-sm bg-card" style={TAIL} />
   </View>
 );

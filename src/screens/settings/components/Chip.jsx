@@ -1,14 +1,16 @@
 import AppText from '../../../components/ui/AppText';
+import Icon from '../../../components/ui/Icon';
 import Touchable from '../../../components/ui/Touchable';
 
-const Chip = ({ text, isChosen, ...props }) => (
+const Chip = ({ text, icon, surface = 'bg-inset', isChosen, ...props }) => (
   <Touchable
     aria-checked={isChosen}
     className={`min-w-11 items-center justify-center rounded-control border-2 border-card ${
-      isChosen ? 'bg-leaf' : 'bg-inset'
+      isChosen ? 'bg-leaf' : surface
     }`}
     {...props}
   >
+    {icon && <Icon icon={icon} tone={isChosen ? 'onFill' : 'water'} size={9} />}
     <AppText variant="strong" tone={isChosen ? 'onFill' : 'inkSoft'}>
       {text}
     </AppText>

@@ -4,18 +4,26 @@ import Note from '../../../components/ui/Note';
 import Phrases from '../../../components/ui/Phrases';
 import Section from '../../../components/ui/Section';
 import Segments from '../../../components/ui/Segments';
+import { icons } from '../../../constants/icons';
 import { reminderWords } from '../../../constants/wording/settings';
-import { REMINDER_COUNTS } from '../../../rules/reminderTimes';
+import { useActions, useSelected } from '../../../context/AppContext';
+import { planReminders, REMINDER_COUNTS } from '../../../rules/reminderTimes';
+import { selectSettings } from '../../../store/selectors';
 import { useReminderDraft } from '../useReminderDraft';
+import Row from './Row';
 import TimeField from './TimeField';
 import WeekdayChips from './WeekdayChips';
 
+const Problem = ({ problem }) =>
+  problem && <Note isProblem>{reminderWords.problems[problem]}</Note>;
+
 const ReminderPlan = ({ onSaveResult }) => {
-  const { draft, plan, wasClipped, change } = useReminderDraft(onSaveResult);
-  const isAboutDays = plan.problem === 'noDays';
-  const problem = plan.problem && (
-    <Note isProblem>{reminderWords.problems[plan.problem]}</Note>
-  );
+  const { changeReminders } = useActions();
+  const saved = useSelected(selectSettings);
+  const hours = useReminderDraft(onSaveResult);
+  const days = useReminderDraft(onSaveResult);
+
+  const save = changes => onSaveResult(changeReminders(changes));
 
   return (
     <View className="gap-2 pb-3">
@@ -24,8 +32,8 @@ const ReminderPlan = ({ onSaveResult }) => {
           label={reminderWords.count}
           options={REMINDER_COUNTS}
           nameOf={reminderWords.perDay}
-          value={draft.remindersPerDay}
-          onChange={remindersPerDay => change({ remindersPerDay })}
+          value={saved.remindersPerDay}
+          onChange={remindersPerDay => save({ remindersPerDay })}
         />
       </Section>
       <Section title={reminderWords.window}>
@@ -34,28 +42,39 @@ const ReminderPlan = ({ onSaveResult }) => {
             <TimeField
               key={edge}
               name={name}
-              time={draft[edge]}
-              onChange={time => change({ [edge]: time })}
+              time={hours.draft[edge]}
+              onChange={time => hours.change({ [edge]: time })}
             />
           ))}
         </Grid>
-        {!isAboutDays && problem}
-        {wasClipped && <Note>{reminderWords.clipped(draft)}</Note>}
+        <Problem problem={hours.problem} />
+        {hours.wasClipped && <Note>{reminderWords.clipped(saved)}</Note>}
       </Section>
       <Section title={reminderWords.weekdays}>
         <WeekdayChips
-          chosen={draft.reminderWeekdays}
-          onChange={reminderWeekdays => change({ reminderWeekdays })}
+          chosen={days.draft.reminderWeekdays}
+          onChange={reminderWeekdays => days.change({ reminderWeekdays })}
         />
-        {isAboutDays && problem}
+        <Problem problem={days.problem} />
       </Section>
-      {plan.times && (
+      {!hours.problem && !days.problem && (
         <Section title={reminderWords.times}>
           <Phrases variant="heading" tone="leaf">
-            {plan.times.join('・')}
+            {planReminders(saved).times.join('・')}
           </Phrases>
         </Section>
       )}
+      <View>
+        <Row
+          icon={icons.mug}
+          title={reminderWords.careQuiets}
+          isOn={saved.careQuiets}
+          onPress={() => save({ careQuiets: !saved.careQuiets })}
+        />
+        <Phrases variant="caption" tone="inkSoft">
+          {reminderWords.quietSpan(saved.remindersPerDay)}
+        </Phrases>
+      </View>
     </View>
   );
 };

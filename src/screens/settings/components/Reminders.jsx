@@ -3,21 +3,32 @@ import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Note from '../../../components/ui/Note';
 import { icons } from '../../../constants/icons';
+import { common } from '../../../constants/wording/common';
 import { reminderWords } from '../../../constants/wording/settings';
 import {
   useActions,
   useDevice,
   useSelected,
 } from '../../../context/AppContext';
-import { selectSettings } from '../../../store/selectors';
+import {
+  selectReminderTrouble,
+  selectSettings,
+} from '../../../store/selectors';
 import ReminderPlan from './ReminderPlan';
 import Row from './Row';
 
 const Reminders = ({ onSaveResult }) => {
   const { system } = useDevice();
-  const { switchReminders } = useActions();
+  const { switchReminders, refresh } = useActions();
   const { remindersOn } = useSelected(selectSettings);
-  const trouble = useSelected(state => state.reminderTrouble);
+  const trouble = useSelected(selectReminderTrouble);
+  const remedy = {
+    denied: {
+      label: reminderWords.openSystemSettings,
+      onPress: system.openSettings,
+    },
+    refused: { label: common.retry, onPress: refresh },
+  }[trouble];
 
   const handleSwitch = async () =>
     onSaveResult(await switchReminders(!remindersOn));
@@ -30,16 +41,10 @@ const Reminders = ({ onSaveResult }) => {
         isOn={remindersOn}
         onPress={handleSwitch}
       />
-      {trouble && (
+      {remedy && (
         <View className="gap-2 pb-3">
           <Note isProblem>{reminderWords.troubles[trouble]}</Note>
-          {trouble === 'denied' && (
-            <Button
-              kind="soft"
-              label={reminderWords.openSystemSettings}
-              onPress={system.openSettings}
-            />
-          )}
+          <Button kind="soft" {...remedy} />
         </View>
       )}
       {remindersOn && <ReminderPlan onSaveResult={onSaveResult} />}

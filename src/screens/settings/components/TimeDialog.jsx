@@ -3,12 +3,22 @@ import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Dialog from '../../../components/ui/Dialog';
 import Grid from '../../../components/ui/Grid';
+import Icon from '../../../components/ui/Icon';
+import { TINTS } from '../../../components/ui/tints';
+import { icons } from '../../../constants/icons';
 import { reminderWords } from '../../../constants/wording/settings';
+import { isQuietAt } from '../../../rules/reminderTimes';
 import { minutesOf, timeOf } from '../../../utils/calendar';
 import { range } from '../../../utils/numbers';
 import Chip from './Chip';
 
-const Choices = ({ unit, values, columns, value, onChange }) => (
+const RESTING = {
+  icon: icons.moon,
+  surface: TINTS.water,
+  accessibilityHint: reminderWords.resting,
+};
+
+const Choices = ({ unit, values, columns, value, isResting, onChange }) => (
   <View role="radiogroup" aria-label={unit}>
     <Grid columns={columns} largeTextColumns={columns / 2} gap="gap-0">
       {values.map(option => (
@@ -19,6 +29,7 @@ const Choices = ({ unit, values, columns, value, onChange }) => (
           label={`${option}${unit}`}
           isChosen={option === value}
           onPress={() => onChange(option)}
+          {...(isResting?.(option) && RESTING)}
         />
       ))}
     </Grid>
@@ -45,8 +56,15 @@ const TimeDialog = ({ name, time, onPick, onCancel }) => {
         values={range(24)}
         columns={6}
         value={hour}
+        isResting={option => isQuietAt(option * 60)}
         onChange={setHour}
       />
+      <View className="-mt-2 flex-row items-center justify-center gap-1.5">
+        <Icon icon={icons.moon} tone="water" size={12} />
+        <AppText variant="caption" tone="inkSoft" className="shrink">
+          {reminderWords.resting}
+        </AppText>
+      </View>
       <Choices
         unit={reminderWords.minutes}
         values={[0, 15, 30, 45]}
