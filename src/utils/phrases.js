@@ -49,9 +49,15 @@ export const withPhrasesJoined = text =>
         .join('')
     : text;
 
-/** In ems, counting only Japanese characters, which are all one em wide. */
-export const widestPhraseOf = text =>
-  Math.max(...phrasesOf(text).map(phrase => phrase.split(JAPANESE).length - 1));
+const DIGIT_EMS = 0.63;
+
+const emsOf = phrase => {
+  const count = kind => phrase.split(kind).length - 1;
+  return JAPANESE.test(phrase) ? count(JAPANESE) + DIGIT_EMS * count(/\d/) : 0;
+};
+
+/** In ems, counting Japanese characters, each one em wide, and the digits among them. */
+export const widestPhraseOf = text => Math.max(...phrasesOf(text).map(emsOf));
 
 const ONE_LINE_CHARACTERS = 17;
 

@@ -1,5 +1,10 @@
 import { userStrings } from '../../scripts/lib/userText';
-import { JOINER, phrasesOf, withPhrasesJoined } from '../../src/utils/phrases';
+import {
+  JOINER,
+  phrasesOf,
+  widestPhraseOf,
+  withPhrasesJoined,
+} from '../../src/utils/phrases';
 
 test.each([
   '頭を |右へ |そっとたおす',
@@ -28,4 +33,8 @@ test('no line in the app can begin with punctuation or a small kana', () => {
       /^[、。」！？ーっゃゅょッャュョ]/.test(phrase),
     ),
   ).toEqual([]);
+});
+
+test('a number takes room in its phrase', () => {
+  expect(widestPhraseOf('あと 100コイン')).toBeCloseTo(4.89);
 });

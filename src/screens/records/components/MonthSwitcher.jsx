@@ -56,7 +56,7 @@ const MonthSwitcher = ({ month, today, onChange }) => {
           >
             {dates.month(month)}
           </AppText>
-          <Icon icon={icons.down} tone="inkSoft" size={12} />
+          {!isTextLarge && <Icon icon={icons.down} tone="inkSoft" size={12} />}
         </Card>
         <RoundButton
           label={recordWords.nextMonth}
