@@ -22,13 +22,15 @@ import { routines } from '../../src/content/routines';
 import { visitors } from '../../src/content/visitors';
 import { VISITOR_BOX, visitorShapes } from '../../src/scenery/visitors';
 import { STAGE_COUNT } from '../../src/rules/growth';
+import { withRests } from '../../src/rules/rests';
 import { range } from '../../src/utils/numbers';
 import { scenesIn } from './scenes';
 
 const STAGE = 2;
 
 const movesAt = stage => {
-  const performed = routines.flatMap(routine =>
+  const rested = withRests(routines[0], Object.keys(moves));
+  const performed = [...routines, rested].flatMap(routine =>
     choreograph(routine, stage).map((act, index) => ({
       act,
       ...routine.steps[index],
