@@ -3,9 +3,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { routes } from '../constants/routes';
 import { useActions, useDevice } from '../context/AppContext';
 import { useIsLive } from './useIsLive';
+import { useUnderWay } from './useUnderWay';
 
 /** Records the `planned` session once it is finished, and then opens Result. */
-export const useSession = (planned, isFinished) => {
+export const useSession = (planned, { progress, isStopped, isFinished }) => {
   const navigation = useNavigation();
   const { clock } = useDevice();
   const { beginSession, resumeSession, finishSession } = useActions();
@@ -13,6 +14,8 @@ export const useSession = (planned, isFinished) => {
   const [session, setSession] = useState(() => beginSession(planned));
   const finishedAt = useRef(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
+
+  useUnderWay({ progress, isStopped, isUnsaved });
 
   const save = useCallback(() => {
     // A retry on a later day still counts for the day of the care.

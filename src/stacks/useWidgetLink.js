@@ -10,8 +10,6 @@ const dailyPlayerAt = moment => ({
   params: { routineId: dailyRoutineOn(dateOf(moment)).id },
 });
 
-const SESSIONS = [routes.player, routes.eyeLevel];
-
 /**
  * Follows each link once. A link waits until the stack is ready and past the
  * safety notice, so call the returned function whenever the stack changes.
@@ -29,11 +27,9 @@ export const useWidgetLink = navigation => {
       return;
     }
     waiting.current = null;
-    if (SESSIONS.includes(stack.at(-1).name)) {
-      return;
-    }
     const next =
       url === WIDGET_LINK ? [stack[0], dailyPlayerAt(clock.now())] : [stack[0]];
+    // A session that is under way refuses this: see useUnderWay.
     navigation.reset({ index: next.length - 1, routes: next });
     deferUnreadWelcome();
   }, [clock, deferUnreadWelcome, navigation]);

@@ -5,7 +5,7 @@ import { titles } from '../../constants/wording/common';
 import { usePulse } from '../../hooks/usePulse';
 import { useSession } from '../../hooks/useSession';
 import { useVoice } from '../../hooks/useVoice';
-import { EYE_LEVEL_SESSION } from '../../rules/eyeLevel';
+import { EYE_LEVEL_SESSION, HOLD_SEC } from '../../rules/eyeLevel';
 import ManualPractice from './components/ManualPractice';
 import SensedHold from './components/SensedHold';
 import { useHold } from './useHold';
@@ -14,7 +14,10 @@ const EyeLevel = () => {
   const { hasSensor, ...hold } = useHold();
   const voice = useVoice();
   const isFinished = hold.secondsLeft === 0;
-  const session = useSession(EYE_LEVEL_SESSION, isFinished);
+  const session = useSession(EYE_LEVEL_SESSION, {
+    progress: HOLD_SEC - hold.secondsLeft,
+    isFinished,
+  });
 
   usePulse(isFinished ? 1 : 0);
 

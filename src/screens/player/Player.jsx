@@ -18,7 +18,7 @@ import { usePulse } from '../../hooks/usePulse';
 import { useSession } from '../../hooks/useSession';
 import { useVoice } from '../../hooks/useVoice';
 import { routineSession } from '../../rules/completion';
-import { positionIn } from '../../rules/playback';
+import { LEAD_IN_MS, positionIn } from '../../rules/playback';
 import PhaseWord from './components/PhaseWord';
 import PlayerHeader from './components/PlayerHeader';
 import RestButton from './components/RestButton';
@@ -41,10 +41,11 @@ const Player = ({ navigation, route }) => {
   );
   const [playback, send] = usePlayback(routine.durationSec, { marksMs });
   const { isStopped, stop, dismiss, goOn } = useStop(send);
-  const session = useSession(
-    routineSession(routine),
-    playback.status === 'finished',
-  );
+  const session = useSession(routineSession(routine), {
+    progress: LEAD_IN_MS + playback.elapsedMs,
+    isStopped,
+    isFinished: playback.status === 'finished',
+  });
 
   const position = positionIn(steps, playback.elapsedMs);
   const atSec = playback.elapsedMs / 1000;

@@ -6,6 +6,7 @@ import { eyeLevel } from '../../../constants/wording/care';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { usePulse } from '../../../hooks/usePulse';
+import { useUnderWay } from '../../../hooks/useUnderWay';
 import { useSpoken } from '../../../hooks/useVoice';
 import { HOLD_SEC } from '../../../rules/eyeLevel';
 
@@ -15,6 +16,7 @@ const ManualTimer = ({ picture, voice, onAgain }) => {
   const isFinished = status === 'finished';
   const line = isFinished ? eyeLevel.manualDone : eyeLevel.manualRunning;
 
+  useUnderWay({ progress: elapsedMs, isStopped: isFinished });
   usePulse(isFinished ? 1 : 0);
   useAnnouncement(line);
   useSpoken(line, {
