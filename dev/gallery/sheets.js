@@ -6,7 +6,11 @@ import { VIEWS } from '../../src/character/motion/stances';
 import { moves } from '../../src/content/moves';
 import { MOTIF_BOX, motifs } from '../../src/scenery/motifs';
 import { poseOf } from '../../src/character/rig/pose';
-import { WIDGET_BOX, widgetShapes } from '../../src/scenery/widgetScene';
+import {
+  WIDGET_BOX,
+  widgetGradient,
+  widgetShapes,
+} from '../../src/scenery/widgetScene';
 import { actShapes, figureShapes } from '../../src/character/stills';
 import { badges } from '../../src/content/badges';
 import { flowers } from '../../src/content/flowers';
@@ -49,15 +53,23 @@ const movesAt = stage => {
   });
 };
 
+const widgetsAt = stage => {
+  const scenes = ['light', 'dark'].flatMap(scheme =>
+    [false, true].map(isDone => ({ stage, scheme, isDone })),
+  );
+  return {
+    caption: `Stage ${stage} on the widget, before and after care`,
+    frames: scenes.map(widgetShapes),
+    gradients: scenes.map(widgetGradient),
+    box: WIDGET_BOX,
+    size: 220,
+  };
+};
+
 export const sheets = {
   'Moves at stage 0': movesAt(0),
   'Moves at stage 5': movesAt(5),
-  Stages: range(STAGE_COUNT).map(stage => ({
-    caption: `Stage ${stage}`,
-    frames: [widgetShapes(stage, 'light')],
-    box: WIDGET_BOX,
-    size: 220,
-  })),
+  Stages: range(STAGE_COUNT).map(widgetsAt),
   Cheers: Object.entries(cheers).map(([name, pose]) => ({
     caption: name,
     frames: [0, 5].map(stage => figureShapes(pose, stage)),

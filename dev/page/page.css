@@ -105,6 +105,20 @@ img {
   text-decoration: underline;
 }
 #panel .widget {
+  display: flex;
+  align-items: end;
+  gap: 12px;
+}
+#panel .widget figure {
+  display: grid;
+  justify-items: center;
+  margin: 0;
+}
+#panel .widget figure > div {
+  overflow: hidden;
+  border-radius: 12px;
+}
+#panel .widget button {
   position: relative;
   overflow: hidden;
   padding: 0;

@@ -2,6 +2,7 @@ require('../lib/loadSource');
 const { palettes } = require('../../src/constants/tokens');
 const { writeFile } = require('../lib/files');
 const { pictures } = require('./pictures');
+const { widgetPictures, widgetScenes } = require('./widgetPictures');
 
 const write = (file, contents) =>
   writeFile(`android/app/src/main/res/${file}`, contents);
@@ -29,9 +30,11 @@ write('drawable-xxxhdpi/splash_logo.png', pictures.splash(1152));
 
 for (const [scheme, suffix] of Object.entries({ light: '', dark: '-night' })) {
   write(`values${suffix}/colors.xml`, colorsXml(palettes[scheme]));
-  pictures
-    .widgets(512, scheme)
-    .forEach((png, stage) =>
-      write(`drawable${suffix}-nodpi/widget_stage_${stage}.png`, png),
+  widgetScenes.forEach(async scene => {
+    const name = `widget_stage_${scene.stage}${scene.isDone ? '_done' : ''}`;
+    write(
+      `drawable${suffix}-nodpi/${name}.png`,
+      await widgetPictures.whole({ ...scene, scheme }),
     );
+  });
 }

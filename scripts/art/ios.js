@@ -2,6 +2,7 @@ require('../lib/loadSource');
 const { palettes } = require('../../src/constants/tokens');
 const { writeFile, writeJson } = require('../lib/files');
 const { pictures } = require('./pictures');
+const { widgetPictures, widgetScenes } = require('./widgetPictures');
 
 const APP = 'ios/Mebukubi/Images.xcassets';
 const WIDGET = 'ios/MebukubiWidget/Images.xcassets';
@@ -59,10 +60,18 @@ describe(`${APP}/Page.colorset`, {
 });
 
 describe(WIDGET);
-const nights = pictures.widgets(512, 'dark');
-pictures.widgets(512, 'light').forEach((png, stage) =>
-  writeImages(`${WIDGET}/Stage${stage}.imageset`, [
-    { ...LIGHT, filename: 'day.png', png },
-    { ...DARK, filename: 'night.png', png: nights[stage] },
-  ]),
-);
+widgetScenes.forEach(async scene => {
+  const name = `${scene.stage}${scene.isDone ? 'Done' : ''}`;
+  const garden = scheme => widgetPictures.garden({ ...scene, scheme });
+  writeImages(`${WIDGET}/Garden${name}.imageset`, [
+    { ...LIGHT, filename: 'day.png', png: await garden('light') },
+    { ...DARK, filename: 'night.png', png: await garden('dark') },
+  ]);
+  writeImages(`${WIDGET}/Figure${name}.imageset`, [
+    {
+      ...LIGHT,
+      filename: 'figure.png',
+      png: await widgetPictures.figure(scene),
+    },
+  ]);
+});

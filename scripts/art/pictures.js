@@ -5,11 +5,6 @@ const { sprouts } = require('../../src/character/sprouts');
 const { closeUpBox } = require('../../src/character/framing');
 const { WAVING } = require('../../src/character/motion/stances');
 const { poseOf } = require('../../src/character/rig/pose');
-const {
-  WIDGET_BOX,
-  widgetGradient,
-  widgetShapes,
-} = require('../../src/scenery/widgetScene');
 const { figureShapes } = require('../../src/character/stills');
 const { inks } = require('../../src/constants/tokens');
 const { shareOf } = require('../../src/utils/numbers');
@@ -67,15 +62,6 @@ const pictures = {
     ),
   splash: width =>
     renderShapes(figureShapes(WAVING, STAGE), [-225, -352, 450, 450], width),
-  widgets: (width, scheme) =>
-    sprouts.map((_, stage) =>
-      renderShapes(
-        widgetShapes(stage, scheme),
-        WIDGET_BOX,
-        width,
-        widgetGradient(stage, scheme),
-      ),
-    ),
 };
 
 module.exports = { pictures };

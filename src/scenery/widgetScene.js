@@ -1,5 +1,5 @@
 import { shadow } from '../character/guides/furniture';
-import { RESTING } from '../character/motion/stances';
+import { gardenPoseOf } from '../character/motion/pastimes';
 import { figureShapes } from '../character/stills';
 import { placed } from '../drawing/shapes';
 import { landShapes } from './land';
@@ -11,15 +11,26 @@ export const WIDGET_BOX = SKY_BOX;
 // The widget's pictures are made ahead of time, so its hour follows the theme.
 const AMBIENCES = { light: FAIR_DAY, dark: { ...FAIR_DAY, hour: 'night' } };
 
-export const widgetGradient = (stage, scheme) =>
+const onGround = (stage, shapes) =>
+  placed({ x: 190, y: 304, scale: 1.08 - stage * 0.04 }, shapes);
+
+export const widgetGradient = ({ stage, scheme }) =>
   skyGradient(stage, scheme, AMBIENCES[scheme]);
 
-/** The widget's picture, with room at the bottom for the streak. */
-export const widgetShapes = (stage, scheme) => [
-  placed({ y: -HEADROOM }, skyShapes(stage, scheme, AMBIENCES[scheme])),
-  placed({ x: 190, y: 304, scale: 1.08 - stage * 0.04 }, [
-    ...landShapes(stage, scheme, AMBIENCES[scheme]),
+export const widgetGarden = ({ stage, scheme, isDone }) => [
+  placed({ y: -HEADROOM }, skyShapes(stage, scheme, AMBIENCES[scheme], isDone)),
+  onGround(stage, [
+    ...landShapes(stage, scheme, AMBIENCES[scheme], isDone),
     ...shadow.shapes,
-    ...figureShapes(RESTING[stage], stage),
   ]),
+];
+
+export const widgetFigure = ({ stage, isDone }) => [
+  onGround(stage, figureShapes(gardenPoseOf(stage, isDone), stage)),
+];
+
+/** The widget before or after the day's care, with room at the bottom for the streak. */
+export const widgetShapes = scene => [
+  ...widgetGarden(scene),
+  ...widgetFigure(scene),
 ];

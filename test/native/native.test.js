@@ -3,6 +3,7 @@ import { androidChecks } from './checks/android';
 import { iosChecks } from './checks/ios';
 import { syntaxChecks } from './checks/syntax';
 import { voiceChecks } from './checks/voice';
+import { widgetChecks } from './checks/widget';
 import { openProject } from './project';
 
 describe.each([
@@ -11,6 +12,7 @@ describe.each([
   ...iosChecks,
   ...agreementChecks,
   ...voiceChecks,
+  ...widgetChecks,
 ])('$name', ({ check, planted }) => {
   test('holds', () => {
     check(openProject());

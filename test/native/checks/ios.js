@@ -108,25 +108,18 @@ export const iosChecks = [
             file.replace('Contents.json', image.filename),
           ),
         );
-      const [prefix] = project.find(
-        'MinuteView.swift',
-        /Image\(decorative: "(\w+)/g,
+      const named = project.find(
+        'BootSplash.storyboard',
+        /(?: image|Color" name)="(\w+)"/g,
       );
-      const named = [
-        ...[0, 1, 2, 3, 4, 5].map(stage => prefix + stage),
-        ...project.find(
-          'BootSplash.storyboard',
-          /(?: image|Color" name)="(\w+)"/g,
-        ),
-      ];
       expect(project.files(/\.png$/)).toEqual(expect.arrayContaining(images));
       expect(
         project.files(/set$/).map(folder => folder.match(/(\w+)\.\w+$/)[1]),
       ).toEqual(expect.arrayContaining(named));
     },
     planted: [
-      ['MinuteView.swift', '"Stage', '"Level'],
-      ['Stage2.imageset/Contents.json', 'night.png', 'dark.png'],
+      ['BootSplash.storyboard', 'image="SplashLogo', 'image="Logo'],
+      ['Garden2.imageset/Contents.json', 'night.png', 'dark.png'],
     ],
   },
   {
