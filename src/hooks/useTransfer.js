@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useActions } from '../context/AppContext';
 import { useLongJob } from './useLongJob';
 
-/** The steps of ひきつぎ, with the last one's `problem`, `contents` or `isImported`. */
+/** The steps of ひきつぎ, and the `result` of the last. */
 export const useTransfer = () => {
   const { exportRecords, pickRecords, importRecords } = useActions();
   const { share, run, stop } = useLongJob();
@@ -14,7 +14,7 @@ export const useTransfer = () => {
   };
 
   return {
-    ...result,
+    result,
     share,
     save: () => start(exportRecords),
     open: () => start(pickRecords),

@@ -102,6 +102,14 @@ export const tour = async (app, page, visit) => {
   await app.press('ライセンス');
   await enter('licences', 'OFL-1.1');
   await leave();
+  await enter('transfer', 'ひきつぎ');
+  await app.press('記録を書きだす');
+  await app.phone('setPickedFile', { name: 'cut.json', text: '{' });
+  await enter('a refused file', '記録を読みこむ');
+  await app.phone('setPickedFile', (await app.phone('sharedFiles'))[0]);
+  await enter('import', '記録を読みこむ');
+  await enter('imported', 'この記録にする');
+  await leave();
   await enter('delete', 'すべてのデータを削除');
   await app.press('削除する');
 

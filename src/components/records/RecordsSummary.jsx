@@ -33,6 +33,7 @@ const Portrait = ({ progress, outfit }) => {
 
 /** One side of an import. `records` is null when they would not open. */
 const RecordsSummary = ({ title, records, isIncoming }) => {
+  const isTextLarge = useIsTextLarge();
   const lines = records ? linesOf(records) : [transferWords.unknown];
   const surface = isIncoming
     ? 'border-leaf-bright bg-leaf-tint'
@@ -41,7 +42,7 @@ const RecordsSummary = ({ title, records, isIncoming }) => {
     <Labelled
       label={[title, ...lines].join(' ')}
       className={`rounded-control border-2 px-1 py-2 ${surface} ${
-        useIsTextLarge() ? '' : 'flex-1'
+        isTextLarge ? '' : 'flex-1'
       }`}
     >
       <Phrases
@@ -51,7 +52,7 @@ const RecordsSummary = ({ title, records, isIncoming }) => {
       >
         {title}
       </Phrases>
-      {records && <Portrait {...records} />}
+      {records && !isTextLarge && <Portrait {...records} />}
       <View className="grow justify-center">
         {lines.map((line, index) => (
           <Phrases

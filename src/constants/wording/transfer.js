@@ -1,11 +1,9 @@
-const UNCHANGED = 'いまの記録は そのままです。';
-
 export const transferWords = {
   intro: 'めぶまると いっしょに お引っこし',
-  detail: 'iPhone でも Android でも 使えます。',
+  detail: 'ちがう機種へも ひきつげます。',
   save: {
     title: 'いままでの スマホで',
-    help: '記録を ひとつの ファイルに します。メールなどで 送るか、すきな場所に 保存してください。',
+    help: '記録を ひとつの ファイルに します。メールで 送ったり、保存したり できます。',
     label: '記録を書きだす',
   },
   open: {
@@ -13,12 +11,12 @@ export const transferWords = {
     help: 'そのファイルを えらびます。中身を 見てから きめられます。',
     label: '記録を読みこむ',
   },
-  question: '記録を いれかえますか？',
+  question: '記録を かえますか？',
   here: 'いまの記録',
   there: 'ファイルの記録',
   unknown: '読みこめません',
   careDays: days => `ケアした日 ${days}日`,
-  lastCare: 'さいごの ケア',
+  lastCare: '前回のケア',
   noCare: 'まだ ありません',
   consequence:
     'いまの記録と 設定は、ファイルの ものに かわります。もとには もどせません。',
@@ -28,13 +26,17 @@ export const transferWords = {
   working: 'すこし お待ちください',
   done: '記録を ひきつぎました。',
   problems: megabytes => ({
-    cutShort: `ファイルが 途中までしか 読めません。もういちど 書きだして ください。${UNCHANGED}`,
-    newer: `あたらしい めぶくびの ファイルです。アプリを 最新にして ください。${UNCHANGED}`,
-    foreign: `めぶくびの ファイルでは ないようです。${UNCHANGED}`,
-    damaged: `ファイルの中身が こわれています。もういちど 書きだして ください。${UNCHANGED}`,
-    tooLarge: `${megabytes}MB をこえる ファイルは 読みこめません。${UNCHANGED}`,
-    unreadable: `ファイルを ひらけませんでした。スマホに 保存してから えらんでください。${UNCHANGED}`,
-    notSaved: `保存できませんでした。スマホの空き容量を たしかめてください。${UNCHANGED}`,
+    cutShort:
+      'ファイルが 途中までしか 読めません。もういちど 書きだして ください。',
+    newer: 'あたらしい めぶくびの ファイルです。アプリを 最新にして ください。',
+    foreign: 'めぶくびの ファイルでは ないようです。',
+    damaged:
+      'ファイルの中身が こわれています。もういちど 書きだして ください。',
+    tooLarge: `${megabytes}MB をこえる ファイルは 読みこめません。`,
+    unreadable:
+      'ファイルを ひらけませんでした。スマホに 保存してから えらんでください。',
+    notSaved:
+      '保存できず、記録は もとのままです。空き容量を たしかめてください。',
     monthShut:
       'ひらけない月が あり、書きだしを やめました。スマホを 再起動して おためしください。',
     tooMany: `記録が ${megabytes}MB をこえていて、書きだせません。`,
