@@ -1,3 +1,9 @@
+const { version } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: [
+    // Without the version, Babel copies its newer helpers into every module.
+    ['module:@react-native/babel-preset', { enableBabelRuntime: version }],
+    'nativewind/babel',
+  ],
 };
