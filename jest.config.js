@@ -2,7 +2,6 @@ const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
-  '@fortawesome/react-native',
   '@notifee',
   'nativewind',
   'expo',
