@@ -17,6 +17,9 @@ const PLATFORMS = ['android', 'ios'];
 const NOTIFEE_PERMISSIONS =
   'POST_NOTIFICATIONS WAKE_LOCK ACCESS_NETWORK_STATE RECEIVE_BOOT_COMPLETED VIBRATE INTERNET FOREGROUND_SERVICE SCHEDULE_EXACT_ALARM BROADCAST_CLOSE_SYSTEM_DIALOGS ACCESS_NOTIFICATION_POLICY';
 
+const REANIMATED = 'node_modules/react-native-reanimated/';
+const PRESET_FILE = /layoutReanimation\/default(Animations|Transitions)\//;
+
 const bundles = {};
 let libraries;
 
@@ -40,6 +43,31 @@ describe.each(PLATFORMS)('%s', platform => {
     expect(own.filter(source => /^(dev|test|scripts)\//.test(source))).toEqual(
       [],
     );
+  });
+
+  test("the bundle holds Babel's helper for subclasses once", () => {
+    expect(
+      bundles[platform].code.match(/Reflect\.construct\(Boolean/g),
+    ).toHaveLength(1);
+  });
+
+  // The preview would not tell: it takes the compiled files, which keep them.
+  test("Reanimated's layout presets are patched out, and nothing asks for one", () => {
+    const { sources } = bundles[platform];
+    const presets = filesIn(`${REANIMATED}src`, PRESET_FILE).flatMap(
+      file => readText(file).match(/(?<=^export (class|function) )\w+/gm) ?? [],
+    );
+    const asksForOne = text =>
+      text.includes('react-native-reanimated') &&
+      text.match(/\w+/g).some(word => presets.includes(word));
+
+    expect(presets).toContain('FadeIn');
+    expect(sources.filter(source => PRESET_FILE.test(source))).toEqual([]);
+    expect(
+      sources
+        .filter(source => !source.includes(REANIMATED) && fs.existsSync(source))
+        .filter(source => asksForOne(readText(source))),
+    ).toEqual([]);
   });
 
   test('autolinking finds every native library', () => {
