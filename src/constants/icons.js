@@ -18,6 +18,7 @@ import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faLaptop } from '@fortawesome/free-solid-svg-icons/faLaptop';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMedal } from '@fortawesome/free-solid-svg-icons/faMedal';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
@@ -52,6 +53,7 @@ export const icons = {
   hourglass: faHourglassHalf,
   info: faCircleInfo,
   left: faChevronLeft,
+  lock: faLock,
   medal: faMedal,
   moon: faMoon,
   mug: faMugHot,

@@ -16,5 +16,6 @@ export const routes = {
   settings: 'Settings',
   transfer: 'Transfer',
   notice: 'Notice',
+  privacy: 'Privacy',
   licences: 'Licences',
 };

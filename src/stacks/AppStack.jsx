@@ -16,6 +16,7 @@ import Result from '../screens/result/Result';
 import FirstNotice from '../screens/safety/FirstNotice';
 import Notice from '../screens/safety/Notice';
 import Licences from '../screens/settings/Licences';
+import Privacy from '../screens/settings/Privacy';
 import Settings from '../screens/settings/Settings';
 import Transfer from '../screens/transfer/Transfer';
 import Wardrobe from '../screens/wardrobe/Wardrobe';
@@ -59,6 +60,7 @@ const AppStack = ({ isAcknowledged }) => (
         <Stack.Screen name={routes.settings} component={Settings} />
         <Stack.Screen name={routes.transfer} component={Transfer} />
         <Stack.Screen name={routes.notice} component={Notice} />
+        <Stack.Screen name={routes.privacy} component={Privacy} />
         <Stack.Screen name={routes.licences} component={Licences} />
       </>
     ) : (

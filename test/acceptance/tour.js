@@ -99,6 +99,8 @@ export const tour = async (app, page, visit) => {
   await app.press('とじる');
   await enter('notice', '安全のために');
   await leave();
+  await enter('privacy', 'プライバシーポリシー');
+  await leave();
   await app.press('ライセンス');
   await enter('licences', 'OFL-1.1');
   await leave();

@@ -29,6 +29,7 @@ export const titles = {
   growth: 'せいちょう',
   settings: '設定',
   transfer: 'ひきつぎ',
+  privacy: 'プライバシーポリシー',
   licences: 'ライセンス',
 };
 

@@ -50,6 +50,11 @@ const Settings = ({ navigation }) => {
             onPress={() => navigation.navigate(routes.notice)}
           />
           <Row
+            icon={icons.lock}
+            title={titles.privacy}
+            onPress={() => navigation.navigate(routes.privacy)}
+          />
+          <Row
             icon={icons.document}
             title={titles.licences}
             onPress={() => navigation.navigate(routes.licences)}
