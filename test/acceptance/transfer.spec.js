@@ -128,3 +128,26 @@ test('a file opens from the load-error screen, with ids that this release lacks'
   }
   expect((await app.phone('records')).sessions).toEqual(sessions);
 });
+
+test('a slow import shows its progress, and can be stopped', async ({
+  app,
+  page,
+}) => {
+  await openTransfer(app, life({ days: 700 }));
+  const file = await exported(app);
+  await openTransfer(app, life({ days: 2 }));
+  const own = await app.phone('records');
+  await pick(app, file);
+  await page.evaluate(() => {
+    let ms = 0;
+    performance.now = () => (ms += 1000);
+  });
+
+  await app.press('この記録にする');
+  const bar = page.getByRole('progressbar');
+  await expect(bar).toHaveAttribute('aria-valuenow', /\d/);
+  await app.press('やめておく');
+  await app.pass(3);
+  await expect(bar).toHaveCount(0);
+  expect(await app.phone('records')).toEqual(own);
+});

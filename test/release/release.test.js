@@ -20,6 +20,9 @@ const NOTIFEE_PERMISSIONS =
 const REANIMATED = 'node_modules/react-native-reanimated/';
 const PRESET_FILE = /layoutReanimation\/default(Animations|Transitions)\//;
 
+// Expo links these itself, so React Native's list lacks them.
+const EXPO_MODULES = ['expo-file-system', 'expo-keep-awake'];
+
 const bundles = {};
 let libraries;
 
@@ -104,6 +107,7 @@ test('no library brings a network or runtime permission into an Android release'
     [];
   const folders = [
     'android/app',
+    ...EXPO_MODULES.map(name => `node_modules/${name}/android`),
     ...libraries.map(library => library.platforms.android.sourceDir),
   ];
   const asked = [
