@@ -153,9 +153,7 @@ test('reminders that could not be cancelled are reported, with a retry', async (
 test('the widget help opens and closes', async () => {
   await openSettings();
   await press('ウィジェットの おきかた');
-  expect(wordsIn(dialog())).toContain(
-    '1ホーム画面の あいている ところを 長おし',
-  );
+  expect(wordsIn(dialog())).toContain('1ホーム画面の 空きを 長おし');
   await press('とじる');
   expect(words()).not.toContain('長おし');
 });

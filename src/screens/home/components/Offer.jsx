@@ -20,12 +20,12 @@ const Offer = ({ onAccepted }) => {
   };
 
   return (
-    <View className="gap-1">
+    <>
       {!remindersOn && <Phrases isCentered>{offerWords.question}</Phrases>}
       <Phrases isCentered variant="tiny" tone="inkSoft">
         {offerWords.widget}
       </Phrases>
-      <View className="flex-row flex-wrap justify-center">
+      <View className="mt-1 flex-row flex-wrap justify-center">
         {!remindersOn && (
           <Button
             kind="small"
@@ -40,7 +40,7 @@ const Offer = ({ onAccepted }) => {
           onPress={closeOffer}
         />
       </View>
-    </View>
+    </>
   );
 };
 

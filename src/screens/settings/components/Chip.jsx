@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Icon from '../../../components/ui/Icon';
 import Touchable from '../../../components/ui/Touchable';
@@ -10,7 +11,11 @@ const Chip = ({ text, icon, surface = 'bg-inset', isChosen, ...props }) => (
     }`}
     {...props}
   >
-    {icon && <Icon icon={icon} tone={isChosen ? 'onFill' : 'water'} size={9} />}
+    {icon && (
+      <View className="absolute right-1.5 top-0.5">
+        <Icon icon={icon} tone={isChosen ? 'onFill' : 'water'} size={9} />
+      </View>
+    )}
     <AppText variant="strong" tone={isChosen ? 'onFill' : 'inkSoft'}>
       {text}
     </AppText>

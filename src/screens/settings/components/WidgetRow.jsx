@@ -23,9 +23,9 @@ const WidgetRow = () => {
           title={widgetHelp.title}
           quiet={{ label: common.close, onPress: () => setIsOpen(false) }}
         >
-          <View className="gap-2 rounded-control bg-inset p-3">
+          <View className="gap-2 rounded-control bg-inset p-2.5">
             {widgetHelp.steps.map((step, index) => (
-              <View key={step} className="flex-row gap-3">
+              <View key={step} className="flex-row gap-2">
                 <AppText variant="strong" tone="leaf">
                   {String(index + 1)}
                 </AppText>
