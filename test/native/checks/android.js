@@ -62,6 +62,15 @@ export const androidChecks = [
     ],
   },
   {
+    name: 'every activity, a recreated one too, leaves the splash theme',
+    check: project => {
+      expect(project.read('MainActivity.kt')).toMatch(
+        /RNBootSplash\.init.*setTheme\(R\.style\.AppTheme\)\s+super\.onCreate/s,
+      );
+    },
+    planted: [['MainActivity.kt', 'setTheme(R.style.AppTheme)', '']],
+  },
+  {
     name: 'Android keeps the records out of cloud backups',
     check: project => {
       expect(project.read(MANIFEST)).toContain('android:allowBackup="false"');
