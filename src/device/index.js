@@ -1,3 +1,4 @@
+import './expoPlatform';
 import { appState } from './appState';
 import { clock } from './clock';
 import { files } from './files';

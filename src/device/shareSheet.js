@@ -4,8 +4,17 @@ import { nativePhone } from './nativePhone';
 // Saving to Photos would need a permission that the app does not ask for.
 const excludedActivityTypes = ['com.apple.UIKit.activity.SaveToCameraRoll'];
 
-// On Android, React Native's Share sends text only.
+const SHEET_IS_UP_MS = 1000;
+
+// React Native never answers when the user picks an app and then cancels in it.
+const openIosSheet = url =>
+  Promise.race([
+    Share.share({ url }, { excludedActivityTypes }),
+    new Promise(resolve => setTimeout(resolve, SHEET_IS_UP_MS)),
+  ]);
+
+/** Settles once the sheet is up. On Android, React Native's Share sends text only. */
 export const openShareSheet = (url, mimeType) =>
   Platform.OS === 'ios'
-    ? Share.share({ url }, { excludedActivityTypes })
+    ? openIosSheet(url)
     : nativePhone.shareFile(url, mimeType);

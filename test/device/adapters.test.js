@@ -119,6 +119,22 @@ test('sharing sends a 1200-pixel PNG file, and dismissing the sheet is no failur
   ]);
 });
 
+test('sharing ends even if the sheet never answers', async () => {
+  jest.useFakeTimers();
+  jest
+    .spyOn(NativeModules.ActionSheetManager, 'showShareActionSheetWithOptions')
+    .mockImplementationOnce(() => {});
+  const onEnd = jest.fn();
+  device.sharing.shareView(7).then(onEnd);
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.useRealTimers();
+  expect(onEnd).toHaveBeenCalled();
+});
+
+test("Expo's modules are told the platform", () => {
+  expect(process.env.EXPO_OS).toBe(Platform.OS);
+});
+
 test('only the state "active" is active', () => {
   const listener = jest.fn();
   expect(device.appState.isActive()).toBe(false);
