@@ -108,7 +108,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/device/**'],
+      files: ['src/device/**', 'src/components/ui/perPlatform.js'],
       globals: { performance: 'readonly' },
       rules: { 'no-restricted-imports': ['error', ...HEAVY_ROOTS] },
     },

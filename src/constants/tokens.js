@@ -109,6 +109,6 @@ export const radii = { control: 16, card: 24, dialog: 32 };
 
 export const BACKDROP_OPACITY = 0.6;
 
-export const cardShadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.06)' };
+export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
 
 export const SHARED_CARD_PIXELS = 1200;

@@ -47,7 +47,7 @@ test('a visitor comes first, as last met, and its page tells only the meetings s
 test('what is still to come is a silhouette with its season, soonest first, and cannot be shared', async () => {
   const next = '春 3月 これからの おたのしみ';
   await openAlbum();
-  await press('お花', 'radio');
+  await press('お花');
   const tile = screen.getByLabelText(next);
   expect(labels(/2027|おたのしみ/).slice(0, 3)).toEqual([
     'なのはな 2027/3/4',
@@ -65,7 +65,7 @@ test('what is still to come is a silhouette with its season, soonest first, and 
 test("a find's card has its picture, words, date and the user's めぶまる, and is shared", async () => {
   const { stage, outfit } = dressed.look;
   const { phone } = await openAlbum();
-  await press('お花', 'radio');
+  await press('お花');
   await press('もも 2027/3/1');
   expect(wordsAt(/^もも .*3月1日$/)).toBe(
     `${flowerById('peach').line}ももはじめて さいた日・2027年3月1日めぶくび`,
@@ -80,7 +80,7 @@ test("a find's card has its picture, words, date and the user's めぶまる, an
 test('a season shows its name, and is read aloud by its reading', async () => {
   const { name, reading, line } = microSeasonById('6');
   await openAlbum();
-  await press('七十二候', 'radio');
+  await press('七十二候');
   await press(`草 木 萌 動 ${reading} 2027/3/1`);
   expect(
     wordsAt(`${reading} ${line} はじめて すごした日・2027年3月1日`),

@@ -101,7 +101,7 @@ describe('with years between the days of care', () => {
     await openRecords({ prepare });
     await press('2027年3月 年と月を えらぶ');
     expect(labels(/^\d+年$/)).toEqual(['2019年', '2023年', '2027年']);
-    await press('2019年', 'radio');
+    await press('2019年');
     expect(
       screen
         .getAllByRole('button', { name: /^\d+月$/, disabled: false })

@@ -130,6 +130,6 @@ test('quick taps on what stays in place all count', async () => {
   await press('設定');
   await press('リマインダー', 'switch');
   const { reminderWeekdays } = stored().settings;
-  await doubleTap(/^日/, 'checkbox');
+  await doubleTap(/^日/);
   expect(stored().settings.reminderWeekdays).toEqual(reminderWeekdays);
 });

@@ -31,8 +31,8 @@ test('each slot shows its items, each with its own picture', async () => {
   await openWardrobe();
   for (const slot of SLOTS) {
     const name = wardrobe.slots[slot];
-    await press(name, 'radio');
-    expect(screen.getByRole('radio', { name })).toBeChecked();
+    await press(name);
+    expect(screen.getByRole('button', { name })).toBeSelected();
     for (const item of itemsIn(slot)) {
       const tile = screen.getByLabelText(new RegExp(`^${item.name} `));
       expect(isDrawn(itemStill(item).shapes, tile)).toBe(true);

@@ -1,6 +1,5 @@
 import { useContext } from 'react';
-import { Text } from 'react-native';
-import { largestScaleOf } from '../../constants/tokens';
+import { StyleSheet, Text } from 'react-native';
 import { withPhrasesJoined } from '../../utils/phrases';
 import { IsLabelled } from './Labelled';
 import { useFittedType } from './useFittedType';
@@ -33,6 +32,7 @@ const AppText = ({
   variant = 'body',
   tone = 'ink',
   className = '',
+  style,
   children,
   ...props
 }) => {
@@ -45,8 +45,8 @@ const AppText = ({
       key={key}
       aria-label={isSpokenFor || shown === text ? undefined : text}
       className={`${VARIANTS[variant].classes} ${TONES[tone]} ${className}`}
-      maxFontSizeMultiplier={largestScaleOf(VARIANTS[variant].size)}
       {...fitted}
+      style={StyleSheet.compose(fitted.style, style)}
       {...props}
     >
       {shown}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { cardShadow } from '../../constants/tokens';
+import { cardShadow } from './perPlatform';
 import Touchable from './Touchable';
 
 /** A raised surface. With `onPress` and `label` it is a button. */

@@ -1,7 +1,7 @@
-import { cardShadow } from '../../constants/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Labelled from './Labelled';
+import { cardShadow } from './perPlatform';
 
 const Pill = ({ text, label = text, icon, iconTone }) => (
   <Labelled

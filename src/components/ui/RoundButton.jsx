@@ -1,5 +1,5 @@
-import { cardShadow } from '../../constants/tokens';
 import Icon from './Icon';
+import { cardShadow } from './perPlatform';
 import Touchable from './Touchable';
 
 const RoundButton = ({ icon, tone = 'inkSoft', disabled, ...props }) => (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { cardShadow } from '../../constants/tokens';
 import AppText from './AppText';
+import { cardShadow } from './perPlatform';
 import Touchable from './Touchable';
 
 const Segments = ({ label, options, nameOf, value, onChange }) => (

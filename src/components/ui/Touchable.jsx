@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 import { IsLabelled } from './Labelled';
 import { lastPressed } from './lastPressed';
+import { roleProps } from './perPlatform';
 import { useTap } from './tapGuard';
 
 const PRESSED = { transform: [{ scale: 0.97 }] };
@@ -13,6 +14,7 @@ const PRESSED = { transform: [{ scale: 0.97 }] };
 const Touchable = ({
   label,
   role = 'button',
+  'aria-checked': isChecked,
   className = '',
   style,
   isUrgent,
@@ -36,7 +38,7 @@ const Touchable = ({
     <IsLabelled value>
       <Pressable
         ref={ref}
-        role={role}
+        {...roleProps(role, isChecked)}
         aria-label={label}
         className={`min-h-11 ${className}`}
         style={[style, isPressed && PRESSED]}

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { scaledType } from '../../constants/tokens';
+import { largestScaleOf, scaledType } from '../../constants/tokens';
 import { widestPhraseOf } from '../../utils/phrases';
 
 // From this window width, every phrase fits its place at the normal text size.
 const ROOMY_WIDTH = 360;
 
 /**
- * Props for a Text. Where large type or a narrow screen would break a word of
- * `text`, they set it as large as its room allows.
+ * Props for a Text, which stop its growth at the largest scale. Where large type
+ * or a narrow screen would break a word of `text`, they set it as large as its
+ * room allows.
  */
 export const useFittedType = (text, size) => {
   const { fontScale, width } = useWindowDimensions();
@@ -19,8 +20,14 @@ export const useFittedType = (text, size) => {
     return { key: fontScale, allowFontScaling: false, style: fitted.style };
   }
 
+  const [fontSize, lineHeight] = scaledType(size, fontScale);
+  // On Android, `maxFontSizeMultiplier` would cap the letters and not the lines.
+  const capped = fontScale > largestScaleOf(size) && {
+    allowFontScaling: false,
+    style: { fontSize, lineHeight },
+  };
+
   const onLayout = ({ nativeEvent: { layout } }) => {
-    const [fontSize, lineHeight] = scaledType(size, fontScale);
     const ems = widestPhraseOf(text);
     if (ems * fontSize > layout.width + 1) {
       const style = {
@@ -32,5 +39,9 @@ export const useFittedType = (text, size) => {
   };
 
   // A new key makes a text that is already on show report its room.
-  return width / fontScale < ROOMY_WIDTH ? { key: fontScale, onLayout } : {};
+  const measured = width / fontScale < ROOMY_WIDTH && {
+    key: fontScale,
+    onLayout,
+  };
+  return { ...capped, ...measured };
 };
