@@ -18,6 +18,7 @@ const RARE_KANJI = [...'睍睆脉靆蚓笋螳螂溽鶺鴒蟋蟀霎盞鱖麋雊']
 
 const texts = [
   ...userStrings(),
+  ...userStrings('dev/stores'),
   ...['android/app/src', 'ios/Mebukubi', 'ios/MebukubiWidget']
     .flatMap(folder => filesIn(folder, /\.(xml|kt|swift|plist)$/))
     .map(readText),
