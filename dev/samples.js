@@ -3,12 +3,11 @@ import { dailyRoutineOn, routines } from '../src/content/routines';
 import { routineSession, completeSession } from '../src/rules/completion';
 import { freshRecords } from '../src/rules/freshRecords';
 import { afterPurchase } from '../src/rules/wardrobe';
-import { dateOf, isoOf } from '../src/utils/calendar';
+import { dateOf, DAY_MS, isoOf } from '../src/utils/calendar';
 import { range } from '../src/utils/numbers';
 import { randomId } from '../src/utils/randomId';
 import { toPlainRecords } from './phone/plainRecords';
 
-const DAY_MS = 86_400_000;
 const CHEAPEST_FIRST = [...items].sort((one, other) => one.price - other.price);
 
 /**

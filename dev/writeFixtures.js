@@ -9,11 +9,11 @@ const { EYE_LEVEL_SESSION } = require('../src/rules/eyeLevel');
 const { createAppStore } = require('../src/store/createAppStore');
 const { FORMAT_VERSION } = require('../src/store/storage/migrations');
 const { addDays, epochMsAt } = require('../src/utils/calendar');
+const { TOKYO } = require('./moments');
 const { createMemoryStorage } = require('./phone/memoryStorage');
 const { createStandInDevice } = require('./phone/standInDevice');
 
 const FOLDER = 'test/store/fixtures';
-const TOKYO = 540;
 
 // It goes on from format 1's last day, and the break leaves a kept run.
 const DATES = [1, 2, 3, 4, 5, 26, 27, 28, 29].map(days =>

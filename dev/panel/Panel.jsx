@@ -118,7 +118,7 @@ const Panel = ({ phone }) => {
           <WidgetPicture snapshot={phone.widget} onTap={phone.tapWidget} />
         )}
         {phone.shared.length > 0 && (
-          <img alt="The shared badge" src={phone.shared.at(-1)} width={140} />
+          <img alt="The shared card" src={phone.shared.at(-1)} width={140} />
         )}
       </Group>
     </>

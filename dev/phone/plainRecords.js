@@ -14,14 +14,13 @@ import {
 import { openVault } from '../../src/store/storage/vault';
 import { dateOfStamp, stampOf } from '../../src/utils/calendar';
 import { sum } from '../../src/utils/numbers';
+import { TOKYO } from '../moments';
 
 /*
  * Records as plain lists, which are easier to write and check than the stored
  * form: { progress, settings, sessions, ownedItems, earnedBadges }.
  * A session with no `localTime`, or a badge with no `localDate`, is from Tokyo.
  */
-
-const TOKYO = 540;
 
 const unique = values => [...new Set(values)];
 const isoAt = seconds => new Date(seconds * 1000).toISOString();

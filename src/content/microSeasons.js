@@ -1,4 +1,3 @@
-import { findById } from '../utils/lists';
 import microSeasonRows from './data/microSeasons.json';
 
 /**
@@ -6,5 +5,3 @@ import microSeasonRows from './data/microSeasons.json';
  * an almanac may put a day or so earlier or later.
  */
 export const microSeasons = microSeasonRows;
-
-export const microSeasonById = findById(microSeasons);

@@ -42,6 +42,7 @@ export const hourAt = moment => readClock(moment).hour;
 export const msUntilHourTurns = moment =>
   Math.ceil(readClock(moment).minutesLeft * 60_000);
 
+/** What the garden is like, from the calendar and the clock alone. */
 export const ambienceOn = (date, hour) => {
   const month = Number(date.slice(5, 7));
   const day = date.slice(5);
@@ -57,6 +58,3 @@ export const ambienceOn = (date, hour) => {
     weather: weather?.id ?? null,
   };
 };
-
-/** What the garden is like at a moment, from the clock alone. */
-export const ambienceAt = moment => ambienceOn(dateOf(moment), hourAt(moment));

@@ -5,7 +5,7 @@
  */
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const wallMs = ({ epochMs, utcOffsetMin }) =>
   epochMs + utcOffsetMin * MINUTE_MS;

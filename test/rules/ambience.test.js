@@ -1,7 +1,8 @@
-import { ambienceAt, hourAt, msUntilHourTurns } from '../../src/rules/ambience';
+import { hourAt, msUntilHourTurns } from '../../src/rules/ambience';
 import { festivalOn } from '../../src/rules/festivals';
 import { addDays } from '../../src/utils/calendar';
 import { range } from '../../src/utils/numbers';
+import { ambienceAt } from '../support/ambience';
 import { momentOf } from '../support/testPhone';
 
 const datesOf = (festival, from, days) =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { flowers } from '../../src/content/flowers';
 import { microSeasons } from '../../src/content/microSeasons';
 import { dailyRoutineOn } from '../../src/content/routines';
-import { visitorById } from '../../src/content/visitors';
+import { visitors } from '../../src/content/visitors';
 import { completeSession, routineSession } from '../../src/rules/completion';
 import { flowerOn, microSeasonOn } from '../../src/rules/finds/almanac';
 import { findsAfter } from '../../src/rules/finds/collection';
@@ -145,7 +145,7 @@ test('in any order of dates, each find comes once, in season, keeps its date, an
       }
     }
     for (const { id, meeting, date } of meetingsIn(days)) {
-      const visitor = visitorById(id);
+      const visitor = visitors.find(row => row.id === id);
       expect(visitor.months).toContain(partsOf(date)[1]);
       expect(visitOn(records.finds, date)).toEqual({ visitor, meeting });
     }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { contentOf } from '../../src/content/finds';
 import { flowerById } from '../../src/content/flowers';
-import { microSeasonById, microSeasons } from '../../src/content/microSeasons';
-import { visitorById } from '../../src/content/visitors';
+import { microSeasons } from '../../src/content/microSeasons';
 import { findSceneShapes } from '../../src/scenery/findScene';
 import { flowerShapes } from '../../src/scenery/flowers';
 import { microSeasonShapes } from '../../src/scenery/microSeasons';
@@ -29,7 +29,8 @@ test('before any care it says how finds come, and counts nothing', async () => {
 });
 
 test('a visitor comes first, as last met, and its page tells only the meetings so far', async () => {
-  const [shy, closer, friend] = visitorById('honeybee').meetings;
+  const bee = contentOf({ kind: 'visitor', id: 'honeybee' });
+  const [shy, closer, friend] = bee.meetings;
   await openAlbum();
   expect(wordsAt('見つけたなかま 1')).toBe('1');
   expect(labels(/2027|おたのしみ/)[0]).toBe(BEE_TILE);
@@ -78,7 +79,7 @@ test("a find's card has its picture, words, date and the user's めぶまる, an
 });
 
 test('a season shows its name, and is read aloud by its reading', async () => {
-  const { name, reading, line } = microSeasonById('6');
+  const { name, reading, line } = contentOf({ kind: 'microSeason', id: '6' });
   await openAlbum();
   await press('七十二候');
   await press(`草 木 萌 動 ${reading} 2027/3/1`);

@@ -7,13 +7,13 @@ import {
 import { icons } from '../../src/constants/icons';
 import { flowers } from '../../src/content/flowers';
 import { keepsakesUpTo } from '../../src/content/keepsakes';
-import { ambienceAt } from '../../src/rules/ambience';
 import { flowerOn } from '../../src/rules/finds/almanac';
 import { linesFor } from '../../src/rules/talk';
 import { gardenShapes } from '../../src/scenery/garden';
 import { groundColors, landShapes } from '../../src/scenery/land';
 import { visitorShapes } from '../../src/scenery/visitors';
 import { selectVisitorToday } from '../../src/store/selectors';
+import { ambienceAt } from '../support/ambience';
 import { wordsAt } from '../support/finders';
 import {
   barsDrawn,

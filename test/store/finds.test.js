@@ -1,4 +1,4 @@
-import { visitorById } from '../../src/content/visitors';
+import { visitors } from '../../src/content/visitors';
 import {
   selectFlowersFound,
   selectRecentFlowers,
@@ -13,7 +13,7 @@ test("a visitor comes with the day's care, and stays until the day ends", () => 
   expect(visitAtLaunch()).toBeNull();
   doSession(launch());
   expect(visitAtLaunch()).toEqual({
-    visitor: visitorById('honeybee'),
+    visitor: visitors.find(({ id }) => id === 'honeybee'),
     meeting: 0,
   });
   setClock('2027-03-11T00:00');

@@ -1,7 +1,7 @@
 import { remindersAhead } from '../../src/rules/reminderAlarms';
 import { EVERY_WEEKDAY } from '../../src/rules/reminderTimes';
+import { DAY_MS } from '../../src/utils/calendar';
 
-const DAY_MS = 86_400_000;
 const NO_PLAN = { times: [], weekdays: [], quietUntilMs: 0 };
 
 /** A ReminderScheduler that keeps its plan in memory. Set `answer` to deny. */

@@ -8,10 +8,10 @@ import { glasses } from '../../src/character/outfits/glasses';
 import { scarves } from '../../src/character/outfits/scarves';
 import { sprouts } from '../../src/character/sprouts';
 import { figureShapes } from '../../src/character/stills';
-import { ambienceAt } from '../../src/rules/ambience';
 import { landShapes } from '../../src/scenery/land';
 import { skyGradient, skyShapes } from '../../src/scenery/sky';
 import { range } from '../../src/utils/numbers';
+import { ambienceAt } from './ambience';
 import { momentOf } from './testPhone';
 
 /*

@@ -1,3 +1,4 @@
+import { momentOf } from '../../dev/moments';
 import {
   readPlainRecords,
   writePlainRecords,
@@ -9,11 +10,7 @@ import { EYE_LEVEL_SESSION } from '../../src/rules/eyeLevel';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createMemoryStorage } from '../../dev/phone/memoryStorage';
 
-/** The moment at which a clock in the given zone, Tokyo by default, reads `wall`. */
-export const momentOf = (wall, utcOffsetMin = 540) => ({
-  epochMs: Date.parse(`${wall}Z`) - utcOffsetMin * 60_000,
-  utcOffsetMin,
-});
+export { momentOf };
 
 /** A stand-in phone whose wall clock stands still until `setClock` moves it. */
 export const createTestPhone = ({ records, files, ...options } = {}) => {

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { common } from '../../constants/wording/common';
 import Picture from '../../drawing/Picture';
-import { BADGE_SCENE_BOX } from '../../scenery/badgeScene';
+import { CARD_BOX } from '../../scenery/cardParts';
 import Gradient from '../ui/Gradient';
 import Labelled from '../ui/Labelled';
 import Lettering from './Lettering';
@@ -9,7 +9,7 @@ import Lettering from './Lettering';
 const useCardSize = () => Math.min(useWindowDimensions().width - 40, 390);
 
 /** Points to one unit of the card's picture. */
-export const useCardUnit = () => useCardSize() / BADGE_SCENE_BOX[2];
+export const useCardUnit = () => useCardSize() / CARD_BOX[2];
 
 /** The square picture that is shared. No theme or text size changes it. */
 const ShareCard = ({
@@ -35,7 +35,7 @@ const ShareCard = ({
         style={{ width: size, height: size }}
       >
         <Gradient colors={sky} />
-        <Picture shapes={shapes} box={BADGE_SCENE_BOX} size={size} />
+        <Picture shapes={shapes} box={CARD_BOX} size={size} />
         {children}
         <View
           className="absolute"

@@ -1,6 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { filled, outlined, stroked } from '../../drawing/shapes';
+import { both } from '../symmetry';
 import {
   DISC,
   LEAF,
@@ -14,7 +15,6 @@ import {
   florets,
   heart,
   leaves,
-  mirrored,
   petals,
   ring,
   stems,
@@ -32,15 +32,13 @@ export const autumn = {
   spiderLily: {
     color: '#F0524A',
     bloom: color => {
-      const curls = mirrored(
+      const curls = both(
         'M0 5C-6 1-15 1-13 7Q-11 9-9 7M0 5C-4-3-12-7-12-2M0 5C0-4-3-11-6-8',
       );
       return [
         stems('M0 5L0 16.5', 2.4),
         stroked(
-          mirrored(
-            'M0 4C-12 4-17 0-16.5-8M0 4C-9 1-12-6-11-14M0 4Q-3-4-4-16.5',
-          ),
+          both('M0 4C-12 4-17 0-16.5-8M0 4C-9 1-12-6-11-14M0 4Q-3-4-4-16.5'),
           color,
           1.1,
         ),
@@ -58,7 +56,7 @@ export const autumn = {
         [
           ...bloom,
           filled(
-            mirrored(discs(1, [-16.5, -8], [-11, -14], [-4, -16.5])),
+            both(discs(1, [-16.5, -8], [-11, -14], [-4, -16.5])),
             paints.yellow,
           ),
         ],
@@ -141,7 +139,7 @@ export const autumn = {
     plant: ([, ...cluster]) => [
       branches('M0 0L0-40', 2.4),
       darkLeaves(
-        mirrored(
+        both(
           copies(
             LEAF.oval,
             [2, -42, 50, 1.1, 0.9],
@@ -180,7 +178,7 @@ export const autumn = {
     plant: bloom => [
       stems('M0 0L0-30M-6-22L0-17 6-22', 2.2),
       leaves(
-        mirrored(
+        both(
           copies(LEAF.slim, [0, -15, -90, 1.1, 1.1], [0, -3, -80, 0.9, 1.1]),
         ),
       ),

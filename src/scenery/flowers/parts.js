@@ -3,6 +3,7 @@ import { paints } from '../../drawing/paints';
 import { pointAround } from '../../drawing/paths';
 import { outlined, stroked } from '../../drawing/shapes';
 import { cosDeg, range, sinDeg } from '../../utils/numbers';
+import { POINT } from '../symmetry';
 
 /*
  * A picture costs a native view for each element, so copies of a part are
@@ -13,7 +14,6 @@ import { cosDeg, range, sinDeg } from '../../utils/numbers';
 
 const LINE_WIDTH = 1.25;
 const STEM_GREEN = '#54A667';
-const POINT = /(-?[\d.]+) ?(-?[\d.]+)/g;
 
 const tenths = value => Math.round(value * 10) / 10;
 
@@ -37,8 +37,6 @@ export const copies = (d, ...spots) =>
 /** All of `shapes` at each spot, with lines as thick as they were. */
 export const bunch = (shapes, ...spots) =>
   shapes.map(shape => ({ ...shape, d: copies(shape.d, ...spots) }));
-
-export const mirrored = d => d + copies(d, [0, 0, 0, 1, -1]);
 
 /** The path `d` turned about (0, 0) by each of `angles`. */
 export const fan = (d, ...angles) =>

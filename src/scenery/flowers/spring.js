@@ -1,6 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { filled, stroked } from '../../drawing/shapes';
+import { both } from '../symmetry';
 import {
   LEAF,
   branches,
@@ -11,7 +12,6 @@ import {
   florets,
   heart,
   leaves,
-  mirrored,
   petals,
   ring,
   stems,
@@ -76,7 +76,7 @@ export const spring = {
     color: '#9474DC',
     bloom: color => [
       petals(
-        mirrored('M0 0L0-7C-1-22-21-15-7-3L0 0-7-3C-21-4-19 12-5 6Z') +
+        both('M0 0L0-7C-1-22-21-15-7-3L0 0-7-3C-21-4-19 12-5 6Z') +
           'M0 0L5 6C11 20-11 20-5 6Z',
         color,
       ),
@@ -134,7 +134,7 @@ export const spring = {
     ],
     plant: bloom => [
       stems('M0 0L0-28', 2.8),
-      leaves(mirrored('M-1 0C-14-2-18-14-19-28C-8-23-2-13-1 0Z')),
+      leaves(both('M-1 0C-14-2-18-14-19-28C-8-23-2-13-1 0Z')),
       ...bunch(bloom, [0, -41, 0, 0.92]),
     ],
   },
@@ -217,7 +217,7 @@ export const spring = {
         'M0-11C-12-11-13 0-11 6Q-12 9-15 10Q-9 15-5 10Q0 18 5 10Q9 15 15 10Q12 9 11 6C13 0 12-11 0-11Z',
         color,
       ),
-      stroked(mirrored('M-5 6Q-6 0-4-4'), '#CFE2D2', 1.2),
+      stroked(both('M-5 6Q-6 0-4-4'), '#CFE2D2', 1.2),
     ],
     plant: ([, ...bell]) => [
       leaves(copies(LEAF.oval, [-2, 0, -28, 2.3, 1.5], [0, -1, 70, 1.25, 0.8])),

@@ -1,6 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { filled, stroked } from '../../drawing/shapes';
+import { both } from '../symmetry';
 import {
   DISC,
   LEAF,
@@ -14,7 +15,6 @@ import {
   florets,
   heart,
   leaves,
-  mirrored,
   petals,
   ring,
   stems,
@@ -53,15 +53,15 @@ export const summer = {
     bloom: color => [
       petals(
         'M0-2C-7-7-4-13 0-17C4-13 7-7 0-2Z' +
-          mirrored('M-2-2Q-11-4-10-13Q-4-10-2-2Z'),
+          both('M-2-2Q-11-4-10-13Q-4-10-2-2Z'),
         paints.violet,
       ),
       petals(
-        mirrored('M0-2C-10-8-20 0-16 10C-9 9-5 4 0-2Z') +
+        both('M0-2C-10-8-20 0-16 10C-9 9-5 4 0-2Z') +
           'M0-2C13 8 7 15 0 17C-7 15-13 8 0-2Z',
         color,
       ),
-      stroked('M0 2L0 8' + mirrored('M-5-1L-10 1'), paints.yellow, 2),
+      stroked('M0 2L0 8' + both('M-5-1L-10 1'), paints.yellow, 2),
     ],
     plant: (bloom, color) => [
       stems('M-2 0L-5-36M4 0L18-34'),
@@ -126,8 +126,8 @@ export const summer = {
   lotus: {
     color: '#FBAEC6',
     bloom: color => [
-      petals(mirrored('M0 10C-11 6-14-4-12-12C-4-9 0-2 0 10Z'), '#F288AC'),
-      petals(mirrored('M0 13C-10 15-16 7-17-1C-9-1-3 4 0 13Z'), color),
+      petals(both('M0 10C-11 6-14-4-12-12C-4-9 0-2 0 10Z'), '#F288AC'),
+      petals(both('M0 13C-10 15-16 7-17-1C-9-1-3 4 0 13Z'), color),
       petals('M0 13C-11 6-8-8 0-15C8-8 11 6 0 13Z', '#FFD6E2'),
     ],
     plant: bloom => [
@@ -212,7 +212,7 @@ export const summer = {
     color: inks.white,
     bloom: color => [
       florets(
-        mirrored(
+        both(
           'M0 0Q-4-11-15-13L-12-9.5-17-9-13-6-17-4-12.5-2.5-16 1-11 1-13 5-8.5 3.5-9 8-5.5 5 0 6ZM0 6Q-7 9-6 16Q0 14 0 6Z',
         ),
         color,

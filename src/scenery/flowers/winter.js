@@ -1,6 +1,7 @@
 import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { filled, stroked } from '../../drawing/shapes';
+import { both } from '../symmetry';
 import {
   LEAF,
   branches,
@@ -13,7 +14,6 @@ import {
   florets,
   heart,
   leaves,
-  mirrored,
   petals,
   ring,
   stems,
@@ -23,7 +23,7 @@ export const winter = {
   cyclamen: {
     color: '#F590BC',
     bloom: color => [
-      petals(mirrored('M-3 12C-10 8-19 2-16-12C-6-12-5-2-1 10Z'), color),
+      petals(both('M-3 12C-10 8-19 2-16-12C-6-12-5-2-1 10Z'), color),
       petals('M-3 12C-2 2-13-8-2-17C11-14 7 0 3 12Z', '#FAB4D3'),
       petals('M-6 9Q0 6 6 9L5 14Q0 16-5 14Z', '#C4407E'),
     ],
@@ -36,7 +36,7 @@ export const winter = {
           [1, -10, 100, 1.15, 1.05],
         ),
       ),
-      stroked(mirrored('M-6-13Q-12-16-18-7Q-10-1-5-5'), '#D5F0D8', 1.3),
+      stroked(both('M-6-13Q-12-16-18-7Q-10-1-5-5'), '#D5F0D8', 1.3),
       ...bunch(
         bloom,
         [0, -45, 0, 0.7],
@@ -61,14 +61,13 @@ export const winter = {
   pansy: {
     color: '#9A7BDB',
     bloom: color => [
-      petals(mirrored('M0 0L0-12C-5-22-23-11-11 0Z'), color),
+      petals(both('M0 0L0-12C-5-22-23-11-11 0Z'), color),
       petals(
-        mirrored('M0 0C-8-15-25-1-11 8Z') + 'M0 0L11 8C12 19-12 19-11 8Z',
+        both('M0 0C-8-15-25-1-11 8Z') + 'M0 0L11 8C12 19-12 19-11 8Z',
         '#FFE27A',
       ),
       filled(
-        mirrored('M-1 0C-6-8-13 0-7 3Z') +
-          'M0 2C11 9 3 12 0 10C-3 12-11 9 0 2Z',
+        both('M-1 0C-6-8-13 0-7 3Z') + 'M0 2C11 9 3 12 0 10C-3 12-11 9 0 2Z',
         '#5E3F94',
       ),
       filled(heart(1.8), paints.orange),
@@ -133,8 +132,8 @@ export const winter = {
   wintersweet: {
     color: '#FCE36B',
     bloom: color => [
-      petals(mirrored('M0 0L-10 2Q-12 12-6 16Q-1 13 0 8Z'), '#F0C53E'),
-      petals(mirrored('M0-12C-14-14-18 0-15 11C-7 9-1 0 0-12Z'), color),
+      petals(both('M0 0L-10 2Q-12 12-6 16Q-1 13 0 8Z'), '#F0C53E'),
+      petals(both('M0-12C-14-14-18 0-15 11C-7 9-1 0 0-12Z'), color),
       petals('M0-12C-10-7-8 6 0 11C8 6 10-7 0-12Z', '#FFF4B0'),
       petals('M-6-10C-7-18 7-18 6-10L3-11 0-8-3-11Z', inks.wood),
     ],
@@ -175,7 +174,7 @@ export const winter = {
       filled(copies(corolla(9, 6, 'Q0-10', 6), [0, -2, 0, 0.7, 1]), '#F0A030'),
       petals(
         'M0 14C-11 14-17 7-17-1Q-13-2-10 3Q-7-1-4 4Q0-1 4 4Q7-1 10 3Q13-2 17-1C17 7 11 14 0 14Z' +
-          mirrored('M-10 3L-7 9M-4 4L-3 10'),
+          both('M-10 3L-7 9M-4 4L-3 10'),
         color,
       ),
     ],
@@ -197,8 +196,8 @@ export const winter = {
     bloom: color => [
       petals('M0 12C-12 0-9-12 0-17C9-12 12 0 0 12Z', '#8767CC'),
       stroked('M0 4L0-9M-3-7L0 0 3-7', '#FFB238', 2.2),
-      petals(mirrored('M0 16C-13 13-17-1-14-12C-6-9 0-2 0 6Z'), color),
-      stroked(mirrored('M-3 11Q-9 5-10-3'), '#E9DFFB', 1.3),
+      petals(both('M0 16C-13 13-17-1-14-12C-6-9 0-2 0 6Z'), color),
+      stroked(both('M-3 11Q-9 5-10-3'), '#E9DFFB', 1.3),
     ],
     plant: bloom => [
       leaves(

@@ -2,6 +2,7 @@ import { inks } from '../../constants/tokens';
 import { paints } from '../../drawing/paints';
 import { circle } from '../../drawing/paths';
 import { line, solid } from '../../drawing/pen';
+import { both, whole } from '../symmetry';
 import {
   CHARCOAL,
   DEEP_INK,
@@ -15,7 +16,6 @@ import {
 } from './features';
 import { gifts } from './gifts';
 import { hides } from './hides';
-import { both, whole } from './symmetry';
 
 const WHITE_EYE = '#AECB52';
 const WHITE_EYE_WING = '#86A844';

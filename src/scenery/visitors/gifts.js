@@ -3,8 +3,8 @@ import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, specks } from '../../drawing/pen';
 import { pointsAround } from '../../drawing/shapes';
+import { both, whole } from '../symmetry';
 import { fine, small } from './features';
-import { both, whole } from './symmetry';
 
 /** What a friend brings, each about 20 across and centred on (0, 0). */
 export const gifts = {

@@ -3,10 +3,10 @@ import { paints } from '../../drawing/paints';
 import { dots, ellipse } from '../../drawing/paths';
 import { line, solid, specks } from '../../drawing/pen';
 import { filled } from '../../drawing/shapes';
+import { both, whole } from '../symmetry';
 import { DEEP_INK, at, bringing, face, limbs, marked, small } from './features';
 import { gifts } from './gifts';
 import { hides } from './hides';
-import { both, whole } from './symmetry';
 
 const MONKEY = '#CDB194';
 const MONKEY_FACE = '#F7998C';

@@ -3,6 +3,7 @@ import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, solid, specks } from '../../drawing/pen';
 import { filled, star } from '../../drawing/shapes';
+import { both, whole } from '../symmetry';
 import {
   CHARCOAL,
   DEEP_INK,
@@ -15,7 +16,6 @@ import {
 } from './features';
 import { gifts } from './gifts';
 import { hides } from './hides';
-import { both, whole } from './symmetry';
 
 const WING = '#EAF6FC';
 const BEETLE = '#96603F';

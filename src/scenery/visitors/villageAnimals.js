@@ -3,6 +3,7 @@ import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, solid } from '../../drawing/pen';
 import { filled } from '../../drawing/shapes';
+import { both, whole } from '../symmetry';
 import {
   DEEP_INK,
   at,
@@ -14,7 +15,6 @@ import {
 } from './features';
 import { gifts } from './gifts';
 import { hides } from './hides';
-import { both, whole } from './symmetry';
 
 const SHIBA = '#E9A45F';
 const TABBY = '#BDB8B4';

@@ -1,6 +1,6 @@
 /* Half a drawing makes the whole. Every segment names its M, L, Q or C. */
 
-const POINT = /(-?[\d.]+) ?(-?[\d.]+)/g;
+export const POINT = /(-?[\d.]+) ?(-?[\d.]+)/g;
 const POINTS_IN = { L: 1, Q: 2, C: 3 };
 
 const mirrored = d => d.replace(POINT, (_, x, y) => ` ${-x} ${y}`);
