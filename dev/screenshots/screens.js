@@ -44,6 +44,7 @@ export const shootScreens = async page => {
   await visit('wardrobe', 'きせかえ', 'マフラー');
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.phone('setClock', '2027-04-26T21:00');
+  await app.restart();
   await shoot('night');
   return screens;
 };
