@@ -11,6 +11,7 @@ const BACK = 'もどる';
 const REPEATABLE = Object.values({
   months: /^(前|つぎ)の月$/,
   mebumaru: /^めぶまると おはなし$/,
+  visitors: /に あいさつ$/,
   ownedItems: /(つけて|もって)います$/,
   licences: /^[\w .-]+$/,
 });

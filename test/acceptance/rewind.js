@@ -21,7 +21,7 @@ export const rewindable = async (app, page) => {
       way.push(() => app[name](...args));
       if (
         LAUNCHES.includes(name) ||
-        (await page.locator('[aria-label=ケアをえらぶ]').isVisible())
+        (await page.locator('button[aria-label=ケアをえらぶ]').isVisible())
       ) {
         await startHere();
       }

@@ -70,7 +70,7 @@ const Garden = () => {
         )}
       </SpeechBubble>
       <View
-        className="min-h-40 grow-[999] items-center"
+        className="min-h-36 grow-[999] items-center"
         style={{ maxHeight: (width * box[3]) / box[2] }}
       >
         <Land stage={stage} box={box} scenery={scenery} isLit={isDone}>
