@@ -13,8 +13,11 @@ const REPEATABLE = Object.values({
   mebumaru: /^めぶまると おはなし$/,
   visitors: /に あいさつ$/,
   ownedItems: /(つけて|もって)います$/,
-  licences: /^[\w .-]+$/,
 });
+
+// The libraries' rows are all alike, so one stands for the rest.
+const kindOf = ({ title, label }) =>
+  title === 'ライセンス' && label !== BACK ? title : `${title} ${label}`;
 
 /** Runs in the page. It saves time, and changes no layout and no tap's target. */
 const stopPainting = () => {
@@ -125,10 +128,11 @@ for (const [width, height] of [
       await page.evaluate(stopPainting);
       const controls = await page.evaluate(numberControls);
       let hasStrayed = false;
-      for (const [number, { title, label }] of controls.entries()) {
+      for (const [number, control] of controls.entries()) {
+        const { label } = control;
         // Two screens can share a title, so each one's way back is tried.
-        if (label === BACK || !tried.has(`${title} ${label}`)) {
-          tried.add(`${title} ${label}`);
+        if (label === BACK || !tried.has(kindOf(control))) {
+          tried.add(kindOf(control));
           hasStrayed = true;
           if (await actsTwice(number)) {
             slips.push(`${name}: ${label}`);

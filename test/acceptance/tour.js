@@ -101,8 +101,9 @@ export const tour = async (app, page, visit) => {
   await leave();
   await enter('privacy', 'プライバシーポリシー');
   await leave();
-  await app.press('ライセンス');
-  await enter('licences', 'OFL-1.1');
+  await enter('licences', 'ライセンス');
+  await enter('terms', /^M PLUS/);
+  await app.press('とじる');
   await leave();
   await enter('transfer', 'ひきつぎ');
   await app.press('記録を書きだす');

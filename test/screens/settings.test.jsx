@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
-import licences from '../../src/content/data/licences.json';
+import { terms } from '../../src/content/data/licences.json';
 import { dialog, styled, wordsAt, wordsIn } from '../support/finders';
 import { press, renderApp, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
@@ -196,14 +196,17 @@ test('a deletion that fails says so', async () => {
   expect(wordsIn(dialog())).toContain('削除できませんでした');
 });
 
-test('the version is shown, and a licence opens and closes', async () => {
-  const { licence, notices, terms } = licences.at(-1);
+test("the version is shown, and a library's full terms open and close", async () => {
   await openSettings();
   expect(wordsAt(`バージョン ${version}`)).toBe(`バージョン${version}`);
   await press('ライセンス');
-  expect(words()).toContain(licences.map(one => one.licence).join(''));
-  await press(licence);
-  expect(words()).toContain([licence, ...notices, terms].join(''));
-  await press(licence);
-  expect(words()).not.toContain(terms);
+  expect(wordsAt('@babel/runtime MIT')).toBe('@babel/runtimeMIT');
+  await press('@babel/runtime MIT');
+  expect(wordsIn(dialog())).toBe(
+    `@babel/runtimeCopyright (c) 2014-present Sebastian McKenzie and other contributors${terms.MIT.join(
+      '',
+    )}とじる`,
+  );
+  await press('とじる');
+  expect(words()).not.toContain('Permission is hereby granted');
 });

@@ -1,41 +1,49 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
+import LongGrid from '../../components/ui/LongGrid';
+import Page from '../../components/ui/Page';
 import Phrases from '../../components/ui/Phrases';
-import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { icons } from '../../constants/icons';
 import { titles } from '../../constants/wording/common';
 import { settingsWords } from '../../constants/wording/settings';
-import licences from '../../content/data/licences.json';
-import Row from './components/Row';
+import { works } from '../../content/data/licences.json';
+import TermsDialog from './components/TermsDialog';
+
+const ROW_HEIGHT = 66;
 
 const Licences = () => {
   const [opened, setOpened] = useState(null);
+
+  const renderWork = useCallback(
+    work => (
+      <Card
+        label={`${work.name} ${work.licences.join(', ')}`}
+        className="px-5 py-3"
+        onPress={() => setOpened(work)}
+      >
+        <AppText variant="strong">{work.name}</AppText>
+        <AppText variant="caption" tone="inkMuted">
+          {work.licences.join(', ')}
+        </AppText>
+      </Card>
+    ),
+    [],
+  );
+
   return (
-    <Screen header={<ScreenHeader title={titles.licences} />}>
-      <Phrases tone="inkSoft">{settingsWords.licencesIntro}</Phrases>
-      {licences.map(({ licence, notices, terms }) => (
-        <Card key={licence} className="px-4 py-1">
-          <Row
-            icon={icons.document}
-            title={licence}
-            onPress={() => setOpened(licence === opened ? null : licence)}
-          />
-          {licence === opened &&
-            [...notices, terms].map(text => (
-              <AppText
-                key={text}
-                variant="caption"
-                tone="inkSoft"
-                className="pb-3"
-              >
-                {text}
-              </AppText>
-            ))}
-        </Card>
-      ))}
-    </Screen>
+    <Page header={<ScreenHeader title={titles.licences} />}>
+      <LongGrid
+        data={works}
+        keyExtractor={work => work.name}
+        columns={1}
+        minTileHeight={ROW_HEIGHT}
+        renderTile={renderWork}
+      >
+        <Phrases tone="inkSoft">{settingsWords.licencesIntro}</Phrases>
+      </LongGrid>
+      {opened && <TermsDialog {...opened} onClose={() => setOpened(null)} />}
+    </Page>
   );
 };
 
