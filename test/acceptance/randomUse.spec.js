@@ -60,7 +60,9 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
     await app.settle();
     const labels = await page.evaluate(act, step);
     labels.forEach(label => seen.add(label));
-    expect(labels.join()).toMatch(/もどる|やめ|おわる|わかりました|今日の1分/);
+    expect(labels.join()).toMatch(
+      /もどる|やめ|とじる|おわる|わかりました|今日の1分/,
+    );
     await page.clock.fastForward(300);
     if (step[0] === 'leave') {
       await app.phone('setAppState', 'active');
