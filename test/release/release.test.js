@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { filesIn, readText } from '../../scripts/lib/files';
 import { licencesFor } from '../../scripts/lib/licences';
@@ -5,6 +6,7 @@ import {
   buildReleaseBundle,
   reactNative,
 } from '../../scripts/lib/releaseBundle';
+import { routes } from '../../src/constants/routes';
 import licences from '../../src/content/data/licences.json';
 
 // These share one file so that they run in turn: loading the Metro config while
@@ -23,6 +25,13 @@ const PRESET_FILE = /layoutReanimation\/default(Animations|Transitions)\//;
 // Expo links these itself, so React Native's list lacks them.
 const EXPO_MODULES = ['expo-file-system', 'expo-keep-awake'];
 
+const tourOf = code =>
+  JSON.parse(
+    execFileSync(process.execPath, [require.resolve('./phone/run')], {
+      input: code,
+    }),
+  );
+
 const bundles = {};
 let libraries;
 
@@ -34,8 +43,21 @@ beforeAll(() => {
 }, BUILD_TIMEOUT_MS);
 
 describe.each(PLATFORMS)('%s', platform => {
-  test('the bundle holds its compiled styles', () => {
-    expect(/"rounded-card":\{/.test(bundles[platform].code)).toBe(true);
+  test('the bundle runs from first launch through every screen', () => {
+    const tour = tourOf(bundles[platform].code);
+
+    expect(tour.faults).toEqual([]);
+    expect(Object.keys(tour.shapesByScreen).sort()).toEqual(
+      Object.values(routes).sort(),
+    );
+    // Of the minute's 600 frames. The tour's other sessions are too short for so many.
+    expect(tour.shapesByScreen[routes.player]).toBeGreaterThan(150);
+    expect(tour.spoken).toContain('頭を 左へ そっとたおす');
+    expect(tour.alarms).not.toEqual([]);
+    expect(tour.shared).toEqual([
+      expect.stringMatching(/\/card\.png$/),
+      'file:///cache/transfer/mebukubi-2027-04-05.json',
+    ]);
   });
 
   test('the bundle holds nothing from dev/, test/ or scripts/', () => {
@@ -88,6 +110,47 @@ describe.each(PLATFORMS)('%s', platform => {
     reactNative('codegen', `--platform=${platform}`, `--outputPath=${folder}`);
     expect(filesIn(folder, /rnsvg\/Props\.h$/)).toHaveLength(1);
   });
+});
+
+// Only in the source that the UI runtime is sent, and not in the app's own copy.
+const IN_A_WORKLET = /\\"deg\\"\},\{scaleX:/;
+
+test.each([
+  [
+    'a built-in that Hermes lacks',
+    /\.sort\(/g,
+    '.toSorted(',
+    'toSorted is not a function',
+  ],
+  ['a warning', /$/, '\nconsole.warn("planted")', 'planted'],
+  [
+    'an unhandled rejection',
+    /$/,
+    '\nPromise.reject(Error("planted"))',
+    'planted',
+  ],
+  [
+    'a class that did not compile',
+    '"rounded-card":{',
+    '"lost":{',
+    'rounded-card did not compile',
+  ],
+  [
+    'NaN in a style',
+    '{borderRadius:24}',
+    '{borderRadius:NaN}',
+    'NaN in borderRadius',
+  ],
+  ['NaN from a worklet', IN_A_WORKLET, '$&NaN*', 'NaN in transform'],
+  [
+    "a worklet that needs the app's runtime",
+    IN_A_WORKLET,
+    '$&window.scale*',
+    'window is not defined',
+  ],
+])('the tour finds %s', (_, original, planted, fault) => {
+  const { faults } = tourOf(bundles.android.code.replace(original, planted));
+  expect(faults.join('\n')).toContain(fault);
 });
 
 test('the Android bytecode is within its budget', () => {
