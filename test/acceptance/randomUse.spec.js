@@ -61,7 +61,7 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
     const labels = await page.evaluate(act, step);
     labels.forEach(label => seen.add(label));
     expect(labels.join()).toMatch(
-      /もどる|やめ|とじる|おわる|わかりました|今日の1分/,
+      /もどる|やめ|とじる|また こんど|おわる|わかりました|今日の1分/,
     );
     await page.clock.fastForward(300);
     if (step[0] === 'leave') {
