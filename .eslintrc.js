@@ -132,6 +132,19 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**/*.jsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+            message: 'A phone refuses loose text, even a space.',
+          },
+        ],
+      },
+    },
     { files: ['*.config.js', '.*.js', 'scripts/**'], env: { node: true } },
     { files: ['dev/**', 'test/**'], env: { node: true, browser: true } },
     {

@@ -19,6 +19,11 @@ test.each([
     'export const Socket = globalThis.WebSocket;',
     'no-restricted-globals',
   ],
+  [
+    'src/screens/home/X.jsx',
+    "export const X = () => <>{' '}</>;",
+    'no-restricted-syntax',
+  ],
   ['src/rules/x.js', 'Date.now();', 'no-restricted-syntax'],
   [
     'src/screens/home/X.jsx',

@@ -50,7 +50,6 @@ const Album = ({ navigation }) => {
         )}
       </ScreenHeader>
       <View className="px-5 pb-1">
-        {' '}
         <Segments
           label={album.kindsLabel}
           options={FIND_KINDS}
