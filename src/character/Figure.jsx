@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import Cel from '../drawing/Cel';
 import LiveShapes from '../drawing/LiveShapes';
@@ -63,4 +63,4 @@ const Figure = ({
   );
 };
 
-export default Figure;
+export default memo(Figure);

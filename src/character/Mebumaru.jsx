@@ -1,15 +1,8 @@
-import { memo, useEffect } from 'react';
-import {
-  cancelAnimation,
-  Easing,
-  useDerivedValue,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { memo, useMemo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
 import Cel from '../drawing/Cel';
 import { posed } from '../drawing/shapes';
+import { useLoop } from '../drawing/useLoop';
 import Figure from './Figure';
 import { bodyBoxOf } from './canvases';
 import { shadow } from './guides/furniture';
@@ -18,7 +11,6 @@ import { IDLE_LOOP_SEC } from './motion/idle';
 import { geometryOf } from './rig/geometry';
 import { blended } from './rig/pose';
 
-const IDLE_TIMING = { duration: IDLE_LOOP_SEC * 1000, easing: Easing.linear };
 const ON_THE_WAY = [0, 0.25, 0.5, 0.75, 1];
 
 /**
@@ -26,22 +18,25 @@ const ON_THE_WAY = [0, 0.25, 0.5, 0.75, 1];
  * `share` moves it from there toward the pose `toward`. It needs a `Viewport`.
  */
 const Mebumaru = ({ stage, outfit, pose, toward = pose, share, isLive }) => {
-  const isStill = useReducedMotion() || !isLive;
-  const seconds = useSharedValue(0);
+  const seconds = useLoop(IDLE_LOOP_SEC, isLive);
   const shown = useDerivedValue(() =>
     blended(pose, toward, share ? share.value : 0),
   );
-  const poses = share
-    ? ON_THE_WAY.map(part => blended(pose, toward, part))
-    : [pose];
-
-  useEffect(() => {
-    if (!isStill) {
-      seconds.value = 0;
-      seconds.value = withRepeat(withTiming(IDLE_LOOP_SEC, IDLE_TIMING), -1);
-    }
-    return () => cancelAnimation(seconds);
-  }, [isStill, seconds]);
+  const body = useMemo(
+    () =>
+      share
+        ? {
+            bodyBox: bodyBoxOf(
+              ON_THE_WAY.map(part => blended(pose, toward, part)),
+              stage,
+            ),
+          }
+        : {
+            bodyBox: bodyBoxOf([pose], stage),
+            stillBody: posed(bodyLayersOf(outfit), geometryOf(pose, stage)),
+          },
+    [outfit, pose, share, stage, toward],
+  );
 
   return (
     <>
@@ -54,7 +49,7 @@ const Mebumaru = ({ stage, outfit, pose, toward = pose, share, isLive }) => {
         stillBody={
           share ? null : posed(bodyLayersOf(outfit), geometryOf(pose, stage))
         }
-        bodyBox={bodyBoxOf(poses, stage)}
+        {...body}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { ARM_RADIUS, LEG_RADIUS } from './rig/skeleton';
 
 /* めぶまる's parts from back to front, painted and dressed but not yet posed. */
 
-export const LINE_WIDTH = 3.2;
+const LINE_WIDTH = 3.2;
 
 const ARM = ARM_RADIUS * 2;
 const LEG = LEG_RADIUS * 2;
@@ -21,7 +21,7 @@ const rigged = (part, paint, ...style) => ({
   ...paint(NO_PATH, ...style),
 });
 
-export const skinOf = outfit => bodyColors[outfit.color] ?? inks.cream;
+const skinOf = outfit => bodyColors[outfit.color] ?? inks.cream;
 
 /**
  * The parts go down fatter in the line's colour and then again in the skin's,

@@ -16,7 +16,9 @@ const linesIn = (rows, situation) =>
   rows
     .filter(topic => fits(topic, situation))
     .flatMap(topic => topic.lines)
-    .map(line => line.replace('{theme}', dailyRoutineOn(situation.date).theme));
+    .map(line =>
+      line.replace('{theme}', () => dailyRoutineOn(situation.date).theme),
+    );
 
 /** The day's news comes first. The small talk opens on another line each day. */
 export const linesFor = situation => {

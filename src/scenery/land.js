@@ -96,30 +96,40 @@ const SNOWDRIFTS = ROOTS.map(root => `M${root}m-10 0q9-7 19-1q5-3 10 1`).join(
 );
 const SNOWY_MONTHS = [1, 2];
 
-const rainbow = opacity =>
-  [paints.pink, paints.butter, paints.lime, paints.violet].map(
-    (color, band) => {
-      const radius = 176 - band * 9;
-      return stroked(
-        `M${-radius} -70a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
-        color,
-        9,
-        opacity,
-      );
-    },
-  );
+const RAINBOW = [paints.pink, paints.butter, paints.lime, paints.violet];
+
+const rainbowOf = (stage, scheme, ambience) =>
+  (stage === CLEAREST_STAGE ? RAINBOW : []).map((color, band) => {
+    const radius = 176 - band * 9;
+    return stroked(
+      `M${-radius} -70a${radius} ${radius} 0 0 1 ${radius * 2} 0`,
+      color,
+      9,
+      isSkyDark(scheme, ambience) ? 0.3 : 0.8,
+    );
+  });
+
+const hillsOf = ambience => {
+  const { far, near } = groundColors(ambience);
+  return [filled(FAR_HILL, far), filled(NEAR_HILL, near)];
+};
+
+/** The hills alone on a fair day, for a picture too small to show more. */
+export const bareLandShapes = (stage, scheme) => [
+  ...rainbowOf(stage, scheme, FAIR_DAY),
+  ...seenIn(daylightOf(scheme, FAIR_DAY, false), hillsOf(FAIR_DAY)),
+];
 
 export const groundShapes = ambience => {
   const { hour, month } = ambience;
-  const { far, near, bed } = groundColors(ambience);
+  const { far, bed } = groundColors(ambience);
   return [
     filled(RANGE + PEAK, blend(HAZE[hour], far, 0.2)),
     ...(BARE_PEAK_MONTHS.includes(month)
       ? []
       : [filled(PEAK_SNOW, inks.white)]),
     filled(GROVES, blend(far, bed, 0.6)),
-    filled(FAR_HILL, far),
-    filled(NEAR_HILL, near),
+    ...hillsOf(ambience),
     filled(ellipse(TREE_AT.x - 3, TREE_AT.y + 2, 38, 7), bed, 0.4),
     stroked(SNOWY_MONTHS.includes(month) ? SNOWDRIFTS : TUFTS, bed, 2.2, 0.6),
   ];
@@ -135,9 +145,7 @@ export const landShapes = (
 ) => {
   const light = daylightOf(scheme, ambience, isLit);
   return [
-    ...(stage === CLEAREST_STAGE
-      ? rainbow(isSkyDark(scheme, ambience) ? 0.3 : 0.8)
-      : []),
+    ...rainbowOf(stage, scheme, ambience),
     ...seenIn(light, groundShapes(ambience)),
     ...(isLit ? poolShapes(scheme, ambience) : []),
     placed(

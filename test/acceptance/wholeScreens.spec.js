@@ -19,7 +19,13 @@ for (const [width, height, scale] of [
     await page.setViewportSize({ width, height });
     await app.open({ ...life({ days: 3 }), progress: { xp: 30_000 } });
     await app.phone('setTextScale', scale);
-    for (const name of ['きせかえ', 'バッジ', 'ずかん', /^レベル/]) {
+    for (const name of [
+      'ケアをえらぶ',
+      'きせかえ',
+      'バッジ',
+      'ずかん',
+      /^レベル/,
+    ]) {
       // The clock stands still, so a list cannot add to its first render.
       await app.press(name);
       await app.control('もどる').waitFor();

@@ -5,13 +5,14 @@ import {
   keepsakes,
   keepsakesUpTo,
 } from '../../src/content/keepsakes';
+import { bareLandShapes } from '../../src/scenery/land';
 import { motifs } from '../../src/scenery/motifs';
 import { styled, wordsIn } from '../support/finders';
 import {
   isDrawn,
   isSilhouette,
-  landsDrawn,
   setScheme,
+  skiesDrawn,
 } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
 import { dressed } from '../support/users';
@@ -23,13 +24,20 @@ const openGrowth = async records => {
   await press(/^レベル/);
 };
 
-test("the six stages are drawn in the user's outfit, with the present one marked", async () => {
+test("the six stages are drawn in the user's colour, with the present one marked and dressed", async () => {
   setScheme('dark');
   await openGrowth(dressed.records);
-  const figureAt = stage =>
-    figureShapes(RESTING[stage], stage, dressed.look.outfit);
+  const { outfit } = dressed.look;
+  const figureAt = stage => [
+    ...bareLandShapes(stage, 'dark'),
+    ...figureShapes(
+      RESTING[stage],
+      stage,
+      stage === 2 ? outfit : { color: outfit.color },
+    ),
+  ];
   expect(STAGES.filter(stage => isDrawn(figureAt(stage)))).toEqual(STAGES);
-  expect(landsDrawn()).toEqual(STAGES);
+  expect(skiesDrawn()).toEqual(STAGES);
   expect(styled('border-leaf-bright').map(wordsIn)).toEqual(['わかばいまここ']);
   expect(words()).toContain(
     'めばえレベル 1〜ふたばレベル 6〜わかばいまここつぼみレベル 16〜ほころびレベル 21〜まんかいレベル 26〜',

@@ -105,7 +105,7 @@ export const skiesDrawn = (scope, ambience) => {
 };
 
 /** The stages whose land is drawn under the colours of their sky. */
-export const landsDrawn = (scope, ambience) =>
+const landsDrawn = (scope, ambience) =>
   skiesDrawn(scope, ambience).filter(stage =>
     isDrawn(landShapes(stage, scheme, ambience), scope),
   );

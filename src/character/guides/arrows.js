@@ -4,7 +4,7 @@ import { between, pointAround, polygon, polyline } from '../../drawing/paths';
 import { stroked } from '../../drawing/shapes';
 import { angleOf, mix, range } from '../../utils/numbers';
 
-const POINTS = 20;
+const POINTS = 16;
 const DRIFT = 8;
 
 const pointAt = ({ arc, path }, share) => {
@@ -21,8 +21,9 @@ const headingOf = (from, to) => angleOf(to[0] - from[0], from[1] - to[1]);
 
 /** An arrow along a `path` or an `arc`, with the way it drifts as it shows. */
 export const arrowOf = (line, side, isReversed) => {
-  const points = range(POINTS)
-    .map(index => index / (POINTS - 1))
+  const count = line.path?.length === 2 ? 2 : POINTS;
+  const points = range(count)
+    .map(index => index / (count - 1))
     .map(share => pointAt(line, isReversed ? 1 - share : share))
     .map(([x, y]) => [x * side, y]);
   const tip = points.at(-1);

@@ -1,16 +1,9 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import {
-  cancelAnimation,
-  Easing,
-  useDerivedValue,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import Cel from '../../drawing/Cel';
 import Mover from '../../drawing/Mover';
+import { useLoop } from '../../drawing/useLoop';
 import { useIsLive } from '../../hooks/useIsLive';
 import {
   FLURRY_BOX,
@@ -22,9 +15,7 @@ import {
 } from '../../scenery/weather';
 import { range } from '../../utils/numbers';
 
-const TIMING = { duration: WEATHER_LOOP_SEC * 1000, easing: Easing.linear };
-
-const Flurry = ({ weather, number, loop }) => {
+const Flurry = memo(({ weather, number, loop }) => {
   const matrix = useDerivedValue(() =>
     flurryMatrix(weather, number, loop.value),
   );
@@ -36,20 +27,12 @@ const Flurry = ({ weather, number, loop }) => {
       </Mover>
     </View>
   );
-};
+});
 
 /** One layer of weather, falling from the top of its parent. */
 const Weather = ({ weather, isNear }) => {
-  const isLive = useIsLive();
-  const isStill = useReducedMotion() || !isLive;
-  const loop = useSharedValue(0);
-
-  useEffect(() => {
-    if (!isStill) {
-      loop.value = withRepeat(withTiming(loop.value + 1, TIMING), -1);
-    }
-    return () => cancelAnimation(loop);
-  }, [isStill, loop]);
+  const seconds = useLoop(WEATHER_LOOP_SEC, useIsLive());
+  const loop = useDerivedValue(() => seconds.value / WEATHER_LOOP_SEC);
 
   return (
     <View className="pointer-events-none absolute inset-0 flex-row justify-around">

@@ -1,39 +1,51 @@
 import AppText from '../../components/ui/AppText';
+import LongGrid from '../../components/ui/LongGrid';
+import Page from '../../components/ui/Page';
 import Phrases from '../../components/ui/Phrases';
-import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import Section from '../../components/ui/Section';
 import { routes } from '../../constants/routes';
 import { areas } from '../../constants/wording/care';
 import { titles } from '../../constants/wording/common';
 import { categories, routineById } from '../../content/routines';
+import { useSelected } from '../../context/AppContext';
 import MoveCard from './components/MoveCard';
 import PlaceChips from './components/PlaceChips';
 import RecentRoutines from './components/RecentRoutines';
 
-const Areas = ({ navigation }) => (
-  <Screen header={<ScreenHeader title={titles.areas} />}>
-    <PlaceChips />
-    <RecentRoutines />
-    <Section title={areas.prompt}>
-      {' '}
-      {categories.map(({ id, title, summary, coverRoutineId }) => (
-        <MoveCard
-          key={id}
-          label={`${title} ${summary}`}
-          routine={routineById(coverRoutineId)}
-          onPress={() =>
-            navigation.navigate(routes.routines, { categoryId: id })
-          }
-        >
-          <AppText variant="cue">{title}</AppText>
-          <Phrases variant="caption" tone="inkSoft">
-            {summary}
-          </Phrases>
-        </MoveCard>
-      ))}
-    </Section>
-  </Screen>
-);
+const Areas = ({ navigation }) => {
+  const recentCount = useSelected(
+    state => state.records.tallies.recentRoutines.length,
+  );
+
+  const renderTile = ({ id, title, summary, coverRoutineId }) => (
+    <MoveCard
+      label={`${title} ${summary}`}
+      routine={routineById(coverRoutineId)}
+      onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
+    >
+      <AppText variant="cue">{title}</AppText>
+      <Phrases variant="caption" tone="inkSoft">
+        {summary}
+      </Phrases>
+    </MoveCard>
+  );
+
+  return (
+    <Page header={<ScreenHeader title={titles.areas} />}>
+      <LongGrid
+        data={categories}
+        columns={1}
+        minTileHeight={124}
+        minHeightAbove={96 + recentCount * 60}
+        renderTile={renderTile}
+      >
+        <PlaceChips />
+        <RecentRoutines />
+        <Section title={areas.prompt} />
+      </LongGrid>
+    </Page>
+  );
+};
 
 export default Areas;

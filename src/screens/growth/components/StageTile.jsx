@@ -10,13 +10,14 @@ import { useScheme } from '../../../context/theme';
 import Picture from '../../../drawing/Picture';
 import { useLook } from '../../../hooks/useLook';
 import { firstLevelOf, STAGE_COUNT } from '../../../rules/growth';
-import { landShapes } from '../../../scenery/land';
+import { bareLandShapes } from '../../../scenery/land';
 import { skyGradient } from '../../../scenery/sky';
 
 const StageTile = ({ stage }) => {
   const look = useLook();
   const scheme = useScheme();
   const isCurrent = stage === look.stage;
+  const outfit = isCurrent ? look.outfit : { color: look.outfit.color };
   return (
     <Card
       accessible
@@ -28,8 +29,8 @@ const StageTile = ({ stage }) => {
         <Gradient colors={skyGradient(stage, scheme)} />
         <Picture
           shapes={[
-            ...landShapes(stage, scheme),
-            ...figureShapes(RESTING[stage], stage, look.outfit),
+            ...bareLandShapes(stage, scheme),
+            ...figureShapes(RESTING[stage], stage, outfit),
           ]}
           box={portraitBox(STAGE_COUNT - 1)}
         />
