@@ -30,11 +30,14 @@ const swingAt = (acts, seconds) => {
   return mix(swingOf(phase.from), swingOf(phase.to), share);
 };
 
-const rejoinedSec = ({ departure }) => (departure ? departure.atSec + REJOIN_SEC : 0);
+const rejoinedSec = ({ departure }) =>
+  departure ? departure.atSec + REJOIN_SEC : 0;
 
 /** How much is left of the pose and shot that めぶまる was in when the plan changed. */
 const lingeringAt = (act, seconds) =>
-  act.departure ? easeInOut(shareOf(seconds, rejoinedSec(act), act.departure.atSec)) : 0;
+  act.departure
+    ? easeInOut(shareOf(seconds, rejoinedSec(act), act.departure.atSec))
+    : 0;
 
 /** The pose `seconds` into a routine. The sprout trails behind the head. */
 export const poseAt = (acts, seconds) => {
@@ -62,12 +65,20 @@ export const poseAt = (acts, seconds) => {
 /** Stands still through a hold, so that nothing is worked out or drawn again. */
 export const lastMovedSec = (acts, seconds) => {
   const { startSec, sec } = phaseAt(acts, seconds);
-  return clamp(seconds, 0, Math.max(startSec + sec + SPROUT_LAG_SEC, rejoinedSec(acts[0])));
+  return clamp(
+    seconds,
+    0,
+    Math.max(startSec + sec + SPROUT_LAG_SEC, rejoinedSec(acts[0])),
+  );
 };
 
 /** Likewise, but only while the framing eases from one act's to the next. */
 export const lastFramedSec = (acts, seconds) =>
-  clamp(seconds, 0, Math.max(spanAt(acts, seconds).phases[0].endSec, rejoinedSec(acts[0])));
+  clamp(
+    seconds,
+    0,
+    Math.max(spanAt(acts, seconds).phases[0].endSec, rejoinedSec(acts[0])),
+  );
 
 const shotBetween = (from, to, share) => ({
   box: between(from.box, to.box, share),
@@ -84,6 +95,10 @@ export const shotAt = (acts, seconds) => {
 
 /** `acts` taking over from `earlier` ones in mid-move, eased so that nothing jumps. */
 export const takingOver = (acts, earlier, atSec) => {
-  const departure = { atSec, pose: poseAt(earlier, atSec), shot: shotAt(earlier, atSec) };
+  const departure = {
+    atSec,
+    pose: poseAt(earlier, atSec),
+    shot: shotAt(earlier, atSec),
+  };
   return acts.map(act => ({ ...act, departure }));
 };
