@@ -1,6 +1,7 @@
 import { dailyRoutineOn } from '../content/routines';
 import { topics } from '../content/talk';
 import { daysBetween } from '../utils/calendar';
+import { inTurn } from '../utils/lists';
 
 /*
  * A situation is the garden's ambience, with the `date`, めぶまる's `stage`,
@@ -40,7 +41,4 @@ export const linesFor = situation => {
   ];
 };
 
-export const lineFor = (situation, taps) => {
-  const lines = linesFor(situation);
-  return lines[taps % lines.length];
-};
+export const lineFor = (situation, taps) => inTurn(linesFor(situation), taps);

@@ -1,6 +1,7 @@
 import { inks } from '../constants/tokens';
 import { polyline } from '../drawing/paths';
 import { pointsAround, stroked } from '../drawing/shapes';
+import { inTurn } from '../utils/lists';
 import { clamp, cosDeg, range, sinDeg, sum } from '../utils/numbers';
 import { flowerColor } from './flowers';
 
@@ -73,7 +74,7 @@ export const driftsOf = (count, kinds, leaves) =>
     if (held === 0 || kinds.length === 0) {
       return [];
     }
-    const color = flowerColor(kinds[index % kinds.length]);
+    const color = flowerColor(inTurn(kinds, index));
     return {
       y,
       shapes: driftShapes(spotsIn(drift, held), color, leaves, nearnessAt(y)),

@@ -1,5 +1,6 @@
 import { visitors } from '../../content/visitors';
 import { addDays, dayNumberOf, partsOf } from '../../utils/calendar';
+import { inTurn } from '../../utils/lists';
 import { microSeasonOn } from './almanac';
 
 // Meetings fall midway between the starts of the 72 seasons, one in each at most.
@@ -52,7 +53,7 @@ const friendOn = (finds, date) => {
   const friends = visitorsAbout(date).filter(one => isFriend(finds, one));
   const day = dayNumberOf(date);
   const turn = day - Math.floor(day / 3);
-  return day % 3 === 0 ? undefined : friends[turn % friends.length];
+  return day % 3 === 0 ? undefined : inTurn(friends, turn);
 };
 
 /** Who is in the garden after care on `date`: { visitor, meeting }, or null. */

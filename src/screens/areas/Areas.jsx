@@ -13,6 +13,9 @@ import MoveCard from './components/MoveCard';
 import PlaceChips from './components/PlaceChips';
 import RecentRoutines from './components/RecentRoutines';
 
+const CHIPS_AND_PROMPT_HEIGHT = 96;
+const HEIGHT_PER_RECENT = 60;
+
 const Areas = ({ navigation }) => {
   const recentCount = useSelected(
     state => state.records.tallies.recentRoutines.length,
@@ -37,7 +40,9 @@ const Areas = ({ navigation }) => {
         data={categories}
         columns={1}
         minTileHeight={124}
-        minHeightAbove={96 + recentCount * 60}
+        minHeightAbove={
+          CHIPS_AND_PROMPT_HEIGHT + recentCount * HEIGHT_PER_RECENT
+        }
         renderTile={renderTile}
       >
         <PlaceChips />

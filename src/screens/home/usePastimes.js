@@ -11,6 +11,7 @@ import {
   gardenPoseOf,
   pastimesOf,
 } from '../../character/motion/pastimes';
+import { inTurn } from '../../utils/lists';
 
 const EASE_MS = 600;
 const BETWEEN_MS = 6000;
@@ -29,9 +30,7 @@ export const usePastimes = (stage, isDone, isNight, isLive) => {
   const pose = useMemo(() => gardenPoseOf(stage, isDone), [stage, isDone]);
   const pastime = useMemo(() => {
     const pastimes = pastimesOf(stage, isDone, isNight);
-    return turn.isTap
-      ? delightOf(stage, isDone)
-      : pastimes[turn.count % pastimes.length];
+    return turn.isTap ? delightOf(stage, isDone) : inTurn(pastimes, turn.count);
   }, [stage, isDone, isNight, turn]);
 
   useEffect(() => {
