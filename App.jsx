@@ -5,14 +5,19 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './global.css';
 import ErrorBoundary from './src/components/ui/ErrorBoundary';
 import { AppContext } from './src/context/AppContext';
-import { useScheme } from './src/context/theme';
+import { DisplayProvider, useScheme } from './src/context/display';
 import Crash from './src/screens/trouble/Crash';
 import Root from './src/stacks/Root';
 import { followDevice } from './src/store/followDevice';
 
+const ThemedStatusBar = () => (
+  <StatusBar
+    barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
+  />
+);
+
 const App = ({ device, store }) => {
   const context = useMemo(() => ({ device, store }), [device, store]);
-  const barStyle = useScheme() === 'dark' ? 'light-content' : 'dark-content';
 
   useEffect(() => followDevice(store, device), [device, store]);
 
@@ -20,10 +25,12 @@ const App = ({ device, store }) => {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppContext value={context}>
-          <StatusBar barStyle={barStyle} />
-          <ErrorBoundary Fallback={Crash}>
-            <Root />
-          </ErrorBoundary>
+          <DisplayProvider>
+            <ThemedStatusBar />
+            <ErrorBoundary Fallback={Crash}>
+              <Root />
+            </ErrorBoundary>
+          </DisplayProvider>
         </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { home } from '../../src/constants/wording/care';
-import { useScheme } from '../../src/context/theme';
+import { useScheme } from '../../src/context/display';
 import Picture from '../../src/drawing/Picture';
 import {
   WIDGET_BOX,

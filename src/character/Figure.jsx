@@ -3,6 +3,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import Cel from '../drawing/Cel';
 import LiveShapes from '../drawing/LiveShapes';
 import Mover from '../drawing/Mover';
+import { posed } from '../drawing/shapes';
 import { useParts } from '../drawing/useParts';
 import { HEAD_BOX, sproutBox } from './canvases';
 import { bodyLayersOf, headLayersOf } from './layers';
@@ -13,7 +14,7 @@ import { sprouts } from './sprouts';
 /**
  * Draws the shared value `pose`, breathing and blinking as the shared value
  * `seconds` runs. The body and the head have a canvas each, and the rest of the
- * motion moves whole canvases. A body that never moves can be given as shapes.
+ * motion moves whole canvases. A `heldPose` promises that only the face will change.
  */
 const Figure = ({
   stage,
@@ -23,9 +24,12 @@ const Figure = ({
   felt,
   bodyBox,
   floor,
-  stillBody,
+  heldPose,
 }) => {
-  const bodyLayers = useMemo(() => bodyLayersOf(outfit), [outfit]);
+  const bodyLayers = useMemo(() => {
+    const layers = bodyLayersOf(outfit);
+    return heldPose ? posed(layers, geometryOf(heldPose, stage)) : layers;
+  }, [heldPose, outfit, stage]);
   const headLayers = useMemo(() => headLayersOf(outfit), [outfit]);
   const breath = useDerivedValue(() => breathAt(seconds.value));
   const sway = useDerivedValue(() => swayAt(seconds.value));
@@ -46,7 +50,7 @@ const Figure = ({
       )}
       <Mover matrix={breath}>
         <Cel box={bodyBox}>
-          <LiveShapes layers={stillBody ?? bodyLayers} parts={parts} />
+          <LiveShapes layers={bodyLayers} parts={parts} />
         </Cel>
         <Mover matrix={parts.head}>
           <Cel box={HEAD_BOX}>

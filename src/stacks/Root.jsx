@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useDevice, useSelected } from '../context/AppContext';
-import { usePalette } from '../context/theme';
+import { usePalette } from '../context/display';
 import LoadError from '../screens/trouble/LoadError';
 import AppStack from './AppStack';
 import { useWidgetLink } from './useWidgetLink';

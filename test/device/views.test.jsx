@@ -3,6 +3,7 @@ import { Dimensions, Platform } from 'react-native';
 import AppText from '../../src/components/ui/AppText';
 import Backdrop from '../../src/components/ui/Backdrop';
 import Touchable from '../../src/components/ui/Touchable';
+import { DisplayProvider } from '../../src/context/display';
 
 const spokenAs = role => {
   render(<Touchable label="月" role={role} aria-checked />);
@@ -43,7 +44,9 @@ test.each([
     Dimensions.set({
       window: { width: 390, height: 844, scale: 2, fontScale },
     });
-    render(<AppText variant={variant}>1</AppText>);
+    render(<AppText variant={variant}>1</AppText>, {
+      wrapper: DisplayProvider,
+    });
     expect(screen.getByText('1').props).toMatchObject({
       allowFontScaling: false,
       style: { fontSize, lineHeight: expect.closeTo(lineHeight) },

@@ -195,3 +195,11 @@ test('each shortcut opens the screen that it names', async () => {
     await press('もどる');
   }
 });
+
+test('opening another screen renders nothing of the garden again', async () => {
+  await renderApp();
+  const mebumaru = screen.getByRole('button', { name: 'めぶまると おはなし' });
+  const { props } = mebumaru;
+  await press('設定');
+  expect(mebumaru.props === props).toBe(true);
+});

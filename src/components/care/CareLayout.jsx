@@ -1,7 +1,7 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { scaledType } from '../../constants/tokens';
 import { voiceWords } from '../../constants/wording/common';
-import { useIsTextLarge, useIsWide } from '../../context/theme';
+import { useIsTextLarge, useIsWide, useWindow } from '../../context/display';
 import Headline from '../ui/Headline';
 import Note from '../ui/Note';
 import VoiceButton from './VoiceButton';
@@ -23,7 +23,7 @@ const SIDE_BY_SIDE = {
  * the cue scrolls: the `advice`, any note on the `voice`, then any `aside`.
  */
 const CareLayout = ({ picture, voice, cue, advice, aside, children }) => {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const isTextLarge = useIsTextLarge();
   const classes = useIsWide() ? SIDE_BY_SIDE : STACKED;
   // Large words may wrap, and the picture must not jump when they do.

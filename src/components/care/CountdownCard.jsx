@@ -1,5 +1,5 @@
 import { common } from '../../constants/wording/common';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Labelled from '../ui/Labelled';

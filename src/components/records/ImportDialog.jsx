@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { transferWords } from '../../constants/wording/transfer';
 import { useSelected } from '../../context/AppContext';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import Dialog from '../ui/Dialog';
 import Note from '../ui/Note';
 import Phrases from '../ui/Phrases';

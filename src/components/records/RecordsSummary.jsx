@@ -4,7 +4,7 @@ import { RESTING } from '../../character/motion/stances';
 import { figureShapes } from '../../character/stills';
 import { common, dates } from '../../constants/wording/common';
 import { transferWords } from '../../constants/wording/transfer';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import Picture from '../../drawing/Picture';
 import { STAGE_COUNT, stageAt } from '../../rules/growth';
 import Labelled from '../ui/Labelled';

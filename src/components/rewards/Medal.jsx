@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { usePalette } from '../../context/theme';
+import { usePalette } from '../../context/display';
 import Picture from '../../drawing/Picture';
 import { silhouette } from '../../drawing/shapes';
 import { MEDAL_BOX, medalShapes } from '../../scenery/medals';

@@ -1,12 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { common } from '../../constants/wording/common';
+import { useWindow } from '../../context/display';
 import Picture from '../../drawing/Picture';
 import { CARD_BOX } from '../../scenery/cardParts';
 import Gradient from '../ui/Gradient';
 import Labelled from '../ui/Labelled';
 import Lettering from './Lettering';
 
-const useCardSize = () => Math.min(useWindowDimensions().width - 40, 390);
+const useCardSize = () => Math.min(useWindow().width - 40, 390);
 
 /** Points to one unit of the card's picture. */
 export const useCardUnit = () => useCardSize() / CARD_BOX[2];

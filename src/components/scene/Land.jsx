@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScheme } from '../../context/theme';
+import { useScheme } from '../../context/display';
 import Picture from '../../drawing/Picture';
 import Viewport from '../../drawing/Viewport';
 import { useAmbience } from '../../hooks/useAmbience';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useScheme } from '../../context/theme';
+import { useScheme } from '../../context/display';
 import Picture from '../../drawing/Picture';
 import { useAmbience } from '../../hooks/useAmbience';
 import { HEADROOM, SKY_BOX, skyGradient, skyShapes } from '../../scenery/sky';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScheme } from '../../context/theme';
+import { useScheme } from '../../context/display';
 import { useAmbience } from '../../hooks/useAmbience';
 import { foregroundColor } from '../../scenery/land';
 import { isSkyDark } from '../../scenery/light';

@@ -1,10 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
-import Cel from '../../drawing/Cel';
-import Mover from '../../drawing/Mover';
-import { useLoop } from '../../drawing/useLoop';
-import { useIsLive } from '../../hooks/useIsLive';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { transformOf } from '../../drawing/matrices';
+import Picture from '../../drawing/Picture';
+import { useLoop } from '../../hooks/useLoop';
 import {
   FLURRY_BOX,
   FLURRY_COUNT,
@@ -15,37 +13,45 @@ import {
 } from '../../scenery/weather';
 import { range } from '../../utils/numbers';
 
-const Flurry = memo(({ weather, number, loop }) => {
-  const matrix = useDerivedValue(() =>
-    flurryMatrix(weather, number, loop.value),
-  );
-  const opacity = useDerivedValue(() => flurryOpacity(number, loop.value));
-  return (
-    <View>
-      <Mover matrix={matrix} opacity={opacity}>
-        <Cel box={FLURRY_BOX} shapes={flurryShapes(weather)} />
-      </Mover>
-    </View>
-  );
+const [LEFT, TOP, SIZE] = FLURRY_BOX;
+
+const laneOf = number => ({
+  position: 'absolute',
+  pointerEvents: 'none',
+  left: `${(((number % FLURRY_COUNT) + 0.5) * 100) / FLURRY_COUNT}%`,
+  marginLeft: LEFT,
+  top: TOP,
 });
+
+const Flurry = ({ weather, shapes, number, seconds }) => {
+  const fall = useAnimatedStyle(() => {
+    const loop = seconds.value / WEATHER_LOOP_SEC;
+    return {
+      transform: transformOf(flurryMatrix(weather, number, loop)),
+      opacity: flurryOpacity(number, loop),
+    };
+  });
+  return (
+    <Animated.View style={[laneOf(number), fall]}>
+      <Picture shapes={shapes} box={FLURRY_BOX} size={SIZE} />
+    </Animated.View>
+  );
+};
 
 /** One layer of weather, falling from the top of its parent. */
 const Weather = ({ weather, isNear }) => {
-  const seconds = useLoop(WEATHER_LOOP_SEC, useIsLive());
-  const loop = useDerivedValue(() => seconds.value / WEATHER_LOOP_SEC);
+  const seconds = useLoop(WEATHER_LOOP_SEC);
+  const shapes = flurryShapes(weather);
 
-  return (
-    <View className="pointer-events-none absolute inset-0 flex-row justify-around">
-      {range(FLURRY_COUNT).map(n => (
-        <Flurry
-          key={n}
-          weather={weather}
-          number={isNear ? n + FLURRY_COUNT : n}
-          loop={loop}
-        />
-      ))}
-    </View>
-  );
+  return range(FLURRY_COUNT).map(n => (
+    <Flurry
+      key={n}
+      weather={weather}
+      shapes={shapes}
+      number={isNear ? n + FLURRY_COUNT : n}
+      seconds={seconds}
+    />
+  ));
 };
 
 export default memo(Weather);

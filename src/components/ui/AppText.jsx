@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { withPhrasesJoined } from '../../utils/phrases';
 import { IsLabelled } from './Labelled';
@@ -54,4 +54,4 @@ const AppText = ({
   );
 };
 
-export default AppText;
+export default memo(AppText);

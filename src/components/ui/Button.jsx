@@ -1,4 +1,4 @@
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';

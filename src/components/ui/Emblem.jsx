@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { usePalette } from '../../context/theme';
+import { usePalette } from '../../context/display';
 import Gradient from './Gradient';
 import Icon from './Icon';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import Phrases from './Phrases';
 
 const Headline = ({ title, detail, style }) => (

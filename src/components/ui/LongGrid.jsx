@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { useWindow } from '../../context/display';
 import { useColumns } from './useColumns';
 
 const GAP = 8;
@@ -27,7 +28,7 @@ const LongGrid = ({
   ...list
 }) => {
   const across = useColumns(columns);
-  const room = useWindowDimensions().height - HEADER_HEIGHT - minHeightAbove;
+  const room = useWindow().height - HEADER_HEIGHT - minHeightAbove;
   const rowHeight = minTileHeight + GAP;
   return (
     <FlatList

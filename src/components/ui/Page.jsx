@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../../context/theme';
+import { usePalette } from '../../context/display';
 import Gradient from './Gradient';
 import { useTapHold } from './tapGuard';
 

@@ -1,5 +1,5 @@
 import { CircularProgress } from 'react-native-circular-progress';
-import { usePalette } from '../../context/theme';
+import { usePalette } from '../../context/display';
 
 const Ring = ({ share, size, children }) => {
   const palette = usePalette();

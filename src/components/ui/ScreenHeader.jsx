@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { icons } from '../../constants/icons';
 import { common } from '../../constants/wording/common';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
 

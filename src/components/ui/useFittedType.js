@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { largestScaleOf, scaledType } from '../../constants/tokens';
+import { useWindow } from '../../context/display';
 import { widestPhraseOf } from '../../utils/phrases';
 
 // From this window width, every phrase fits its place at the normal text size.
@@ -12,7 +12,7 @@ const ROOMY_WIDTH = 360;
  * room allows.
  */
 export const useFittedType = (text, size) => {
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale, width } = useWindow();
   const [fitted, setFitted] = useState(null);
   const setting = `${fontScale} ${width} ${text}`;
 

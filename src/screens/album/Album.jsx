@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
 import Page from '../../components/ui/Page';
@@ -12,6 +12,7 @@ import { album } from '../../constants/wording/album';
 import { titles } from '../../constants/wording/common';
 import { FIND_KINDS } from '../../content/finds';
 import { useSelected } from '../../context/AppContext';
+import { useWindow } from '../../context/display';
 import { albumOf } from '../../rules/finds/album';
 import { selectFinds } from '../../store/selectors';
 import FindTile from './components/FindTile';
@@ -31,7 +32,7 @@ const Album = ({ navigation }) => {
   const today = useSelected(state => state.today);
   const entries = albumOf(useSelected(selectFinds), kind, today);
   const count = entries.filter(entry => entry.isFound).length;
-  const columnWidth = Math.floor(useWindowDimensions().width / COLUMNS);
+  const columnWidth = Math.floor(useWindow().width / COLUMNS);
   const pictureSize = Math.min(
     LARGEST_PICTURE,
     columnWidth - AROUND_PICTURE.width,

@@ -8,7 +8,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { album } from '../../constants/wording/album';
 import { monthsOf } from '../../content/finds';
 import { useSelected } from '../../context/AppContext';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import { useCardSharing } from '../../hooks/useCardSharing';
 import { entryOf } from '../../rules/finds/album';
 import { selectFinds } from '../../store/selectors';

@@ -3,7 +3,7 @@ import Screen from '../../components/ui/Screen';
 import { icons } from '../../constants/icons';
 import { routes } from '../../constants/routes';
 import { titles } from '../../constants/wording/common';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import DailyMinute from './components/DailyMinute';
 import Garden from './components/Garden';
 import LevelCard from './components/LevelCard';

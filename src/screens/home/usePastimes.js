@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import {
   useReducedMotion,
   useSharedValue,
@@ -11,6 +11,7 @@ import {
   gardenPoseOf,
   pastimesOf,
 } from '../../character/motion/pastimes';
+import { useWhileLive } from '../../hooks/useWhileLive';
 import { inTurn } from '../../utils/lists';
 
 const EASE_MS = 600;
@@ -18,11 +19,11 @@ const BETWEEN_MS = 6000;
 const ROUSE_MS = 150;
 
 /**
- * Gives `Mebumaru` its poses in the garden: one pastime after another while
- * `isLive`, and its delight whenever the returned `handleTap` is called.
+ * Gives `Mebumaru` its poses in the garden: one pastime after another while it
+ * is in view, and its delight whenever the returned `handleTap` is called.
  */
-export const usePastimes = (stage, isDone, isNight, isLive) => {
-  const isStill = useReducedMotion() || !isLive;
+export const usePastimes = (stage, isDone, isNight) => {
+  const isStill = useReducedMotion();
   const share = useSharedValue(0);
   const timer = useRef(null);
   const [turn, setTurn] = useState({ count: 0, isTap: false });
@@ -33,23 +34,27 @@ export const usePastimes = (stage, isDone, isNight, isLive) => {
     return turn.isTap ? delightOf(stage, isDone) : inTurn(pastimes, turn.count);
   }, [stage, isDone, isNight, turn]);
 
-  useEffect(() => {
-    share.value = 0;
-    if (!isStill) {
-      const waitMs = turn.isTap ? 0 : BETWEEN_MS;
-      const ease = to => withTiming(to, { duration: EASE_MS });
-      share.value = withSequence(
-        withDelay(waitMs, ease(1)),
-        withDelay(pastime.holdMs, ease(0)),
-      );
-      timer.current = setTimeout(
-        setTurn,
-        waitMs + pastime.holdMs + 3 * EASE_MS,
-        { count: turn.count + 1, isTap: false },
-      );
-    }
-    return () => clearTimeout(timer.current);
-  }, [isStill, pastime, share, turn]);
+  useWhileLive(
+    useCallback(() => {
+      if (!isStill) {
+        const waitMs = turn.isTap ? 0 : BETWEEN_MS;
+        const ease = to => withTiming(to, { duration: EASE_MS });
+        share.value = withSequence(
+          withDelay(waitMs, ease(1)),
+          withDelay(pastime.holdMs, ease(0)),
+        );
+        timer.current = setTimeout(
+          setTurn,
+          waitMs + pastime.holdMs + 3 * EASE_MS,
+          { count: turn.count + 1, isTap: false },
+        );
+      }
+      return () => {
+        clearTimeout(timer.current);
+        share.value = 0;
+      };
+    }, [isStill, pastime, share, turn]),
+  );
 
   // Whatever it was doing eases away first, so that nothing jumps.
   const handleTap = () => {

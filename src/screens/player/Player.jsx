@@ -10,7 +10,7 @@ import { player } from '../../constants/wording/care';
 import { common } from '../../constants/wording/common';
 import { moveNameOf } from '../../content/moves';
 import { routineById } from '../../content/routines';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLook } from '../../hooks/useLook';
 import { usePlayback } from '../../hooks/usePlayback';

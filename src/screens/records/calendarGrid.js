@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { scaledType } from '../../constants/tokens';
+import { useWindow } from '../../context/display';
 import { flowerOn } from '../../rules/finds/almanac';
 import { BLOOM_BOX, bloomShapes } from '../../scenery/flowers';
 import { bunch } from '../../scenery/flowers/parts';
@@ -16,7 +16,7 @@ const inUnits = lengths => lengths.map(points => points * UNITS_PER_POINT);
 
 /** A day is 44 points wide, even if that takes some of the page's margin. */
 export const useDaySize = () => {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   return {
     width: clamp(Math.floor((width - PAGE_MARGINS) / 7), 44, 64),
     height: Math.ceil(scaledType('caption', fontScale)[1]) + BLOOM_SIZE + FOOT,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { sceneBox } from '../../character/framing';
-import Mebumaru from '../../character/Mebumaru';
 import { WAVING } from '../../character/motion/stances';
+import Mebumaru from '../../components/scene/Mebumaru';
 import Scene from '../../components/scene/Scene';
 import Button from '../../components/ui/Button';
 import Headline from '../../components/ui/Headline';
@@ -9,14 +9,12 @@ import Note from '../../components/ui/Note';
 import Screen from '../../components/ui/Screen';
 import { common, safety } from '../../constants/wording/common';
 import { useActions } from '../../context/AppContext';
-import { useIsLive } from '../../hooks/useIsLive';
 import { useLook } from '../../hooks/useLook';
 import SafetyText from './SafetyText';
 
 const FirstNotice = () => {
   const { acknowledgeSafety } = useActions();
   const look = useLook();
-  const isLive = useIsLive();
   const [isUnsaved, setIsUnsaved] = useState(false);
 
   const handleAccept = () => setIsUnsaved(!acknowledgeSafety());
@@ -29,7 +27,7 @@ const FirstNotice = () => {
         box={sceneBox(look.stage)}
         className="mt-2 min-h-24 grow"
       >
-        <Mebumaru {...look} pose={WAVING} isLive={isLive} />
+        <Mebumaru {...look} pose={WAVING} />
       </Scene>
       <Headline title={safety.greeting} detail={safety.invitation} />
       <SafetyText />

@@ -9,7 +9,7 @@ import { wardrobe } from '../../constants/wording/collection';
 import { common, titles } from '../../constants/wording/common';
 import { itemsIn, SLOTS } from '../../content/items';
 import { useActions, useSelected } from '../../context/AppContext';
-import { useIsTextLarge } from '../../context/theme';
+import { useIsTextLarge } from '../../context/display';
 import { standingOf } from '../../rules/wardrobe';
 import { selectRecords } from '../../store/selectors';
 import FittingRoom, { useFittingRoomHeight } from './components/FittingRoom';

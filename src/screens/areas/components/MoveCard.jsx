@@ -3,7 +3,7 @@ import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import { TINTS } from '../../../components/ui/tints';
 import { icons } from '../../../constants/icons';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 import MoveThumbnail from './MoveThumbnail';
 
 const AREA_TONES = {

@@ -3,7 +3,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import Labelled from '../../../components/ui/Labelled';
 import { inks } from '../../../constants/tokens';
 import { eyeLevel } from '../../../constants/wording/care';
-import { usePalette } from '../../../context/theme';
+import { usePalette } from '../../../context/display';
 import Canvas from '../../../drawing/Canvas';
 import LiveShapes from '../../../drawing/LiveShapes';
 import { matrixAt } from '../../../drawing/matrices';

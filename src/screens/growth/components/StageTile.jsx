@@ -6,7 +6,7 @@ import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Gradient from '../../../components/ui/Gradient';
 import { growth } from '../../../constants/wording/collection';
-import { useScheme } from '../../../context/theme';
+import { useScheme } from '../../../context/display';
 import Picture from '../../../drawing/Picture';
 import { useLook } from '../../../hooks/useLook';
 import { firstLevelOf, STAGE_COUNT } from '../../../rules/growth';

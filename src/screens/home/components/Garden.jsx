@@ -1,17 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { gardenBox } from '../../../character/framing';
-import Mebumaru from '../../../character/Mebumaru';
 import Land from '../../../components/scene/Land';
+import Mebumaru from '../../../components/scene/Mebumaru';
 import SkyHero from '../../../components/scene/SkyHero';
 import AppText from '../../../components/ui/AppText';
 import Phrases from '../../../components/ui/Phrases';
 import Touchable from '../../../components/ui/Touchable';
 import { home } from '../../../constants/wording/care';
 import { useSelected } from '../../../context/AppContext';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge, useWindow } from '../../../context/display';
 import { useAmbience } from '../../../hooks/useAmbience';
-import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
 import {
   selectIsDoneToday,
@@ -29,9 +28,8 @@ const HOP = { duration: 700 };
 
 const Garden = () => {
   const { stage, outfit } = useLook();
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   const isTextLarge = useIsTextLarge();
-  const isLive = useIsLive();
   const ambience = useAmbience();
   const isDone = useSelected(selectIsDoneToday);
   const visit = useSelected(selectVisitorToday);
@@ -42,7 +40,6 @@ const Garden = () => {
     stage,
     isDone,
     ambience.hour === 'night',
-    isLive,
   );
   const hop = useSharedValue(0);
 
@@ -74,7 +71,7 @@ const Garden = () => {
         style={{ maxHeight: (width * box[3]) / box[2] }}
       >
         <Land stage={stage} box={box} scenery={scenery} isLit={isDone}>
-          <Mebumaru stage={stage} outfit={outfit} {...poses} isLive={isLive} />
+          <Mebumaru stage={stage} outfit={outfit} {...poses} />
           {visit && <Visitor {...visit} hop={hop} />}
         </Land>
         <Touchable

@@ -5,7 +5,7 @@ import Icon from '../../../components/ui/Icon';
 import { icons } from '../../../constants/icons';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 
 /** Lies over the picture, and says what to do this moment, or that time has stopped. */
 const PhaseWord = ({ word, round, rounds, isPaused }) => {

@@ -4,7 +4,7 @@ import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import { icons } from '../../../constants/icons';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge, useIsWide } from '../../../context/theme';
+import { useIsTextLarge, useIsWide } from '../../../context/display';
 import Progress from './Progress';
 
 /** Large text leaves no room here for the title. */

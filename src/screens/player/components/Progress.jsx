@@ -4,7 +4,7 @@ import Labelled from '../../../components/ui/Labelled';
 import Meter from '../../../components/ui/Meter';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 import { clamp } from '../../../utils/numbers';
 
 /** How far the routine has come, in steps and in time. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Demonstration from '../../../character/Demonstration';
 import Gradient from '../../../components/ui/Gradient';
 import { inks } from '../../../constants/tokens';
-import { useScheme } from '../../../context/theme';
+import { useScheme } from '../../../context/display';
 import { circle } from '../../../drawing/paths';
 import Picture from '../../../drawing/Picture';
 import { filled } from '../../../drawing/shapes';

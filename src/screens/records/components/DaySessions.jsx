@@ -7,7 +7,7 @@ import { recordWords } from '../../../constants/wording/collection';
 import { dates, titles } from '../../../constants/wording/common';
 import { routineById } from '../../../content/routines';
 import { useSelected } from '../../../context/AppContext';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 import { flowerOn } from '../../../rules/finds/almanac';
 import { shownTimeOf } from '../../../rules/sessionTime';
 

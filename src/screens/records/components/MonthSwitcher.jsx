@@ -8,7 +8,7 @@ import { icons } from '../../../constants/icons';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
 import { useActions, useSelected } from '../../../context/AppContext';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectRecords } from '../../../store/selectors';
 import { monthOf } from '../../../utils/calendar';

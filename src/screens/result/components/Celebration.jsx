@@ -2,16 +2,15 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
 import { celebrationBox } from '../../../character/framing';
-import Mebumaru from '../../../character/Mebumaru';
 import { cheers } from '../../../character/motion/cheers';
 import { RESTING } from '../../../character/motion/stances';
 import Land from '../../../components/scene/Land';
+import Mebumaru from '../../../components/scene/Mebumaru';
 import SkyHero from '../../../components/scene/SkyHero';
 import Phrases from '../../../components/ui/Phrases';
 import { result } from '../../../constants/wording/care';
 import { useSelected } from '../../../context/AppContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
 import { stageAt } from '../../../rules/growth';
 import { inTurn } from '../../../utils/lists';
@@ -41,7 +40,6 @@ const occasionOf = (levelBefore, level) => {
 
 const Celebration = ({ levelBefore, level }) => {
   const { stage: newStage, outfit } = useLook();
-  const isLive = useIsLive();
   const [stage, setStage] = useState(
     stageAt(useReducedMotion() ? level : levelBefore),
   );
@@ -72,7 +70,6 @@ const Celebration = ({ levelBefore, level }) => {
               pose={RESTING[stage]}
               toward={inTurn(Object.values(cheers), turn)}
               share={cheer}
-              isLive={isLive}
             />
           </Burst>
         </Land>

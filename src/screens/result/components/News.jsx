@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import FindPicture from '../../../components/rewards/FindPicture';
 import Keepsake from '../../../components/rewards/Keepsake';
 import Medal from '../../../components/rewards/Medal';
@@ -9,6 +8,7 @@ import { badgeWords } from '../../../constants/wording/collection';
 import { titles } from '../../../constants/wording/common';
 import { contentOf } from '../../../content/finds';
 import { keepsakeAt } from '../../../content/keepsakes';
+import { useWindow } from '../../../context/display';
 import NewsTile from './NewsTile';
 
 const ROW_HEIGHT = 56;
@@ -18,7 +18,7 @@ const WIDTH_FOR_HALVES = 350;
 
 /** What the session brought, two to a row when one each would crowd めぶまる out. */
 const News = ({ levelBefore, level, badges, finds, onShare }) => {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindow();
   const keepsake = level > levelBefore && keepsakeAt(level);
   // A new flower is among the gains.
   const otherFinds = finds.filter(find => find.kind !== 'flower');

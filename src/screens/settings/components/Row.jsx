@@ -6,7 +6,7 @@ import Labelled from '../../../components/ui/Labelled';
 import Phrases from '../../../components/ui/Phrases';
 import Touchable from '../../../components/ui/Touchable';
 import { icons } from '../../../constants/icons';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 
 const LAYOUT = 'flex-row items-center gap-3 py-2';
 

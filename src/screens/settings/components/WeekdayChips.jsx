@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import Grid from '../../../components/ui/Grid';
 import { dates } from '../../../constants/wording/common';
+import { useWindow } from '../../../context/display';
 import { toggled } from '../../../utils/lists';
 import Chip from './Chip';
 
@@ -8,7 +8,7 @@ import Chip from './Chip';
 const ONE_ROW_FROM_WIDTH = 380;
 
 const WeekdayChips = ({ chosen, onChange }) => {
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
 
   const handlePress = weekday => onChange(toggled(chosen, weekday).sort());
 

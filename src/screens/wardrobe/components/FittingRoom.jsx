@@ -1,18 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sceneBox } from '../../../character/framing';
-import Mebumaru from '../../../character/Mebumaru';
 import { UPRIGHT } from '../../../character/motion/stances';
+import { useWindow } from '../../../context/display';
+import Mebumaru from '../../../components/scene/Mebumaru';
 import Picture from '../../../drawing/Picture';
 import Viewport from '../../../drawing/Viewport';
-import { useIsLive } from '../../../hooks/useIsLive';
 import { useLook } from '../../../hooks/useLook';
 import { fittingRoomShapes, WALL_COLOR } from '../../../scenery/fittingRoom';
 
-export const useFittingRoomHeight = () => useWindowDimensions().height * 0.27;
+export const useFittingRoomHeight = () => useWindow().height * 0.27;
 
 const FittingRoom = ({ isCovered, className }) => {
   const { stage, outfit } = useLook();
-  const isLive = useIsLive() && !isCovered;
   const box = sceneBox(stage);
   return (
     <View
@@ -30,7 +29,7 @@ const FittingRoom = ({ isCovered, className }) => {
           stage={stage}
           outfit={outfit}
           pose={UPRIGHT}
-          isLive={isLive}
+          isCovered={isCovered}
         />
       </Viewport>
     </View>

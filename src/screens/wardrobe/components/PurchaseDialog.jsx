@@ -11,7 +11,7 @@ import { radii } from '../../../constants/tokens';
 import { wardrobe } from '../../../constants/wording/collection';
 import { common } from '../../../constants/wording/common';
 import { useActions, useSelected } from '../../../context/AppContext';
-import { useIsTextLarge } from '../../../context/theme';
+import { useIsTextLarge } from '../../../context/display';
 import Picture from '../../../drawing/Picture';
 import { useLook } from '../../../hooks/useLook';
 import { wearing } from '../../../rules/wardrobe';
