@@ -8,10 +8,10 @@ const AT_ORIGIN = { position: 'absolute', left: 0, top: 0 };
  * and `opacity` if given, are shared values.
  */
 const Mover = ({ matrix, opacity, children }) => {
-  const style = useAnimatedStyle(() => ({
-    transform: transformOf(matrix.value),
-    opacity: opacity ? opacity.value : 1,
-  }));
+  const style = useAnimatedStyle(() => {
+    const transform = transformOf(matrix.value);
+    return opacity ? { transform, opacity: opacity.value } : { transform };
+  });
   return <Animated.View style={[AT_ORIGIN, style]}>{children}</Animated.View>;
 };
 

@@ -10,7 +10,10 @@ import { NO_PATH, pointAround, polygon } from './paths';
  * { matrix, opacity, children }. Line ends and corners are always round.
  */
 
-export const filled = (d, fill, opacity) => ({ d, fill, opacity });
+const faded = (shape, opacity) =>
+  opacity === undefined ? shape : { ...shape, opacity };
+
+export const filled = (d, fill, opacity) => faded({ d, fill }, opacity);
 
 export const outlined = (d, fill, strokeWidth = 3, stroke = inks.line) => ({
   d,
@@ -19,13 +22,8 @@ export const outlined = (d, fill, strokeWidth = 3, stroke = inks.line) => ({
   strokeWidth,
 });
 
-export const stroked = (d, stroke = inks.line, strokeWidth = 3, opacity) => ({
-  d,
-  fill: 'none',
-  stroke,
-  strokeWidth,
-  opacity,
-});
+export const stroked = (d, stroke = inks.line, strokeWidth = 3, opacity) =>
+  faded({ d, fill: 'none', stroke, strokeWidth }, opacity);
 
 /** Groups shapes drawn around (0, 0) and puts them somewhere else. */
 export const placed = (

@@ -1,5 +1,5 @@
 import { inks } from '../constants/tokens';
-import { polyline } from '../drawing/paths';
+import { tenths } from '../drawing/copies';
 import { pointsAround, stroked } from '../drawing/shapes';
 import { inTurn } from '../utils/lists';
 import { clamp, cosDeg, range, sinDeg, sum } from '../utils/numbers';
@@ -30,35 +30,41 @@ const GOLDEN_ANGLE = 137.5;
 
 const nearnessAt = y => clamp((y + 125) / 165, 0.2, 1);
 
-/** Seeds spiral out from the middle, so a drift looks whole at any count. */
+/** A move to each flower. They spiral outward, so a drift looks whole at any count. */
 const spotsIn = ([x, y, reach, most], count) =>
   range(count).map(seed => {
     const out = reach * Math.sqrt((seed + 0.5) / most);
     const degrees = seed * GOLDEN_ANGLE;
-    return [x + out * cosDeg(degrees), y + out * sinDeg(degrees) * 0.26];
+    const across = tenths(x + out * cosDeg(degrees));
+    return `M${across} ${tenths(y + out * sinDeg(degrees) * 0.26)}`;
   });
 
 // A round-ended dash is a dot, at a fifth of a circle's path data.
-const dabs = (spots, color, size) =>
-  stroked(spots.map(spot => `${polyline([spot])}h.1`).join(''), color, size);
+const DOT = 'h.1';
+
+/** Five dots about wherever the pen is. */
+const petalsOf = radius =>
+  pointsAround(0, 0, 5, radius)
+    .map(([x, y], index, all) => {
+      const [fromX, fromY] = all[index - 1] ?? [0, 0];
+      return `m${tenths(x - fromX)} ${tenths(y - fromY)}${DOT}`;
+    })
+    .join('');
 
 const driftShapes = (spots, color, leaves, nearness) => {
   const size = 6 * nearness;
+  const dabs = (mark, ...paint) => stroked(spots.join(mark) + mark, ...paint);
   const foliage = dabs(
-    spots.map(([x, y]) => [x, y + size * 0.6]),
+    `m0 ${tenths(size * 0.6)}${DOT}`,
     leaves,
     size * 3.2 + 2,
   );
   return nearness < 0.5
-    ? [foliage, dabs(spots, color, size * 1.6 + 0.4)]
+    ? [foliage, dabs(DOT, color, size * 1.6 + 0.4)]
     : [
         foliage,
-        dabs(
-          spots.flatMap(spot => pointsAround(...spot, 5, size * 0.5)),
-          color,
-          size * 0.8,
-        ),
-        dabs(spots, inks.warmth, size * 0.5),
+        dabs(petalsOf(size * 0.5), color, size * 0.8),
+        dabs(DOT, inks.warmth, size * 0.5),
       ];
 };
 

@@ -1,7 +1,7 @@
 import { visitors } from '../../src/content/visitors';
+import { both, whole } from '../../src/drawing/copies';
 import { silhouette } from '../../src/drawing/shapes';
 import { VISITOR_BOX, visitorShapes } from '../../src/scenery/visitors';
-import { both, whole } from '../../src/scenery/symmetry';
 import { range } from '../../src/utils/numbers';
 import {
   changedPixels,

@@ -1,22 +1,18 @@
 import { inks } from '../../constants/tokens';
+import { both, bunch, copies, fan, ring } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
+import { corolla } from '../../drawing/plants';
 import { filled, outlined, stroked } from '../../drawing/shapes';
-import { both } from '../symmetry';
 import {
   DISC,
   LEAF,
   branches,
-  bunch,
-  copies,
-  corolla,
   darkLeaves,
   discs,
-  fan,
   florets,
   heart,
   leaves,
   petals,
-  ring,
   stems,
 } from './parts';
 

@@ -1,64 +1,10 @@
 import { inks } from '../../constants/tokens';
+import { copies } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
-import { pointAround } from '../../drawing/paths';
 import { outlined, stroked } from '../../drawing/shapes';
-import { cosDeg, range, sinDeg } from '../../utils/numbers';
-import { POINT } from '../symmetry';
-
-/*
- * A picture costs a native view for each element, so copies of a part are
- * written into one path and never grouped. That takes path data of absolute
- * M, L, Q and C alone. A path's line is drawn over all of its fill, so parts
- * that overlap need an element each.
- */
 
 const LINE_WIDTH = 1.25;
 const STEM_GREEN = '#54A667';
-
-const tenths = value => Math.round(value * 10) / 10;
-
-const copyAt = (d, [x, y, degrees = 0, scale = 1, across = scale]) => {
-  const [cos, sin] = [cosDeg(degrees), sinDeg(degrees)];
-  return d.replace(POINT, (_, right, down) => {
-    const dx = right * across;
-    const dy = down * scale;
-    const left = tenths(x + dx * cos - dy * sin);
-    return ` ${left} ${tenths(y + dx * sin + dy * cos)}`;
-  });
-};
-
-/**
- * The path `d` at each spot, which is [x, y, degrees, scale, across].
- * `across` scales the width by itself, and mirrors when it is negative.
- */
-export const copies = (d, ...spots) =>
-  spots.map(spot => copyAt(d, spot)).join('');
-
-/** All of `shapes` at each spot, with lines as thick as they were. */
-export const bunch = (shapes, ...spots) =>
-  shapes.map(shape => ({ ...shape, d: copies(shape.d, ...spots) }));
-
-/** The path `d` turned about (0, 0) by each of `angles`. */
-export const fan = (d, ...angles) =>
-  copies(d, ...angles.map(degrees => [0, 0, degrees]));
-
-export const ring = (count, d, start = 0) =>
-  fan(d, ...range(count).map(index => start + (360 * index) / count));
-
-/**
- * Petals in one outline. Neighbours meet `notch` from the centre, and a line
- * parts them inward to `seam`. `edge` is the top petal's path from its left
- * notch, lacking only its last point, the right notch.
- */
-export const corolla = (count, notch, edge, seam = 0) => {
-  const side = (radius, way) =>
-    pointAround(0, 0, radius, (way * 180) / count)
-      .map(tenths)
-      .join(' ');
-  const end = side(notch, 1);
-  const petal = `${edge} ${end}L${side(seam, 1)} ${end}`;
-  return `M${side(notch, -1)}${ring(count, petal)}Z`;
-};
 
 export const DISC =
   'M0-1C.55-1 1-.55 1 0C1 .55 .55 1 0 1C-.55 1-1 .55-1 0C-1-.55-.55-1 0-1Z';

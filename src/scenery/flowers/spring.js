@@ -1,19 +1,16 @@
 import { inks } from '../../constants/tokens';
+import { both, bunch, copies, ring } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
+import { corolla } from '../../drawing/plants';
 import { filled, stroked } from '../../drawing/shapes';
-import { both } from '../symmetry';
 import {
   LEAF,
   branches,
-  bunch,
-  copies,
-  corolla,
   discs,
   florets,
   heart,
   leaves,
   petals,
-  ring,
   stems,
 } from './parts';
 

@@ -1,21 +1,17 @@
 import { inks } from '../../constants/tokens';
+import { both, bunch, copies, fan, ring } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
+import { corolla } from '../../drawing/plants';
 import { filled, stroked } from '../../drawing/shapes';
-import { both } from '../symmetry';
 import {
   LEAF,
   branches,
-  bunch,
-  copies,
-  corolla,
   darkLeaves,
   discs,
-  fan,
   florets,
   heart,
   leaves,
   petals,
-  ring,
   stems,
 } from './parts';
 

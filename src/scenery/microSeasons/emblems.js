@@ -119,13 +119,13 @@ export const emblems = {
     ),
   ],
   peony: () => [
-    ...leafPair(0, 13, -18, 0.85),
+    leafPair(0, 13, -18, 0.85),
     ...blossom({ radius: 21, fills: [paints.rose], lineWidth: 2 }),
     ...blossom({ radius: 13, fills: [paints.pink], lineWidth: 1.6 }),
   ],
   safflower: () => [
     line('M0 4V24', inks.stem),
-    ...leafPair(0, 21, 25, 0.6),
+    leafPair(0, 21, 25, 0.6),
     solid(polygon(pointsAround(0, -7, 24, 17, 12)), paints.orange),
     filled(star(0, -6, 10, 7), paints.red),
     solid('M-8 2H8Q7 13 0 13T-8 2Z', paints.green),

@@ -1,14 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { both } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle, ellipse, polygon } from '../../drawing/paths';
 import { eyes, line, puffs, solid, specks } from '../../drawing/pen';
-import { filled, placed, pointsAround } from '../../drawing/shapes';
-
-const wing = [
-  solid('M1 2C14 0 23 10 16 17C10 22 2 14 1 2Z', paints.pink),
-  solid('M1 0C3-22 27-22 23-6C21 2 10 4 1 0Z', paints.butter),
-  specks(paints.orange, 3, [14, -8]),
-];
+import { filled, pointsAround } from '../../drawing/shapes';
 
 export const creatures = {
   bird: [
@@ -26,8 +21,9 @@ export const creatures = {
     eyes([17, 3]),
   ],
   butterfly: [
-    ...wing,
-    placed({ flipped: true }, wing),
+    solid(both('M1 2C14 0 23 10 16 17C10 22 2 14 1 2Z'), paints.pink),
+    solid(both('M1 0C3-22 27-22 23-6C21 2 10 4 1 0Z'), paints.butter),
+    specks(paints.orange, 3, [-14, -8], [14, -8]),
     line('M0-7L-5-17M0-7L5-17'),
     solid(ellipse(0, 2, 3, 11), paints.brown),
   ],

@@ -1,4 +1,5 @@
 import { inks } from '../../constants/tokens';
+import { copies } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle, ellipse, roundedRect } from '../../drawing/paths';
 import { eyes, line, solid, specks } from '../../drawing/pen';
@@ -6,13 +7,10 @@ import { filled, placed } from '../../drawing/shapes';
 
 const post = top => solid(roundedRect(-2, top, 4, 24 - top, 1), inks.wood);
 
-const carp = (y, color) =>
-  placed({ x: -18, y }, [
-    solid('M0-6H38L31 0L38 6H0Z', color),
-    specks(inks.white, 3, [7, 0]),
-    eyes([7, 0]),
-    line('M15-3q3 3 0 6M22-3q3 3 0 6', inks.white, 1.6),
-  ]);
+const CARP_SPOTS = [
+  [-11, -10],
+  [-11, 6],
+];
 
 export const gardenThings = {
   wateringCan: [
@@ -23,7 +21,7 @@ export const gardenThings = {
   ],
   bench: [
     line('M-17-12V18M17-12V18', inks.line, 3),
-    ...[-14, -5].map(y => solid(roundedRect(-21, y, 42, 6, 2), inks.wood)),
+    solid('M-21-14h42v6h-42ZM-21-5h42v6h-42Z', inks.wood),
     solid(roundedRect(-24, 5, 48, 6, 2), inks.woodLight),
   ],
   pinwheel: [
@@ -43,8 +41,11 @@ export const gardenThings = {
     line('M-8-12L0-6L8-12', inks.line, 1.6),
   ],
   fence: [
-    ...[-3, 9].map(y => solid(roundedRect(-24, y, 48, 4, 1), inks.white)),
-    ...[-19, -4, 11].map(x => solid(`M${x} 19V-9l4-6l4 6V19Z`, inks.white)),
+    solid('M-24-3h48v4h-48ZM-24 9h48v4h-48Z', inks.white),
+    solid(
+      copies('M0 19L0-9L4-15L8-9L8 19Z', [-19, 0], [-4, 0], [11, 0]),
+      inks.white,
+    ),
   ],
   pond: [
     solid(
@@ -93,8 +94,16 @@ export const gardenThings = {
   carpStreamers: [
     line('M-19 24V-20'),
     solid(circle(-19, -21, 2.6), paints.yellow),
-    carp(-10, paints.blue),
-    carp(6, paints.coral),
+    ...[paints.blue, paints.coral].map((color, n) =>
+      solid(copies('M-7-6L31-6L24 0L31 6L-7 6Z', CARP_SPOTS[n]), color),
+    ),
+    specks(inks.white, 3, ...CARP_SPOTS),
+    eyes(...CARP_SPOTS),
+    line(
+      copies('M8-3Q11 0 8 3M15-3Q18 0 15 3', ...CARP_SPOTS),
+      inks.white,
+      1.6,
+    ),
   ],
   stoneLantern: [
     solid('M-5 4L-6 17L-12 23H12L6 17L5 4Z', paints.stone),

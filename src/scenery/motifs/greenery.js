@@ -1,12 +1,12 @@
 import { inks } from '../../constants/tokens';
+import { copies, ring } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
-import { circle, ellipse, polyline } from '../../drawing/paths';
+import { circle, dots, ellipse, polyline } from '../../drawing/paths';
 import { line, puffs, solid, specks } from '../../drawing/pen';
-import { blossom, leaf, leafPair } from '../../drawing/plants';
-import { placed, pointsAround, star } from '../../drawing/shapes';
-import { range } from '../../utils/numbers';
+import { blossom, corolla, leaf, leafPair } from '../../drawing/plants';
+import { outlined, placed, pointsAround, star } from '../../drawing/shapes';
 
-const stalk = top => line(`M0 23V${top}`, inks.stem, 3);
+const stalk = top => line(`M0 21.5V${top}`, inks.stem, 3);
 const mound = solid('M-16 22Q0 6 16 22Z', paints.brown);
 
 const acornIn = (nut, cap) => [
@@ -16,9 +16,13 @@ const acornIn = (nut, cap) => [
   line('M-8 4Q-8 10-5 13', inks.white),
 ];
 
-const aroundCentre = (count, shape) =>
-  range(count).map(index =>
-    placed({ degrees: (360 * index) / count }, [shape]),
+const WREATH_SPOTS = pointsAround(0, 0, 6, 16);
+
+const wreathFlowers = (fill, turn) =>
+  outlined(
+    ring(3, copies(corolla(5, 5, 'C-5-10 5-10'), WREATH_SPOTS[turn])),
+    fill,
+    1.4,
   );
 
 export const greenery = {
@@ -27,31 +31,25 @@ export const greenery = {
     leaf(0, -5, -35, 0.85),
     mound,
   ],
-  twinLeaves: [stalk(-4), ...leafPair(0, -3, 30, 0.85), mound],
+  twinLeaves: [stalk(-4), leafPair(0, -3, 30, 0.85), mound],
   pottedPlant: [
     stalk(-12),
-    ...leafPair(0, -2, 15, 0.7),
-    ...leafPair(0, -11, 50, 0.55),
+    leafPair(0, -2, 15, 0.7),
+    leafPair(0, -11, 50, 0.55),
     solid('M-13 6H13L9 23H-9Z', paints.coral),
   ],
   bud: [
     stalk(0),
-    ...leafPair(0, 17, 25, 0.65),
+    leafPair(0, 17, 25, 0.65),
     solid('M0 4C-18 0-12-16 0-23C12-16 18 0 0 4Z', paints.pink),
     line('M0 3Q-6-10 3-19'),
   ],
   clover: [
     line('M0 0Q4 16 16 22', inks.stem, 3),
-    ...aroundCentre(
-      4,
-      solid('M0 0C-20-14-6-27 0-16C6-27 20-14 0 0Z', paints.green),
-    ),
+    solid(ring(4, 'M0 0C-19-15-7-28 0-17C7-28 19-15 0 0Z'), paints.green),
   ],
   sakura: [
-    ...aroundCentre(
-      5,
-      solid('M0 0C-13-8-10-19-4-23L0-19L4-23C10-19 13-8 0 0Z', paints.pink),
-    ),
+    solid(corolla(5, 13, 'Q-9-19-4-23L0-19L4-23Q9-19'), paints.pink),
     solid(circle(0, 0, 4), paints.rose),
   ],
   fivePetals: blossom({
@@ -67,17 +65,13 @@ export const greenery = {
   }),
   sunflower: [
     stalk(0),
-    ...leafPair(0, 18, 20, 0.55),
-    placed(
-      { y: -8 },
-      blossom({
-        radius: 17,
-        count: 9,
-        fills: [paints.yellow],
-        heart: paints.brown,
-        lineWidth: 1.6,
-      }),
+    leafPair(0, 18, 20, 0.55),
+    outlined(
+      copies(corolla(9, 10.5, 'C-4-19.5 4-19.5'), [0, -8]),
+      paints.yellow,
+      1.6,
     ),
+    outlined(circle(0, -8, 5.6), paints.brown, 1.6),
   ],
   dandelion: [
     stalk(0),
@@ -93,16 +87,8 @@ export const greenery = {
   ],
   wreath: [
     line(circle(0, 0, 16), inks.stem, 4),
-    ...pointsAround(0, 0, 6, 16).map(([x, y], index) =>
-      placed(
-        { x, y },
-        blossom({
-          radius: 8,
-          fills: [index % 2 ? inks.white : paints.pink],
-          lineWidth: 1.4,
-        }),
-      ),
-    ),
+    ...[paints.pink, inks.white].map(wreathFlowers),
+    outlined(dots(2.4, WREATH_SPOTS), paints.yellow, 1.4),
   ],
   bambooShoot: [
     solid('M-5-12L-6-22L0-18L5-24L5-12Z', paints.green),

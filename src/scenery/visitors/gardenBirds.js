@@ -1,8 +1,8 @@
 import { inks } from '../../constants/tokens';
+import { both, whole } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle } from '../../drawing/paths';
 import { line, solid } from '../../drawing/pen';
-import { both, whole } from '../symmetry';
 import {
   CHARCOAL,
   DEEP_INK,

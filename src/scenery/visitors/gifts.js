@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { both, whole } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, specks } from '../../drawing/pen';
 import { pointsAround } from '../../drawing/shapes';
-import { both, whole } from '../symmetry';
 import { fine, small } from './features';
 
 /** What a friend brings, each about 20 across and centred on (0, 0). */

@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { both, whole } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { dots, ellipse } from '../../drawing/paths';
 import { line, solid, specks } from '../../drawing/pen';
 import { filled } from '../../drawing/shapes';
-import { both, whole } from '../symmetry';
 import { DEEP_INK, at, bringing, face, limbs, marked, small } from './features';
 import { gifts } from './gifts';
 import { hides } from './hides';

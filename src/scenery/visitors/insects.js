@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { both, whole } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, solid, specks } from '../../drawing/pen';
 import { filled, star } from '../../drawing/shapes';
-import { both, whole } from '../symmetry';
 import {
   CHARCOAL,
   DEEP_INK,

@@ -1,9 +1,9 @@
 import { inks } from '../../constants/tokens';
+import { both, whole } from '../../drawing/copies';
 import { paints } from '../../drawing/paints';
 import { circle, dots, ellipse } from '../../drawing/paths';
 import { line, solid } from '../../drawing/pen';
 import { filled } from '../../drawing/shapes';
-import { both, whole } from '../symmetry';
 import {
   DEEP_INK,
   at,

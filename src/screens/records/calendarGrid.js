@@ -1,8 +1,8 @@
 import { scaledType } from '../../constants/tokens';
 import { useWindow } from '../../context/display';
+import { bunch } from '../../drawing/copies';
 import { flowerOn } from '../../rules/finds/almanac';
 import { BLOOM_BOX, bloomShapes } from '../../scenery/flowers';
-import { bunch } from '../../scenery/flowers/parts';
 import { partsOf, weekdayOf } from '../../utils/calendar';
 import { clamp } from '../../utils/numbers';
 
