@@ -22,6 +22,7 @@ import { lastFramedSec, lastMovedSec, poseAt, shotAt } from './motion/timeline';
  * frozen there. `act` is the one under way.
  */
 const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
+  const { keySec } = acts[0];
   const { endSec } = acts.at(-1);
   const guides = useMemo(() => guidesOf(act, stage), [act, stage]);
   const bodyBox = useMemo(() => actBodyBoxOf(act, stage), [act, stage]);
@@ -29,13 +30,14 @@ const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
   const movedSec = useDerivedValue(() => lastMovedSec(acts, seconds.value));
   const pose = useDerivedValue(() => poseAt(acts, movedSec.value));
   const framedSec = useDerivedValue(() => lastFramedSec(acts, seconds.value));
-  const liveBox = useDerivedValue(() => shotAt(acts, framedSec.value).box);
+  const shot = useDerivedValue(() => shotAt(acts, framedSec.value));
+  const liveBox = useDerivedValue(() => shot.value.box);
   const deskPlace = useDerivedValue(() =>
-    matrixAt([0, shotAt(acts, framedSec.value).deskY], 0, 1, 1),
+    matrixAt([0, shot.value.deskY], 0, 1, 1),
   );
   // The lead-in shows where the first move will go.
   const guideSec = useDerivedValue(() =>
-    seconds.value < 0 ? acts[0].keySec : seconds.value,
+    seconds.value < 0 ? keySec : seconds.value,
   );
 
   useEffect(() => {

@@ -48,7 +48,7 @@ export const itemStill = ({ id, slot }) => CLOSE_UPS[slot](id);
 /** The first move of `routine`, by a めぶまる of the user's colour, as { shapes, box }. */
 export const routineStill = (routine, { color }) => {
   const [act] = choreograph(
-    { ...routine, steps: routine.steps.slice(0, 1) },
+    { ...routine, steps: [{ ...routine.steps[0], side: 'none' }] },
     STAGE,
   );
   const spare = { ...act, move: { ...act.move, hasGhost: false } };

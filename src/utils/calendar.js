@@ -64,7 +64,8 @@ export const seasonOf = number =>
 
 export const addMonths = (month, months) => {
   const [year, number] = month.split('-').map(Number);
-  return monthOf(utcDate(Date.UTC(year, number - 1 + months)));
+  const count = year * 12 + number - 1 + months;
+  return `${Math.floor(count / 12)}-${twoDigits((count % 12) + 1)}`;
 };
 
 export const minutesOf = time => {

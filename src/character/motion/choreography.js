@@ -22,23 +22,30 @@ const stretchPhases = ({ backWord = player.back, ...stretch }, spanSec) => [
   { word: backWord, sec: STRETCH_EASE_SEC, reverses: true },
 ];
 
-/** As many whole rounds of a move's phases as fit, slowed to fill `spanSec`. */
-const roundsOf = (move, spanSec) => {
+/**
+ * As many whole rounds of a move's phases as fit, slowed to fill `spanSec`.
+ * `sided` makes a whole pose of a phase's own, and all rounds share them.
+ */
+const roundsOf = (move, spanSec, sided) => {
   const phases = move.phases ?? stretchPhases(move.stretch, spanSec);
   const roundSec = sum(phases.map(({ sec, pause = 0 }) => sec + pause));
   const isRepeated = move.phases && !move.leaves;
   const rounds = isRepeated ? Math.max(1, Math.floor(spanSec / roundSec)) : 1;
   const pace = spanSec / rounds / roundSec;
-  return range(rounds).flatMap(done =>
-    phases.map(({ sec, pause = 0, guides, ...phase }, index) => ({
-      ...phase,
+  const oneRound = phases.map(
+    ({ sec, pause = 0, guides, pose, via, reverses }, index) => ({
       word: phases.findLast((other, at) => at <= index && other.word).word,
-      round: done + 1,
+      to: sided(pose),
+      via: via && sided(via),
       rounds,
       sec: sec * pace,
       pause: pause * pace,
-      guides: phase.reverses ? phases[index - 1].guides : guides,
-    })),
+      reverses,
+      guides: reverses ? phases[index - 1].guides : guides,
+    }),
+  );
+  return range(rounds).flatMap(done =>
+    oneRound.map(phase => ({ ...phase, round: done + 1 })),
   );
 };
 
@@ -62,21 +69,16 @@ const actOf = (step, stage, { endSec: startSec, ...before }) => {
   const turnSec = isSameShot ? SETTLE_SEC : TURN_SEC;
   const readySec = move.ready ? move.readySec ?? READY_SEC : 0;
 
+  const set = blended(neutral, move.ready ?? {});
   const sided = target => {
-    const pose = blended(blended(neutral, move.ready ?? {}), target ?? {});
+    const pose = target ? blended(set, target) : set;
     return step.side === 'left' ? mirrored(pose) : pose;
   };
   const ready = sided();
   const script = [
     { sec: turnSec, to: neutral },
     { sec: readySec, to: ready },
-    ...roundsOf(move, step.durationSec - turnSec - 2 * readySec).map(
-      ({ pose, via, ...phase }) => ({
-        ...phase,
-        to: sided(pose),
-        via: via && sided(via),
-      }),
-    ),
+    ...roundsOf(move, step.durationSec - turnSec - 2 * readySec, sided),
     { sec: readySec, to: last },
   ];
 

@@ -40,7 +40,7 @@ const sideOf = (bones, pose, name, side) => {
     armSeam: roundedLine([armpit, elbow, hand], 14),
     hand: isHandOverArm ? polyline([between(elbow, hand, 0.9), hand]) : '',
     wrist: isHandOverArm ? polyline([between(elbow, hand, 0.5), hand]) : '',
-    leg: roundedLine([hip, knee, ankle, toe], 3),
+    leg: pose.legsTucked < 1 ? roundedLine([hip, knee, ankle, toe], 3) : '',
     fingers: fingersOf(bones[name], pose[name].fingers),
   };
 };
