@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useActions, useDevice, useSelected } from '../context/AppContext';
 import { selectSettings } from '../store/selectors';
 import { useIsLive } from './useIsLive';
@@ -40,11 +40,16 @@ export const useVoice = () => {
     };
   }, [isWanted, screenReader, voice]);
 
+  const toggle = useCallback(
+    () => setIsSaved(switchVoice(!voiceOn)),
+    [switchVoice, voiceOn],
+  );
+
   return {
     isOn: voiceOn,
     canSpeak: isWanted && status === 'ready',
     trouble: isSaved ? status !== 'ready' && status : 'unsaved',
-    toggle: () => setIsSaved(switchVoice(!voiceOn)),
+    toggle,
   };
 };
 

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { icons } from '../../constants/icons';
 import { common } from '../../constants/wording/common';
 import Button from '../ui/Button';
 import { useTapHold } from '../ui/tapGuard';
 
-const PauseButton = ({ playback, send, ...button }) => {
-  const isPaused = playback.status === 'paused';
+const PauseButton = ({ status, send, ...button }) => {
+  const isPaused = status === 'paused';
   useTapHold(isPaused);
 
   return isPaused ? (
@@ -25,4 +26,4 @@ const PauseButton = ({ playback, send, ...button }) => {
   );
 };
 
-export default PauseButton;
+export default memo(PauseButton);

@@ -1,16 +1,17 @@
+import { memo } from 'react';
 import { icons } from '../../constants/icons';
 import { voiceWords } from '../../constants/wording/common';
 import RoundButton from '../ui/RoundButton';
 
-const VoiceButton = ({ voice: { isOn, toggle } }) => (
+const VoiceButton = ({ isOn, onPress }) => (
   <RoundButton
     role="switch"
     aria-checked={isOn}
     label={voiceWords.title}
     icon={isOn ? icons.voice : icons.voiceOff}
     tone={isOn ? 'leaf' : 'inkSoft'}
-    onPress={toggle}
+    onPress={onPress}
   />
 );
 
-export default VoiceButton;
+export default memo(VoiceButton);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 /** A bar filled to `share`. Whatever holds it says the figure in words. */
@@ -10,4 +11,4 @@ const Meter = ({ share, className = '' }) => (
   </View>
 );
 
-export default Meter;
+export default memo(Meter);

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { home } from '../../constants/wording/care';
 import { offerWords } from '../../constants/wording/settings';
 import { useActions, useDevice, useSelected } from '../../context/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLive } from '../../hooks/useIsLive';
+import { useWhileLive } from '../../hooks/useWhileLive';
 import { lineFor } from '../../rules/talk';
 import { selectIsWelcomeDue, selectSettings } from '../../store/selectors';
 
@@ -21,16 +21,17 @@ export const useSpeech = scene => {
   const date = useSelected(state => state.today);
   const isWelcomeDue = useSelected(selectIsWelcomeDue);
   const { offerDue, remindersOn } = useSelected(selectSettings);
-  const isLive = useIsLive();
   const [isWelcoming, setIsWelcoming] = useState(isWelcomeDue);
   const [talk, setTalk] = useState(UNTOUCHED);
 
-  useEffect(() => {
-    if (isLive && isWelcomeDue) {
-      setIsWelcoming(true);
-      markWelcomeShown();
-    }
-  }, [isLive, isWelcomeDue, markWelcomeShown]);
+  useWhileLive(
+    useCallback(() => {
+      if (isWelcomeDue) {
+        setIsWelcoming(true);
+        markWelcomeShown();
+      }
+    }, [isWelcomeDue, markWelcomeShown]),
+  );
 
   // Coming back to Home starts again from the day's news.
   useFocusEffect(

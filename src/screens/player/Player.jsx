@@ -118,7 +118,7 @@ const Player = ({ navigation, route }) => {
         <CountdownCard {...countdown}>
           {!isTextLarge && <UpNext className="flex-1" {...outlook} />}
           <PauseButton
-            playback={playback}
+            status={playback.status}
             send={send}
             isSquare={!isTextLarge}
             className={isTextLarge ? 'flex-1' : ''}

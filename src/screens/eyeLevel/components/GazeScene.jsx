@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { sceneBox } from '../../../character/framing';
 import { LOOKING_DOWN, LOOKING_UP } from '../../../character/motion/stances';
 import Mebumaru from '../../../components/scene/Mebumaru';
@@ -19,4 +20,4 @@ const GazeScene = ({ gaze }) => {
   );
 };
 
-export default GazeScene;
+export default memo(GazeScene);

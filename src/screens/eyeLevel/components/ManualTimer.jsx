@@ -40,7 +40,7 @@ const ManualTimer = ({ picture, voice, onAgain }) => {
             onPress={onAgain}
           />
         ) : (
-          <PauseButton playback={playback} send={send} className="flex-1" />
+          <PauseButton status={status} send={send} className="flex-1" />
         )}
       </CountdownCard>
     </CareLayout>

@@ -1,11 +1,8 @@
 import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
-import Card from '../../../components/ui/Card';
-import Icon from '../../../components/ui/Icon';
-import { icons } from '../../../constants/icons';
-import { common } from '../../../constants/wording/common';
 import { useIsTextLarge, useIsWide } from '../../../context/display';
 import Progress from './Progress';
+import StopButton from './StopButton';
 
 /** Large text leaves no room here for the title. */
 const PlayerHeader = ({ routine: { title, steps }, onStop, ...timing }) => {
@@ -22,15 +19,7 @@ const PlayerHeader = ({ routine: { title, steps }, onStop, ...timing }) => {
           </AppText>
         )}
         {isOneRow && <View className="flex-1">{progress}</View>}
-        <Card
-          isUrgent
-          label={common.stop}
-          className="flex-row items-center gap-2 px-3.5"
-          onPress={onStop}
-        >
-          <Icon icon={icons.stop} tone="inkSoft" size={14} />
-          <AppText variant="strong">{common.stop}</AppText>
-        </Card>
+        <StopButton onPress={onStop} />
       </View>
       {!isOneRow && progress}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Phrases from '../../../components/ui/Phrases';
 
@@ -12,4 +13,4 @@ const UpNext = ({ heading, line, isCentered, className }) => (
   </View>
 );
 
-export default UpNext;
+export default memo(UpNext);
