@@ -12,4 +12,9 @@ const fontSize = Object.fromEntries(
   ]),
 );
 
-module.exports = { ...appConfig, theme: { ...appConfig.theme, fontSize } };
+module.exports = {
+  ...appConfig,
+  theme: { ...appConfig.theme, fontSize },
+  // Otherwise fifty unused variables are set on every element, paths included.
+  experimental: { optimizeUniversalDefaults: true },
+};
