@@ -14,7 +14,7 @@ import { sprouts } from './sprouts';
 /**
  * Draws the shared value `pose`, breathing and blinking as the shared value
  * `seconds` runs. The body and the head have a canvas each, and the rest of the
- * motion moves whole canvases. A `heldPose` promises that only the face will change.
+ * motion moves whole canvases. Any `steadyParts` of the body are drawn once.
  */
 const Figure = ({
   stage,
@@ -24,12 +24,12 @@ const Figure = ({
   felt,
   bodyBox,
   floor,
-  heldPose,
+  steadyParts,
 }) => {
-  const bodyLayers = useMemo(() => {
-    const layers = bodyLayersOf(outfit);
-    return heldPose ? posed(layers, geometryOf(heldPose, stage)) : layers;
-  }, [heldPose, outfit, stage]);
+  const bodyLayers = useMemo(
+    () => posed(bodyLayersOf(outfit), steadyParts ?? {}),
+    [outfit, steadyParts],
+  );
   const headLayers = useMemo(() => headLayersOf(outfit), [outfit]);
   const breath = useDerivedValue(() => breathAt(seconds.value));
   const sway = useDerivedValue(() => swayAt(seconds.value));

@@ -1,22 +1,22 @@
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
-const isLonePath = shapes => shapes.length === 1 && !shapes[0].children;
+const FEW = 3;
 
-// Each element is a native view, so a group that adds nothing is left out.
+const areFewPaths = shapes =>
+  shapes.length <= FEW && shapes.every(shape => !shape.children);
+
+// Each element is a native view, so a few paths are placed without a group.
 const toElement = ({ matrix, children, ...props }, index) => {
   if (!children) {
     return <Path key={index} {...props} />;
   }
-  if (isLonePath(children) && props.opacity === undefined) {
-    return <Path key={index} transform={matrix} {...children[0]} />;
-  }
-  return (
-    children.length > 0 && (
-      <G key={index} transform={matrix} {...props}>
-        {children.map(toElement)}
-      </G>
-    )
+  return areFewPaths(children) && (props.opacity ?? 1) === 1 ? (
+    children.map((path, at) => <Path key={at} transform={matrix} {...path} />)
+  ) : (
+    <G key={index} transform={matrix} {...props}>
+      {children.map(toElement)}
+    </G>
   );
 };
 

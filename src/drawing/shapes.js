@@ -61,13 +61,17 @@ export const silhouette = (shapes, fill, stroke = fill) =>
         },
   );
 
-/** Shapes from layers, whose `part`s name a path or a matrix in `geometry`. */
+/**
+ * Shapes from layers, whose `part`s name a path or a matrix in `geometry`. A
+ * part that it lacks stays a layer.
+ */
 export const posed = (layers, geometry) =>
-  layers.flatMap(({ part, ...shape }) => {
-    if (!part) {
-      return shape;
-    }
+  layers.flatMap(layer => {
+    const { part, ...shape } = layer;
     const value = geometry[part];
+    if (value === undefined) {
+      return layer;
+    }
     if (shape.children) {
       return isHiding(value)
         ? []
@@ -75,3 +79,11 @@ export const posed = (layers, geometry) =>
     }
     return value === NO_PATH ? [] : { ...shape, d: value };
   });
+
+/** The parts that are the same in all of `geometries`. */
+export const steadyPartsOf = ([first, ...others]) =>
+  Object.fromEntries(
+    Object.entries(first).filter(([part, value]) =>
+      others.every(other => String(other[part]) === String(value)),
+    ),
+  );

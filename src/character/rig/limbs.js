@@ -9,8 +9,12 @@ import {
   roundedLine,
 } from '../../drawing/paths';
 import { angleOf, mix } from '../../utils/numbers';
+import { ARM_RADIUS } from './skeleton';
 
 /* A limb is one line along its bones, which `layers.js` strokes fat and round. */
+
+// Two arms whose bones are nearer than this share a line.
+const TOUCHING = 2 * ARM_RADIUS + 4;
 
 const FINGER_DEGREES = [-76, -36, 0, 36, 76];
 
@@ -45,12 +49,21 @@ const sideOf = (bones, pose, name, side) => {
   };
 };
 
+const areArmsApart = ({ right, left }) => {
+  const across = ({ root, shoulder, elbow, hand }) =>
+    [root, shoulder, elbow, hand].map(joint => joint[0]);
+  const gapTo = (one, other) =>
+    Math.min(...across(one)) - Math.max(...across(other));
+  return Math.max(gapTo(right, left), gapTo(left, right)) > TOUCHING;
+};
+
 export const limbGeometry = (bones, pose) => {
   const right = sideOf(bones, pose, 'right', 1);
   const left = sideOf(bones, pose, 'left', -1);
   const pathOf = (part, isFar, ...sides) =>
     sides.map(side => (side.isFar === isFar ? side[part] : '')).join('') ||
     NO_PATH;
+  const crossing = areArmsApart(bones) ? [] : [left];
   const rightness = (1 + pose.phoneSide) / 2;
   const phoneWidth = 0.6 + 0.4 * Math.abs(bones.ground.across);
   return {
@@ -61,10 +74,9 @@ export const limbGeometry = (bones, pose) => {
     fingers: pathOf('fingers', false, right, left),
     hands: pathOf('hand', false, right, left),
     wrists: pathOf('wrist', false, right, left),
-    rightArm: pathOf('arm', false, right),
-    rightSeam: pathOf('armSeam', false, right),
-    leftArm: pathOf('arm', false, left),
-    leftSeam: pathOf('armSeam', false, left),
+    seams: pathOf('armSeam', false, right, left),
+    crossingArm: pathOf('arm', false, ...crossing),
+    crossingSeam: pathOf('armSeam', false, ...crossing),
     phone: matrixAt(
       pose.phone
         ? between(bones.left.hand, bones.right.hand, rightness)

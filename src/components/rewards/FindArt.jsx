@@ -12,21 +12,24 @@ const FindArt = ({ find, size, shade }) => {
   const box = FIND_BOXES[find.kind];
   const shapes = findShapes(find);
   const unit = size / box[2];
-  return (
+  const picture = (
+    <Picture
+      shapes={shade ? silhouette(shapes, shade) : shapes}
+      box={box}
+      size={size}
+    />
+  );
+  return find.kind === 'microSeason' && !shade ? (
     <View aria-hidden>
-      <Picture
-        shapes={shade ? silhouette(shapes, shade) : shapes}
-        box={box}
-        size={size}
-      />
-      {find.kind === 'microSeason' && !shade && (
-        <Inset box={NAME_BOX} unit={unit}>
-          <Lettering size={15.5 * unit} leading={1.08}>
-            {[...contentOf(find).name].join('\n')}
-          </Lettering>
-        </Inset>
-      )}
+      {picture}
+      <Inset box={NAME_BOX} unit={unit}>
+        <Lettering size={15.5 * unit} leading={1.08}>
+          {[...contentOf(find).name].join('\n')}
+        </Lettering>
+      </Inset>
     </View>
+  ) : (
+    picture
   );
 };
 

@@ -4,8 +4,10 @@ import { bodyBoxOf } from '../../character/canvases';
 import Figure from '../../character/Figure';
 import { shadow } from '../../character/guides/furniture';
 import { IDLE_LOOP_SEC } from '../../character/motion/idle';
+import { geometryOf } from '../../character/rig/geometry';
 import { blended } from '../../character/rig/pose';
 import Cel from '../../drawing/Cel';
+import { steadyPartsOf } from '../../drawing/shapes';
 import { useLoop } from '../../hooks/useLoop';
 
 const ON_THE_WAY = [0, 0.25, 0.5, 0.75, 1];
@@ -19,14 +21,15 @@ const Mebumaru = ({ stage, outfit, pose, toward, share, isCovered }) => {
   const shown = useDerivedValue(() =>
     toward ? blended(pose, toward, share.value) : pose,
   );
-  const bodyBox = useMemo(
-    () =>
-      bodyBoxOf(
-        toward ? ON_THE_WAY.map(part => blended(pose, toward, part)) : [pose],
-        stage,
-      ),
-    [pose, stage, toward],
-  );
+  const body = useMemo(() => {
+    const poses = toward
+      ? ON_THE_WAY.map(part => blended(pose, toward, part))
+      : [pose];
+    return {
+      bodyBox: bodyBoxOf(poses, stage),
+      steadyParts: steadyPartsOf(poses.map(each => geometryOf(each, stage))),
+    };
+  }, [pose, stage, toward]);
 
   return (
     <>
@@ -36,8 +39,7 @@ const Mebumaru = ({ stage, outfit, pose, toward, share, isCovered }) => {
         outfit={outfit}
         pose={shown}
         seconds={seconds}
-        bodyBox={bodyBox}
-        heldPose={toward ? null : pose}
+        {...body}
       />
     </>
   );
