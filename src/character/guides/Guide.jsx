@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import Cel from '../../drawing/Cel';
 import Mover from '../../drawing/Mover';
@@ -14,4 +15,4 @@ const Guide = ({ guide: { shapes, box, timing }, seconds }) => {
   );
 };
 
-export default Guide;
+export default memo(Guide);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import CoinPill from '../../components/rewards/CoinPill';
 import LongGrid from '../../components/ui/LongGrid';
 import Note from '../../components/ui/Note';
@@ -31,19 +31,17 @@ const Wardrobe = () => {
   // With large text the items need all the height, so the room scrolls away.
   const isRoomPinned = !useIsTextLarge();
 
-  const handlePress = item => {
-    if (item.id in records.ownedItems) {
-      setIsUnsaved(!toggleWorn(item));
-    } else {
-      setWanted(item);
-    }
-  };
+  const handleWear = useCallback(
+    item => setIsUnsaved(!toggleWorn(item)),
+    [toggleWorn],
+  );
 
   const renderTile = item => (
     <ItemTile
       item={item}
       standing={standingOf(item, records)}
-      onPress={() => handlePress(item)}
+      onWear={handleWear}
+      onTry={setWanted}
     />
   );
 

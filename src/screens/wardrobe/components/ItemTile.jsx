@@ -20,7 +20,7 @@ const Thumbnail = memo(({ item }) => (
   <Picture {...itemStill(item)} height={88} style={GROUND} />
 ));
 
-const ItemTile = ({ item, standing, onPress }) => {
+const ItemTile = ({ item, standing, onWear, onTry }) => {
   const isWorn = standing === 'worn';
   const isOwned = isWorn || standing === 'owned';
   const price = !isOwned && wardrobe.price(item.price);
@@ -33,7 +33,7 @@ const ItemTile = ({ item, standing, onPress }) => {
       className={`grow justify-between gap-1 border-2 p-1.5 ${
         isWorn ? 'border-leaf-bright' : 'border-card'
       }`}
-      onPress={onPress}
+      onPress={() => (isOwned ? onWear(item) : onTry(item))}
     >
       <Thumbnail item={item} />
       <AppText variant="label" className="text-center">
@@ -52,4 +52,4 @@ const ItemTile = ({ item, standing, onPress }) => {
   );
 };
 
-export default ItemTile;
+export default memo(ItemTile);
