@@ -1,6 +1,5 @@
-require('../lib/loadSource');
 const { palettes } = require('../../src/constants/tokens');
-const { writeFile, writeJson } = require('../lib/files');
+const { jsonOf } = require('../lib/files');
 const { pictures } = require('./pictures');
 const { widgetPictures, widgetScenes } = require('./widgetPictures');
 
@@ -12,19 +11,16 @@ const DARK = {
   appearances: [{ appearance: 'luminosity', value: 'dark' }],
 };
 
-const describe = (folder, contents) =>
-  writeJson(`${folder}/Contents.json`, {
-    ...contents,
-    info: { author: 'xcode', version: 1 },
-  });
+const described = (folder, contents) => [
+  `${folder}/Contents.json`,
+  jsonOf({ ...contents, info: { author: 'xcode', version: 1 } }),
+];
 
-const writeImages = (folder, images) =>
-  describe(folder, {
-    images: images.map(({ png, ...image }) => {
-      writeFile(`${folder}/${image.filename}`, png);
-      return image;
-    }),
-  });
+/** Each of `images` is [its entry in the catalogue, its PNG]. */
+const imageSet = (folder, ...images) => [
+  described(folder, { images: images.map(([entry]) => entry) }),
+  ...images.map(([{ filename }, png]) => [`${folder}/${filename}`, png]),
+];
 
 const colorOf = hex => {
   const [red, green, blue] = hex.match(/\w\w/g).map(pair => `0x${pair}`);
@@ -34,44 +30,46 @@ const colorOf = hex => {
   };
 };
 
-writeImages(`${APP}/AppIcon.appiconset`, [
-  {
-    ...LIGHT,
-    platform: 'ios',
-    size: '1024x1024',
-    filename: 'icon.png',
-    png: pictures.icon(1024),
-  },
-]);
-writeImages(
-  `${APP}/SplashLogo.imageset`,
-  [2, 3].map(scale => ({
-    ...LIGHT,
-    scale: `${scale}x`,
-    filename: `logo@${scale}x.png`,
-    png: pictures.splash(288 * scale),
-  })),
-);
-describe(`${APP}/Page.colorset`, {
-  colors: [
-    { ...LIGHT, color: colorOf(palettes.light.pageTop) },
-    { ...DARK, color: colorOf(palettes.dark.pageTop) },
-  ],
-});
+const appFiles = () => [
+  ...imageSet(`${APP}/AppIcon.appiconset`, [
+    { ...LIGHT, platform: 'ios', size: '1024x1024', filename: 'icon.png' },
+    pictures.icon(1024),
+  ]),
+  ...imageSet(
+    `${APP}/SplashLogo.imageset`,
+    ...[2, 3].map(scale => [
+      { ...LIGHT, scale: `${scale}x`, filename: `logo@${scale}x.png` },
+      pictures.splash(288 * scale),
+    ]),
+  ),
+  described(`${APP}/Page.colorset`, {
+    colors: [
+      { ...LIGHT, color: colorOf(palettes.light.pageTop) },
+      { ...DARK, color: colorOf(palettes.dark.pageTop) },
+    ],
+  }),
+];
 
-describe(WIDGET);
-widgetScenes.forEach(async scene => {
+const sceneFiles = scene => {
   const name = `${scene.stage}${scene.isDone ? 'Done' : ''}`;
   const garden = scheme => widgetPictures.garden({ ...scene, scheme });
-  writeImages(`${WIDGET}/Garden${name}.imageset`, [
-    { ...LIGHT, filename: 'day.png', png: await garden('light') },
-    { ...DARK, filename: 'night.png', png: await garden('dark') },
-  ]);
-  writeImages(`${WIDGET}/Figure${name}.imageset`, [
-    {
-      ...LIGHT,
-      filename: 'figure.png',
-      png: await widgetPictures.figure(scene),
-    },
-  ]);
-});
+  return [
+    ...imageSet(
+      `${WIDGET}/Garden${name}.imageset`,
+      [{ ...LIGHT, filename: 'day.png' }, garden('light')],
+      [{ ...DARK, filename: 'night.png' }, garden('dark')],
+    ),
+    ...imageSet(`${WIDGET}/Figure${name}.imageset`, [
+      { ...LIGHT, filename: 'figure.png' },
+      widgetPictures.figure(scene),
+    ]),
+  ];
+};
+
+const iosFiles = () => [
+  ...appFiles(),
+  described(WIDGET),
+  ...widgetScenes.flatMap(sceneFiles),
+];
+
+module.exports = { iosFiles };

@@ -11,8 +11,9 @@ const writeFile = (file, contents) => {
   fs.writeFileSync(inProject(file), contents);
 };
 
-const writeJson = (file, value) =>
-  writeFile(file, `${JSON.stringify(value, null, 2)}\n`);
+const jsonOf = value => `${JSON.stringify(value, null, 2)}\n`;
+
+const writeJson = (file, value) => writeFile(file, jsonOf(value));
 
 const filesIn = (folder, pattern) =>
   fs
@@ -21,4 +22,4 @@ const filesIn = (folder, pattern) =>
     .filter(file => pattern.test(file))
     .sort();
 
-module.exports = { filesIn, inProject, readText, writeFile, writeJson };
+module.exports = { filesIn, inProject, jsonOf, readText, writeFile, writeJson };

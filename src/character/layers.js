@@ -21,7 +21,7 @@ const rigged = (part, paint, ...style) => ({
   ...paint(NO_PATH, ...style),
 });
 
-const skinOf = outfit => bodyColors[outfit.color] ?? inks.cream;
+export const skinOf = outfit => bodyColors[outfit.color] ?? inks.cream;
 
 /**
  * The parts go down fatter in the line's colour and then again in the skin's,

@@ -49,16 +49,24 @@ export const pointsAround = (x, y, count, ...radii) =>
 export const star = (x, y, radius, points = 5) =>
   polygon(pointsAround(x, y, points * 2, radius, radius * points * 0.09));
 
-/** The same picture in one fill and one line colour. */
-export const silhouette = (shapes, fill, stroke = fill) =>
+/** The same picture, with each fill and line colour passed through a function. */
+export const repainted = (shapes, fillOf, strokeOf = fillOf) =>
   shapes.map(shape =>
     shape.children
-      ? { ...shape, children: silhouette(shape.children, fill, stroke) }
+      ? { ...shape, children: repainted(shape.children, fillOf, strokeOf) }
       : {
           ...shape,
-          fill: shape.fill === 'none' ? 'none' : fill,
-          stroke: shape.stroke && stroke,
+          fill: shape.fill === 'none' ? 'none' : fillOf(shape.fill),
+          stroke: shape.stroke && strokeOf(shape.stroke),
         },
+  );
+
+/** The same picture in one fill and one line colour. */
+export const silhouette = (shapes, fill, stroke = fill) =>
+  repainted(
+    shapes,
+    () => fill,
+    () => stroke,
   );
 
 /**

@@ -1,6 +1,6 @@
 import { inks } from '../constants/tokens';
 import { ellipse } from '../drawing/paths';
-import { filled, star } from '../drawing/shapes';
+import { filled, repainted, star } from '../drawing/shapes';
 import { blend, under } from '../utils/colors';
 
 export const CLEAREST_STAGE = 5;
@@ -39,21 +39,10 @@ export const daylightOf = (scheme, { hour }, isLit) =>
   blend(DAYLIGHT[scheme][hour], inks.white, isLit ? 0.2 : 0);
 
 /** The same picture, seen in a coloured `light`. */
-export const seenIn = (light, shapes) => {
-  const tinted = paint =>
-    paint?.startsWith('#') ? under(light, paint) : paint;
-  return light === inks.white
+export const seenIn = (light, shapes) =>
+  light === inks.white
     ? shapes
-    : shapes.map(shape =>
-        shape.children
-          ? { ...shape, children: seenIn(light, shape.children) }
-          : {
-              ...shape,
-              fill: tinted(shape.fill),
-              stroke: tinted(shape.stroke),
-            },
-      );
-};
+    : repainted(shapes, paint => under(light, paint));
 
 /** Whether the sky is dark, so that what is written on it must be light. */
 export const isSkyDark = (scheme, { hour }) =>

@@ -1,3 +1,4 @@
+import { coverStill } from '../../src/character/areaCovers';
 import { routineStill } from '../../src/character/thumbnails';
 import { areas } from '../../src/constants/wording/care';
 import {
@@ -6,7 +7,7 @@ import {
   routinesIn,
 } from '../../src/content/routines';
 import { button, labels, wordsIn } from '../support/finders';
-import { isDrawn } from '../support/pictures';
+import { isDrawn, looksDrawn } from '../support/pictures';
 import { press, renderApp, words } from '../support/renderApp';
 import { doSession } from '../support/testPhone';
 import { dressed } from '../support/users';
@@ -33,9 +34,10 @@ test("each area shows the user's めぶまる in a move of its own", async () =>
   await openAreas();
   for (const area of categories) {
     const card = button(areaLabel(area));
-    const cover = routineById(area.coverRoutineId);
+    const { shapes } = coverStill(area.id, dressed.look.outfit);
     expect(wordsIn(card)).toBe(area.title + area.summary);
-    expect(isDrawn(firstMoveOf(cover), card)).toBe(true);
+    expect(isDrawn(shapes, card)).toBe(true);
+    expect(looksDrawn(card).items).toEqual([dressed.look.outfit.color]);
   }
 });
 

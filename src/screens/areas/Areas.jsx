@@ -1,3 +1,4 @@
+import { coverStill } from '../../character/areaCovers';
 import AppText from '../../components/ui/AppText';
 import LongGrid from '../../components/ui/LongGrid';
 import Page from '../../components/ui/Page';
@@ -7,8 +8,9 @@ import Section from '../../components/ui/Section';
 import { routes } from '../../constants/routes';
 import { areas } from '../../constants/wording/care';
 import { titles } from '../../constants/wording/common';
-import { categories, routineById } from '../../content/routines';
+import { categories } from '../../content/routines';
 import { useSelected } from '../../context/AppContext';
+import { useLook } from '../../hooks/useLook';
 import MoveCard from './components/MoveCard';
 import PlaceChips from './components/PlaceChips';
 import RecentRoutines from './components/RecentRoutines';
@@ -17,14 +19,16 @@ const CHIPS_AND_PROMPT_HEIGHT = 96;
 const HEIGHT_PER_RECENT = 60;
 
 const Areas = ({ navigation }) => {
+  const { outfit } = useLook();
   const recentCount = useSelected(
     state => state.records.tallies.recentRoutines.length,
   );
 
-  const renderTile = ({ id, title, summary, coverRoutineId }) => (
+  const renderTile = ({ id, title, summary }) => (
     <MoveCard
       label={`${title} ${summary}`}
-      routine={routineById(coverRoutineId)}
+      area={id}
+      still={coverStill(id, outfit)}
       onPress={() => navigation.navigate(routes.routines, { categoryId: id })}
     >
       <AppText variant="cue">{title}</AppText>

@@ -4,7 +4,7 @@ import Icon from '../../../components/ui/Icon';
 import { TINTS } from '../../../components/ui/tints';
 import { icons } from '../../../constants/icons';
 import { useIsTextLarge } from '../../../context/display';
-import MoveThumbnail from './MoveThumbnail';
+import Picture from '../../../drawing/Picture';
 
 const AREA_TONES = {
   neck: 'leaf',
@@ -14,7 +14,8 @@ const AREA_TONES = {
   habit: 'petal',
 };
 
-const MoveCard = ({ routine, children, ...card }) => {
+/** A `still` of a move on the tint of its `area`, beside some words. */
+const MoveCard = ({ area, still, children, ...card }) => {
   const isStacked = useIsTextLarge();
   return (
     <Card
@@ -23,10 +24,11 @@ const MoveCard = ({ routine, children, ...card }) => {
       }`}
       {...card}
     >
-      <MoveThumbnail
-        routine={routine}
-        className={TINTS[AREA_TONES[routine.category]]}
-      />
+      <View
+        className={`overflow-hidden rounded-control ${TINTS[AREA_TONES[area]]}`}
+      >
+        <Picture {...still} preserveAspectRatio="xMidYMax meet" size={104} />
+      </View>
       <View className="max-w-full shrink grow gap-1">{children}</View>
       {!isStacked && <Icon icon={icons.right} tone="inkMuted" size={13} />}
     </Card>

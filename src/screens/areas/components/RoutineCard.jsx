@@ -1,16 +1,20 @@
+import { routineStill } from '../../../character/thumbnails';
 import AppText from '../../../components/ui/AppText';
 import Phrases from '../../../components/ui/Phrases';
 import { areas } from '../../../constants/wording/care';
+import { useLook } from '../../../hooks/useLook';
 import MoveCard from './MoveCard';
 
 const RoutineCard = ({ routine, onPress }) => {
+  const { outfit } = useLook();
   const { title, durationSec, places } = routine;
   const seconds = areas.seconds(durationSec);
   const where = places.map(place => areas.places[place]).join('・');
   return (
     <MoveCard
       label={`${title} ${seconds} ${where}`}
-      routine={routine}
+      area={routine.category}
+      still={routineStill(routine, outfit)}
       onPress={onPress}
     >
       <Phrases variant="strong">{title}</Phrases>
