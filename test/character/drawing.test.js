@@ -135,6 +135,23 @@ describe.each(Object.keys(moves))('%s', key => {
     expect(Math.max(...strays)).toBe(0);
   });
 
+  test('keeps a line between the arms wherever they meet', () => {
+    const merged = momentsOf(act).map(seconds => {
+      const geometry = geometryAt(seconds);
+      const leftOf = path => path.slice(path.lastIndexOf('M'));
+      const alwaysCrossing = {
+        ...geometry,
+        crossingSeam: leftOf(geometry.seams),
+        crossingArm: leftOf(geometry.arms),
+      };
+      const [one, other] = [geometry, alwaysCrossing].map(
+        each => draw(posed(bodyLayersOf({}), each), act.shot.box, 200).data,
+      );
+      return one.filter((value, at) => Math.abs(value - other[at]) > 80).length;
+    });
+    expect(Math.max(...merged)).toBe(0);
+  });
+
   test('has a guide, and none that covers the face', () => {
     const { head, skull } = geometryAt(act.keySec);
     const face = { matrix: head, children: [filled(skull, '#000')] };
