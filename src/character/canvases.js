@@ -1,24 +1,28 @@
 import { boxAround, cutBelow } from '../drawing/boxes';
 import { pointAround } from '../drawing/paths';
 import { poseAt } from './motion/timeline';
+import { girthOf } from './rig/joints';
 import { skeletonOf } from './rig/skeleton';
 import { sprouts } from './sprouts';
 
 /* A phone repaints the whole of a canvas that changes, so each is cut to fit. */
 
 const discsOf = (pose, stage) => {
-  const { pelvis, waist, collar, nape, right, left } = skeletonOf(pose, stage);
+  const { pelvis, waist, shoulders, collar, nape, right, left } = skeletonOf(
+    pose,
+    stage,
+  );
   const limbDiscs = ({ elbow, hand, knee, toe }, { fingers }) => [
-    [...elbow, 17],
-    [...hand, 18 + fingers * 10],
+    [...elbow, 16],
+    [...hand, 16 + fingers * 12],
     [...pointAround(...hand, 40 * pose.phone, pose.phoneTilt), 20 * pose.phone],
     [...knee, 18],
     [...toe, 18],
   ];
   return [
-    [...pelvis.at, 53 + pose.belly * 14],
-    [...waist.at, 50],
-    [collar.at[0], collar.at[1] + 26, 50],
+    [...pelvis.at, girthOf(pelvis, 53, 48) + pose.belly * 14],
+    [...waist.at, girthOf(waist, 50, 44) + pose.breath * 3],
+    [collar.at[0], collar.at[1] + 26, girthOf(shoulders, 50, 40)],
     [...nape.at, 21],
     ...limbDiscs(right, pose.right),
     ...limbDiscs(left, pose.left),
@@ -39,7 +43,7 @@ export const actBodyBoxOf = ({ departure, ...act }, stage) => {
   const shots = [act.shot, act.shotBefore, departure?.shot ?? act.shot];
   return cutBelow(
     bodyBoxOf([...poses, departure?.pose ?? act.last], stage),
-    Math.max(...shots.map(shot => shot.deskY)) + 3,
+    Math.max(...shots.map(shot => shot.deskY)) + 1,
   );
 };
 
