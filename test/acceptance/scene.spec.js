@@ -89,3 +89,19 @@ test("Result's title is light on the light theme's night sky", async ({
     `rgb(${channelsOf(palettes.dark.ink).join(', ')})`,
   );
 });
+
+test('every icon follows a change of theme', async ({ app, page }) => {
+  await app.open();
+  for (const colorScheme of ['dark', 'light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    for (const [name, tone] of [
+      ['設定', 'inkSoft'],
+      ['きろく', 'water'],
+    ]) {
+      await expect(app.control(name).locator('path')).toHaveAttribute(
+        'fill',
+        palettes[colorScheme][tone],
+      );
+    }
+  }
+});

@@ -49,6 +49,16 @@ test('きせかえ has room for a whole item at 320×568 with 200 % text', async
   await expect(app.control(/^さくら/)).toBeInViewport({ ratio: 0.99 });
 });
 
+test('今日の1分 needs no scrolling at 320×568 with 200 % text', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(life({ days: 3 }));
+  await app.phone('setTextScale', 2);
+  await expect(app.control('今日の1分')).toBeInViewport({ ratio: 0.99 });
+});
+
 test.describe('at 360×640', () => {
   test.use({ viewport: { width: 360, height: 640 } });
   const expectInView = (page, text) =>

@@ -10,15 +10,20 @@ import LevelCard from './components/LevelCard';
 import Shortcut from './components/Shortcut';
 import Shortcuts from './components/Shortcuts';
 
-const Home = ({ navigation }) => (
-  <Screen hero={<Garden />}>
-    <View className={`gap-2 ${useIsTextLarge() ? '' : 'flex-row'}`}>
-      <LevelCard onPress={() => navigation.navigate(routes.growth)} />
-      <Shortcut label={titles.album} icon={icons.book} route={routes.album} />
-    </View>
-    <DailyMinute />
-    <Shortcuts />
-  </Screen>
-);
+const Home = ({ navigation }) => {
+  // Large text fills the screen, so the main action comes first.
+  const isTextLarge = useIsTextLarge();
+  return (
+    <Screen hero={<Garden />}>
+      {isTextLarge && <DailyMinute />}
+      <View className={`gap-2 ${isTextLarge ? '' : 'flex-row'}`}>
+        <LevelCard onPress={() => navigation.navigate(routes.growth)} />
+        <Shortcut label={titles.album} icon={icons.book} route={routes.album} />
+      </View>
+      {!isTextLarge && <DailyMinute />}
+      <Shortcuts />
+    </Screen>
+  );
+};
 
 export default Home;

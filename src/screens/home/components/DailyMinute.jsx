@@ -16,7 +16,7 @@ const DailyMinute = () => {
   );
 
   return (
-    <View className="flex-row flex-wrap rounded-control bg-leaf-tint">
+    <View className="flex-row flex-wrap-reverse rounded-control bg-leaf-tint">
       <Labelled
         label={`${home.themeIs} ${theme}`}
         className="min-w-28 grow items-center justify-center px-3 py-1"

@@ -25,10 +25,11 @@ import TopBar from './TopBar';
 import Visitor from './Visitor';
 
 const HOP = { duration: 700 };
+const LEAST_HEIGHT = 144;
 
 const Garden = () => {
   const { stage, outfit } = useLook();
-  const { width } = useWindow();
+  const { width, height } = useWindow();
   const isTextLarge = useIsTextLarge();
   const ambience = useAmbience();
   const isDone = useSelected(selectIsDoneToday);
@@ -44,6 +45,8 @@ const Garden = () => {
   const hop = useSharedValue(0);
 
   const box = gardenBox(stage);
+  // With large text Home scrolls anyway, so the garden need not give up its room.
+  const minHeight = Math.max(LEAST_HEIGHT, isTextLarge ? 0.3 * height : 0);
 
   const handleTalk = () => {
     delight();
@@ -67,8 +70,8 @@ const Garden = () => {
         )}
       </SpeechBubble>
       <View
-        className="min-h-36 grow-[999] items-center"
-        style={{ maxHeight: (width * box[3]) / box[2] }}
+        className="grow-[999] items-center"
+        style={{ minHeight, maxHeight: (width * box[3]) / box[2] }}
       >
         <Land stage={stage} box={box} scenery={scenery} isLit={isDone}>
           <Mebumaru stage={stage} outfit={outfit} {...poses} />
