@@ -1,7 +1,13 @@
 // `npm run fixtures` lives a life in today's format, and writes what it stored
-// and its ひきつぎ file. Never run it for a format that has been released.
+// and its ひきつぎ file. It replaces no fixture, since that format may be released.
 require('../scripts/lib/loadSource');
-const { readText, writeFile, writeJson } = require('../scripts/lib/files');
+const fs = require('node:fs');
+const {
+  inProject,
+  readText,
+  writeFile,
+  writeJson,
+} = require('../scripts/lib/files');
 const { itemById } = require('../src/content/items');
 const { dailyRoutineOn, routineById } = require('../src/content/routines');
 const { routineSession } = require('../src/rules/completion');
@@ -14,6 +20,7 @@ const { createMemoryStorage } = require('./phone/memoryStorage');
 const { createStandInDevice } = require('./phone/standInDevice');
 
 const FOLDER = 'test/store/fixtures';
+const STORED = `${FOLDER}/format-${FORMAT_VERSION}.json`;
 
 // It goes on from format 1's last day, and the break leaves a kept run.
 const DATES = [1, 2, 3, 4, 5, 26, 27, 28, 29].map(days =>
@@ -60,8 +67,14 @@ const write = async () => {
   const { contents } = await actions.pickRecords(onProgress);
   await actions.importRecords(contents, onProgress);
   writeFile(`${FOLDER}/transfer-${FORMAT_VERSION}.json`, file.text);
-  writeJson(`${FOLDER}/format-${FORMAT_VERSION}.json`, storage.files);
+  writeJson(STORED, storage.files);
 };
 
+if (fs.existsSync(inProject(STORED))) {
+  console.error(
+    `${STORED} exists. Delete it first, if that format is unreleased.`,
+  );
+  process.exit(1);
+}
 live();
 write();
