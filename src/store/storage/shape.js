@@ -1,6 +1,7 @@
 import {
   array,
   boolean,
+  define,
   enums,
   integer,
   is,
@@ -51,11 +52,14 @@ const isPlannable = settings =>
 const isSpanInOrder = ({ firstCareDate: first, latestCareDate: latest }) =>
   first && latest ? first <= latest : first === latest;
 
+// One check, since superstruct is slow to nest them and the finds hold hundreds of dates.
 const onCalendar = form =>
-  refine(
-    pattern(string(), form),
+  define(
     'on the calendar',
-    text => !Number.isNaN(Date.parse(text)),
+    text =>
+      typeof text === 'string' &&
+      form.test(text) &&
+      !Number.isNaN(Date.parse(text)),
   );
 
 /** Today's format. `fields` makes a struct of fields, and `limited` adds a limit to one. */
