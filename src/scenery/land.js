@@ -94,7 +94,8 @@ const TUFTS = ROOTS.map(root => `M${root}l-3-6m7 6v-8m4 8l3-6`).join('');
 const SNOWDRIFTS = ROOTS.map(root => `M${root}m-10 0q9-7 19-1q5-3 10 1`).join(
   '',
 );
-const SNOWY_MONTHS = [1, 2];
+
+export const isSnowy = ({ month }) => month <= 2;
 
 const RAINBOW = [paints.pink, paints.butter, paints.lime, paints.violet];
 
@@ -131,7 +132,7 @@ export const groundShapes = ambience => {
     filled(GROVES, blend(far, bed, 0.6)),
     ...hillsOf(ambience),
     filled(ellipse(TREE_AT.x - 3, TREE_AT.y + 2, 38, 7), bed, 0.4),
-    stroked(SNOWY_MONTHS.includes(month) ? SNOWDRIFTS : TUFTS, bed, 2.2, 0.6),
+    stroked(isSnowy(ambience) ? SNOWDRIFTS : TUFTS, bed, 2.2, 0.6),
   ];
 };
 

@@ -16,7 +16,7 @@ const gardenOf = (careDays, changes) =>
       ),
       kinds: flowers.map(({ id }) => id),
       keepsakes: [],
-      leaves: '#6DB978',
+      ambience: { month: 5 },
       ...changes,
     }),
     gardenBox(5),
@@ -49,4 +49,16 @@ test('in the fullest garden no keepsake is hidden', () => {
       gardenOf(3650, { keepsakes: keepsakes.filter(other => other !== one) }),
     ) < 40;
   expect(keepsakes.filter(isHidden).map(({ motif }) => motif)).toEqual([]);
+});
+
+test.each(['tree', 'cottage'])('snow settles on the %s in January', motif => {
+  const only = keepsakes.filter(keepsake => keepsake.motif === motif);
+  const whiteIn = month => {
+    const { data } = gardenOf(0, { keepsakes: only, ambience: { month } });
+    return range(data.length / 4).filter(
+      pixel => data.readUInt32LE(pixel * 4) === 0xffffffff,
+    ).length;
+  };
+  expect(whiteIn(5)).toBe(0);
+  expect(whiteIn(1)).toBeGreaterThan(20);
 });

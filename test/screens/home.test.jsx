@@ -10,7 +10,7 @@ import { keepsakesUpTo } from '../../src/content/keepsakes';
 import { flowerOn } from '../../src/rules/finds/almanac';
 import { linesFor } from '../../src/rules/talk';
 import { gardenShapes } from '../../src/scenery/garden';
-import { groundColors, landShapes } from '../../src/scenery/land';
+import { landShapes } from '../../src/scenery/land';
 import { visitorShapes } from '../../src/scenery/visitors';
 import { selectVisitorToday } from '../../src/store/selectors';
 import { ambienceAt } from '../support/ambience';
@@ -88,7 +88,7 @@ test.each([
       recent: sessions.map(({ localDate }) => flowerOn(localDate).id).reverse(),
       kinds: flowers.filter(({ month }) => month === 3).map(({ id }) => id),
       keepsakes: keepsakesUpTo(4),
-      leaves: groundColors(ambience).bed,
+      ambience,
     });
     expect(
       isDrawn(landShapes(0, scheme, ambience, daysAgo === 0, garden)),
