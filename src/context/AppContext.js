@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 /** Holds { device, store }: the phone's, the preview's or a test's. */
@@ -10,3 +10,7 @@ export const useActions = () => useContext(AppContext).store.actions;
 
 export const useSelected = selector =>
   useStore(useContext(AppContext).store, selector);
+
+/** For a costly picture that may be out of view: whatever is in view renders first. */
+export const useSelectedSoon = selector =>
+  useDeferredValue(useSelected(selector));

@@ -15,11 +15,11 @@ const toElement = ({ matrix, children, ...props }, index) => {
     children.map((path, at) => <Path key={at} transform={matrix} {...path} />)
   ) : (
     <G key={index} transform={matrix} {...props}>
-      {children.map(toElement)}
+      <Shapes shapes={children} />
     </G>
   );
 };
 
-const Shapes = ({ shapes }) => shapes.map(toElement);
+const Shapes = memo(({ shapes }) => shapes.map(toElement));
 
-export default memo(Shapes);
+export default Shapes;

@@ -146,9 +146,10 @@ export const landShapes = (
 ) => {
   const light = daylightOf(scheme, ambience, isLit);
   return [
-    ...rainbowOf(stage, scheme, ambience),
+    // What comes and goes is grouped, so that the views after it keep their places.
+    placed({}, rainbowOf(stage, scheme, ambience)),
     ...seenIn(light, groundShapes(ambience)),
-    ...(isLit ? poolShapes(scheme, ambience) : []),
+    placed({}, isLit ? poolShapes(scheme, ambience) : []),
     placed(
       TREE_AT,
       seenIn(blend(light, inks.white, 0.45), treeShapes(ambience.month)),

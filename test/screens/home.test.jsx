@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
 import {
   delightOf,
   gardenPoseOf,
@@ -11,6 +12,7 @@ import { flowerOn } from '../../src/rules/finds/almanac';
 import { linesFor } from '../../src/rules/talk';
 import { gardenShapes } from '../../src/scenery/garden';
 import { landShapes } from '../../src/scenery/land';
+import { motifs } from '../../src/scenery/motifs';
 import { visitorShapes } from '../../src/scenery/visitors';
 import { selectVisitorToday } from '../../src/store/selectors';
 import { ambienceAt } from '../support/ambience';
@@ -27,6 +29,7 @@ import {
   steadyShapes,
 } from '../support/pictures';
 import { pass, press, renderApp, words } from '../support/renderApp';
+import { doSession } from '../support/testPhone';
 import { dressed, life } from '../support/users';
 
 const WELCOME = 'おかえりなさい';
@@ -202,4 +205,16 @@ test('opening another screen renders nothing of the garden again', async () => {
   const { props } = mebumaru;
   await press('設定');
   expect(mebumaru.props === props).toBe(true);
+});
+
+test("the day's care lights the garden without building it again", async () => {
+  const { store } = await renderApp({ records: life({ days: 80 }) });
+  const benchView = () =>
+    screen
+      .UNSAFE_getAllByType(Path)
+      .find(path => path.props.d === motifs.bench[0].d).instance;
+  const before = benchView();
+  await act(async () => doSession(store, 'daily-minute'));
+  expect(hasTick()).toBe(true);
+  expect(benchView() === before).toBe(true);
 });

@@ -42,9 +42,10 @@ export const renderApp = async ({ records = {}, prepare, ...options } = {}) => {
     ...options,
   });
   prepare?.(testPhone);
-  render(<App device={testPhone.device} store={testPhone.launch()} />);
+  const store = testPhone.launch();
+  render(<App device={testPhone.device} store={store} />);
   await pass(0.01);
-  return testPhone;
+  return { ...testPhone, store };
 };
 
 export const pressAtOnce = (name, role = 'button') =>

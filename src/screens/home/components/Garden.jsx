@@ -8,7 +8,7 @@ import AppText from '../../../components/ui/AppText';
 import Phrases from '../../../components/ui/Phrases';
 import Touchable from '../../../components/ui/Touchable';
 import { home } from '../../../constants/wording/care';
-import { useSelected } from '../../../context/AppContext';
+import { useSelectedSoon } from '../../../context/AppContext';
 import { useIsTextLarge, useWindow } from '../../../context/display';
 import { useAmbience } from '../../../hooks/useAmbience';
 import { useLook } from '../../../hooks/useLook';
@@ -32,9 +32,9 @@ const Garden = () => {
   const { width, height } = useWindow();
   const isTextLarge = useIsTextLarge();
   const ambience = useAmbience();
-  const isDone = useSelected(selectIsDoneToday);
-  const visit = useSelected(selectVisitorToday);
-  const careDays = useSelected(state => state.records.tallies.careDays);
+  const isDone = useSelectedSoon(selectIsDoneToday);
+  const visit = useSelectedSoon(selectVisitorToday);
+  const careDays = useSelectedSoon(state => state.records.tallies.careDays);
   const scenery = useGardenShapes(careDays, ambience);
   const speech = useSpeech({ ...ambience, stage, isDone, visit });
   const [poses, delight] = usePastimes(
