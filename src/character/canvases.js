@@ -47,7 +47,7 @@ export const actBodyBoxOf = ({ departure, ...act }, stage) => {
   );
 };
 
-export const HEAD_BOX = [-68, -51, 136, 102];
+export const HEAD_BOX = [-65, -50, 130, 100];
 
 export const sproutBox = stage => {
   const { height } = sprouts[stage];

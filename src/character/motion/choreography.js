@@ -69,9 +69,9 @@ const actOf = (step, stage, { endSec: startSec, ...before }) => {
   const turnSec = isSameShot ? SETTLE_SEC : TURN_SEC;
   const readySec = move.ready ? move.readySec ?? READY_SEC : 0;
 
-  const set = blended(neutral, move.ready ?? {});
+  const prepared = blended(neutral, move.ready ?? {});
   const sided = target => {
-    const pose = target ? blended(set, target) : set;
+    const pose = target ? blended(prepared, target) : prepared;
     return step.side === 'left' ? mirrored(pose) : pose;
   };
   const ready = sided();
