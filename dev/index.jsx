@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { takesTaps } from '../src/components/ui/tapGuard';
+import { DisplayProvider } from '../src/context/display';
 import Gallery from './gallery/Gallery';
 import { fontsLoaded, launch } from './launch';
 import Panel from './panel/Panel';
@@ -23,6 +24,11 @@ if (location.search === '?gallery') {
   Object.assign(window, { relaunch: start, takesTaps });
   start();
   if (document.getElementById('panel').checkVisibility()) {
-    mount('panel', <Panel phone={window.phone} />);
+    mount(
+      'panel',
+      <DisplayProvider>
+        <Panel phone={window.phone} />
+      </DisplayProvider>,
+    );
   }
 }
