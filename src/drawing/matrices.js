@@ -6,6 +6,12 @@ const HIDDEN = 0.001;
 
 export const isHiding = matrix => Math.hypot(matrix[2], matrix[3]) < 2 * HIDDEN;
 
+/** Compares two matrices, or two paths. */
+export const isSamePart = (one, other) =>
+  Array.isArray(one)
+    ? one.every((value, index) => value === other[index])
+    : one === other;
+
 /** An SVG matrix. A scale of zero hides, yet leaves the matrix invertible. */
 export const matrixAt = (point, degrees, scaleX, scaleY) => {
   const cos = cosDeg(degrees);

@@ -38,11 +38,11 @@ export const corolla = (count, notch, edge, seam = 0) => {
 export const blossom = ({
   radius,
   fills,
-  count = 5,
   heart = paints.yellow,
   line = inks.line,
   lineWidth = 2.5,
 }) => {
+  const count = 5;
   const petalRadii = [(radius * 1.9) / count, radius * 0.42];
   return [
     ...pointsAround(0, 0, count, radius * 0.58).map((centre, index) =>

@@ -1,6 +1,6 @@
 import { inks } from '../constants/tokens';
 import { cosDeg, range, sinDeg } from '../utils/numbers';
-import { isHiding } from './matrices';
+import { isHiding, isSamePart } from './matrices';
 import { NO_PATH, pointAround, polygon } from './paths';
 
 /*
@@ -92,6 +92,6 @@ export const posed = (layers, geometry) =>
 export const steadyPartsOf = ([first, ...others]) =>
   Object.fromEntries(
     Object.entries(first).filter(([part, value]) =>
-      others.every(other => String(other[part]) === String(value)),
+      others.every(other => isSamePart(value, other[part])),
     ),
   );

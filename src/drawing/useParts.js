@@ -1,12 +1,6 @@
 import { useState } from 'react';
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
-
-const isSame = (one, other) => {
-  'worklet';
-  return Array.isArray(one)
-    ? one.every((value, index) => value === other[index])
-    : one === other;
-};
+import { isSamePart } from './matrices';
 
 /**
  * Splits the shared value `geometry` into a shared value for each of its parts,
@@ -26,7 +20,7 @@ export const useParts = geometry => {
     () => geometry.value,
     values => {
       for (const name in values) {
-        if (!isSame(values[name], parts[name].value)) {
+        if (!isSamePart(values[name], parts[name].value)) {
           parts[name].value = values[name];
         }
       }
