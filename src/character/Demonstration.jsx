@@ -21,7 +21,15 @@ import { lastFramedSec, lastMovedSec, poseAt, shotAt } from './motion/timeline';
  * Fills its parent with めぶまる playing a routine's `acts` from `fromSec`, or
  * frozen there. `act` is the one under way.
  */
-const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
+const Demonstration = ({
+  acts,
+  act,
+  stage,
+  outfit,
+  fromSec,
+  isPlaying,
+  isUnseen,
+}) => {
   const { keySec } = acts[0];
   const { endSec } = acts.at(-1);
   const guides = useMemo(() => guidesOf(act, stage), [act, stage]);
@@ -57,7 +65,7 @@ const Demonstration = ({ acts, act, stage, outfit, fromSec, isPlaying }) => {
   );
 
   return (
-    <Viewport box={act.shot.box} liveBox={liveBox}>
+    <Viewport box={act.shot.box} liveBox={liveBox} isUnseen={isUnseen}>
       {guides.filter(guide => guide.isBehind).map(renderGuide)}
       <Figure
         stage={stage}

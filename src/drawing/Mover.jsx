@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { transformOf } from './matrices';
 
-const AT_ORIGIN = { position: 'absolute', left: 0, top: 0 };
+export const AT_ORIGIN = { position: 'absolute', left: 0, top: 0 };
 
 /**
  * Moves its children as one rigid view, which repaints none of them. `matrix`,

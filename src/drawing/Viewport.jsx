@@ -2,16 +2,29 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { Sharpness } from './Cel';
-import { fitting } from './matrices';
-import Mover from './Mover';
+import { fitting, transformOf } from './matrices';
+import Mover, { AT_ORIGIN } from './Mover';
 
-const Fitted = ({ width, height, box, liveBox, children }) => {
-  const matrix = useDerivedValue(() =>
-    fitting(liveBox ? liveBox.value : box, width, height),
-  );
+const UNSEEN_SIZE = 300;
+
+const Following = ({ box, width, height, children }) => {
+  const matrix = useDerivedValue(() => fitting(box.value, width, height));
+  return <Mover matrix={matrix}>{children}</Mover>;
+};
+
+const Fitted = ({ box, liveBox, children, ...size }) => {
+  const matrix = fitting(box, size.width, size.height);
   return (
-    <Sharpness value={fitting(box, width, height)[0]}>
-      <Mover matrix={matrix}>{children}</Mover>
+    <Sharpness value={matrix[0]}>
+      {liveBox ? (
+        <Following box={liveBox} {...size}>
+          {children}
+        </Following>
+      ) : (
+        <View style={[AT_ORIGIN, { transform: transformOf(matrix) }]}>
+          {children}
+        </View>
+      )}
     </Sharpness>
   );
 };
@@ -19,23 +32,22 @@ const Fitted = ({ width, height, box, liveBox, children }) => {
 /**
  * Fills its parent, and shows the `box` of the cels inside it, standing on the
  * bottom edge. The shared value `liveBox` can bring the view to `box` gradually.
+ * One that `isUnseen` at first is measured again as it comes into view.
  */
-const Viewport = props => {
+const Viewport = ({ isUnseen, ...props }) => {
   const ref = useRef(null);
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
 
   const measure = () => {
     const { offsetWidth, offsetHeight } = ref.current ?? {};
-    // A screen that another covers may have no size, and keeps its last.
-    if (offsetWidth && offsetHeight) {
-      setWidth(offsetWidth);
-      setHeight(offsetHeight);
-    }
+    // A screen that is out of view may have no size, and keeps its last.
+    setWidth(last => offsetWidth || last || UNSEEN_SIZE);
+    setHeight(last => offsetHeight || last || UNSEEN_SIZE);
   };
 
   // `onLayout` alone would come after the first paint.
-  useLayoutEffect(measure, []);
+  useLayoutEffect(measure, [isUnseen]);
 
   return (
     <View

@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { routes } from '../constants/routes';
 import { useActions, useDevice } from '../context/AppContext';
 import { useIsLive } from './useIsLive';
 import { useUnderWay } from './useUnderWay';
 
-/** Records the `planned` session once it is finished, and then opens Result. */
+/** Begins the `planned` session when it is first seen. Once finished it is recorded, and Result opens. */
 export const useSession = (planned, { progress, isStopped, isFinished }) => {
   const navigation = useNavigation();
   const { clock } = useDevice();
   const { beginSession, resumeSession, finishSession } = useActions();
   const isLive = useIsLive();
-  const [session, setSession] = useState(() => beginSession(planned));
+  const session = useRef(planned);
   const finishedAt = useRef(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
 
@@ -20,20 +26,22 @@ export const useSession = (planned, { progress, isStopped, isFinished }) => {
   const save = useCallback(() => {
     // A retry on a later day still counts for the day of the care.
     finishedAt.current ??= clock.now();
-    const isSaved = finishSession(session, finishedAt.current);
+    const isSaved = finishSession(session.current, finishedAt.current);
     setIsUnsaved(!isSaved);
     if (isSaved && navigation.isFocused()) {
       navigation.replace(routes.result);
     }
-  }, [session, clock, finishSession, navigation]);
+  }, [clock, finishSession, navigation]);
 
   useEffect(() => {
     if (isLive && !isFinished) {
-      setSession(resumeSession);
+      const takeUp = session.current.id ? resumeSession : beginSession;
+      session.current = takeUp(session.current);
     }
-  }, [isLive, isFinished, resumeSession]);
+  }, [isLive, isFinished, beginSession, resumeSession]);
 
-  useEffect(() => {
+  // Result need not wait for a frame of the finished timer.
+  useLayoutEffect(() => {
     if (isFinished) {
       save();
     }

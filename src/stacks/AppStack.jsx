@@ -20,6 +20,7 @@ import Privacy from '../screens/settings/Privacy';
 import Settings from '../screens/settings/Settings';
 import Transfer from '../screens/transfer/Transfer';
 import Wardrobe from '../screens/wardrobe/Wardrobe';
+import Preloadable from './Preloadable';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,6 +29,11 @@ const NO_SWIPE = { gestureEnabled: false, animation: 'fade' };
 // A screen is told to leave before React renders, and a phone shows the next
 // one some time after.
 const TAP_HOLDS = { beforeRemove: holdTaps, transitionStart: holdTaps };
+
+// Any routine takes over the preloaded route, and another one must start afresh.
+const playerLayout = ({ route, children }) => (
+  <Preloadable key={route.params.routineId}>{children}</Preloadable>
+);
 
 const AppStack = ({ isAcknowledged }) => (
   <Stack.Navigator
@@ -40,6 +46,7 @@ const AppStack = ({ isAcknowledged }) => (
         <Stack.Screen
           name={routes.player}
           component={Player}
+          layout={playerLayout}
           options={NO_SWIPE}
         />
         <Stack.Screen

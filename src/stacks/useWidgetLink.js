@@ -21,14 +21,15 @@ export const useWidgetLink = navigation => {
 
   const follow = useCallback(() => {
     const url = waiting.current;
-    const stack =
-      url && navigation.isReady() && navigation.getRootState().routes;
-    if (!stack || stack[0].name !== routes.home) {
+    const stack = url && navigation.isReady() && navigation.getRootState();
+    if (!stack || stack.routes[0].name !== routes.home) {
       return;
     }
     waiting.current = null;
-    const next =
-      url === WIDGET_LINK ? [stack[0], dailyPlayerAt(clock.now())] : [stack[0]];
+    const [home] = stack.routes;
+    const [preloaded] = stack.preloadedRoutes;
+    const player = { ...preloaded, ...dailyPlayerAt(clock.now()) };
+    const next = url === WIDGET_LINK ? [home, player] : [home];
     // A session that is under way refuses this: see useUnderWay.
     navigation.reset({ index: next.length - 1, routes: next });
     deferUnreadWelcome();

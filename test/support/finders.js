@@ -1,4 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import {
+  isHiddenFromAccessibility,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { LINE_MARKS } from './lineMarks';
 
@@ -24,8 +28,10 @@ export const wordsAt = label => wordsIn(screen.getByLabelText(label));
 
 /** The views and texts that show a state by nothing but the style class `name`. */
 export const styled = (name, scope = screen.UNSAFE_root) =>
-  scope.findAll(
-    ({ type, props }) =>
-      ['View', 'Text'].includes(type) &&
-      props.className?.split(' ').includes(name),
-  );
+  scope
+    .findAll(
+      ({ type, props }) =>
+        ['View', 'Text'].includes(type) &&
+        props.className?.split(' ').includes(name),
+    )
+    .filter(element => !isHiddenFromAccessibility(element));

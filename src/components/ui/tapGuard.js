@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
+import { useIsPreloaded } from '../../context/preloading';
 
 const SETTLE_MS = 350;
 
@@ -25,11 +26,15 @@ export const holdTaps = () => {
 };
 
 /** Holds taps when the component comes, when it goes, and when `face` changes. */
-export const useTapHold = face =>
+export const useTapHold = face => {
+  const isPreloaded = useIsPreloaded();
   useLayoutEffect(() => {
-    holdTaps();
-    return holdTaps;
-  }, [face]);
+    if (!isPreloaded) {
+      holdTaps();
+      return holdTaps;
+    }
+  }, [face, isPreloaded]);
+};
 
 /** A Pressable's handlers. A tap counts unless it begins or ends in a hold. */
 export const useTap = (onTap, isUrgent = false) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
@@ -14,6 +15,13 @@ const DailyMinute = () => {
   const { id, title, theme } = useSelected(state =>
     dailyRoutineOn(state.today),
   );
+
+  // The likeliest tap opens the costliest screen, so it is made ready beforehand.
+  useEffect(() => {
+    if (navigation.isFocused()) {
+      navigation.preload(routes.player, { routineId: id });
+    }
+  }, [id, navigation]);
 
   return (
     <View className="flex-row flex-wrap-reverse rounded-control bg-leaf-tint">
