@@ -14,7 +14,7 @@ import { sprouts } from './sprouts';
 /**
  * Draws the shared value `pose`, breathing and blinking as the shared value
  * `seconds` runs. The body and the head have a canvas each, and the rest of the
- * motion moves whole canvases. Any `steadyParts` of the body are drawn once.
+ * motion moves whole canvases. Any `steadyParts` are drawn once.
  */
 const Figure = ({
   stage,
@@ -26,11 +26,13 @@ const Figure = ({
   floor,
   steadyParts,
 }) => {
-  const bodyLayers = useMemo(
-    () => posed(bodyLayersOf(outfit), steadyParts ?? {}),
+  const [bodyLayers, headLayers] = useMemo(
+    () =>
+      [bodyLayersOf(outfit), headLayersOf(outfit)].map(layers =>
+        posed(layers, steadyParts ?? {}),
+      ),
     [outfit, steadyParts],
   );
-  const headLayers = useMemo(() => headLayersOf(outfit), [outfit]);
   const breath = useDerivedValue(() => breathAt(seconds.value));
   const sway = useDerivedValue(() => swayAt(seconds.value));
   const blink = useDerivedValue(() => blinkAt(seconds.value));

@@ -37,10 +37,13 @@ const framesOf = (pose, toward, stage, count) =>
   );
 
 describe.each(range(RESTING.length))('at stage %i', stage => {
-  test('a part that is drawn once moves in no frame', () => {
+  test('a part that is drawn once moves in no frame, and in no blink', () => {
     for (const [pose, toward] of passagesAt(stage)) {
       expect(passageOf(pose, toward, stage).steadyParts).toEqual(
-        steadyPartsOf(framesOf(pose, toward, stage, 60)),
+        steadyPartsOf([
+          ...framesOf(pose, toward, stage, 60),
+          ...framesOf(pose, { lids: 1 }, stage, 10),
+        ]),
       );
     }
   });
