@@ -5,7 +5,7 @@ import { Sharpness } from './Cel';
 import { fitting, transformOf } from './matrices';
 import Mover, { AT_ORIGIN } from './Mover';
 
-const UNSEEN_SIZE = 300;
+const LIKELY_SIZE = 300;
 
 const Following = ({ box, width, height, children }) => {
   const matrix = useDerivedValue(() => fitting(box.value, width, height));
@@ -32,18 +32,20 @@ const Fitted = ({ box, liveBox, children, ...size }) => {
 /**
  * Fills its parent, and shows the `box` of the cels inside it, standing on the
  * bottom edge. The shared value `liveBox` can bring the view to `box` gradually.
- * One that `isUnseen` at first is measured again as it comes into view.
+ * One that `isUnseen` draws without waiting for its size, and is measured as it comes into view.
  */
 const Viewport = ({ isUnseen, ...props }) => {
   const ref = useRef(null);
-  const [width, setWidth] = useState(0);
-  const [height, setHeight] = useState(0);
+  const [width, setWidth] = useState(isUnseen ? LIKELY_SIZE : 0);
+  const [height, setHeight] = useState(width);
 
   const measure = () => {
     const { offsetWidth, offsetHeight } = ref.current ?? {};
     // A screen that is out of view may have no size, and keeps its last.
-    setWidth(last => offsetWidth || last || UNSEEN_SIZE);
-    setHeight(last => offsetHeight || last || UNSEEN_SIZE);
+    if (offsetWidth && offsetHeight) {
+      setWidth(offsetWidth);
+      setHeight(offsetHeight);
+    }
   };
 
   // `onLayout` alone would come after the first paint.

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import App from '../../App';
 import { takesTaps } from '../../src/components/ui/tapGuard';
 import { wordsIn } from './finders';
@@ -10,6 +11,9 @@ jest.mock(
 );
 
 const FRAME_MS = 100;
+
+// Jest lays nothing out, and a picture waits until its view has a size.
+Object.assign(View.prototype, { offsetWidth: 350, offsetHeight: 400 });
 
 beforeEach(() => {
   jest.useFakeTimers();
