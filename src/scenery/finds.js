@@ -2,16 +2,14 @@ import { FLOWER_BOX, flowerShapes } from './flowers';
 import { MICRO_SEASON_BOX, microSeasonShapes } from './microSeasons';
 import { VISITOR_BOX, visitorShapes } from './visitors';
 
-const DRAWINGS = {
-  visitor: visitorShapes,
-  flower: flowerShapes,
-  microSeason: microSeasonShapes,
-};
-
-export const FIND_BOXES = {
-  visitor: VISITOR_BOX,
-  flower: FLOWER_BOX,
-  microSeason: MICRO_SEASON_BOX,
+// Functions, so that showing one kind loads no drawings of the others.
+const STILLS = {
+  visitor: (id, meeting) => ({
+    shapes: visitorShapes(id, meeting),
+    box: VISITOR_BOX,
+  }),
+  flower: id => ({ shapes: flowerShapes(id), box: FLOWER_BOX }),
+  microSeason: id => ({ shapes: microSeasonShapes(id), box: MICRO_SEASON_BOX }),
 };
 
 /** What lies behind a find, and the shade of one not yet found. */
@@ -22,5 +20,5 @@ export const SEASON_TINTS = {
   winter: { ground: '#E3EEFB', shade: '#A5BCDA' },
 };
 
-export const findShapes = ({ kind, id, meeting }) =>
-  DRAWINGS[kind](id, meeting);
+/** A picture of a find, as { shapes, box }. */
+export const findStill = ({ kind, id, meeting }) => STILLS[kind](id, meeting);

@@ -10,7 +10,7 @@ import { HOLD_SEC } from '../../src/rules/eyeLevel';
 import { flowerOn, microSeasonOn } from '../../src/rules/finds/almanac';
 import { LEAD_IN_MS } from '../../src/rules/playback';
 import { confettiLayers } from '../../src/scenery/burst';
-import { findShapes } from '../../src/scenery/finds';
+import { findStill } from '../../src/scenery/finds';
 import { bloomShapes } from '../../src/scenery/flowers';
 import { medalShapes } from '../../src/scenery/medals';
 import { motifs } from '../../src/scenery/motifs';
@@ -103,9 +103,9 @@ describe('on a day with a level, a badge and every kind of find', () => {
       [visit, `${contentOf(visit).name} はじめて お庭に きてくれました`],
       [season, '蟄虫啓戸の ころ すごもり むし とを ひらく'],
     ]) {
-      expect(isDrawn(findShapes(find), screen.getByLabelText(label))).toBe(
-        true,
-      );
+      expect(
+        isDrawn(findStill(find).shapes, screen.getByLabelText(label)),
+      ).toBe(true);
     }
   });
 

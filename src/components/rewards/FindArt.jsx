@@ -2,15 +2,14 @@ import { View } from 'react-native';
 import { contentOf } from '../../content/finds';
 import Picture from '../../drawing/Picture';
 import { silhouette } from '../../drawing/shapes';
-import { FIND_BOXES, findShapes } from '../../scenery/finds';
+import { findStill } from '../../scenery/finds';
 import { NAME_BOX } from '../../scenery/microSeasons';
 import Inset from './Inset';
 import Lettering from './Lettering';
 
 /** A find with nothing behind it. Given a `shade`, only its silhouette. */
 const FindArt = ({ find, size, shade }) => {
-  const box = FIND_BOXES[find.kind];
-  const shapes = findShapes(find);
+  const { shapes, box } = findStill(find);
   const unit = size / box[2];
   const picture = (
     <Picture
