@@ -1,7 +1,11 @@
 // An iPhone's memory page, the largest that MMKV meets.
 const PAGE = 16_384;
 
-const textOf = entries => Object.values(entries ?? {}).join('');
+const textOf = (entries, enough = Infinity) =>
+  Object.values(entries ?? {}).reduce(
+    (text, value) => (text.length < enough ? text + value : text),
+    '',
+  );
 
 /**
  * Storage in memory, with the habits of MMKV's core that docs/storage.md lists.
@@ -49,7 +53,10 @@ export const createMemoryStorage = (files = {}) => {
     const clearAll = () =>
       change(
         () => {
-          disk.deadBytes = storage.bytesOf(name).slice(0, PAGE);
+          disk.deadBytes = (textOf(files[name], PAGE) + disk.deadBytes).slice(
+            0,
+            PAGE,
+          );
           disk.written = 0;
           disk.lastCompaction = {};
           files[name] = {};

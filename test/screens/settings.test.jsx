@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { terms } from '../../src/content/data/licences.json';
-import { dialog, styled, wordsAt, wordsIn } from '../support/finders';
-import { press, renderApp, words } from '../support/renderApp';
+import { button, dialog, styled, wordsAt, wordsIn } from '../support/finders';
+import { pass, press, renderApp, words } from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
 
 const openSettings = async settings => {
@@ -176,24 +176,28 @@ test('a switch that cannot be saved stays as it was and says so', async () => {
   expect(words()).toContain('保存できませんでした');
 });
 
-test('deleting asks first, then returns to the first launch', async () => {
+test('deleting asks first, says that it is at work, then returns to the first launch', async () => {
   const { stored } = await openSettings();
   await press('すべてのデータを削除');
   await press('やめておく');
   expect(stored().progress.xp).toBe(80);
   await press('すべてのデータを削除');
   await press('削除する');
+  expect(wordsIn(dialog())).toContain('削除しています');
+  await pass(0.01);
   expect(stored().progress.xp).toBe(0);
   expect(words()).toContain('わかりました');
 });
 
-test('a deletion that fails says so', async () => {
+test('a deletion that fails says so, and can be tried again', async () => {
   const { storage } = await openSettings();
   await press('すべてのデータを削除');
   expect(wordsIn(dialog())).toContain('もとには もどせません');
   failWrites(storage);
   await press('削除する');
+  await pass(0.01);
   expect(wordsIn(dialog())).toContain('削除できませんでした');
+  expect(button('削除する')).toBeEnabled();
 });
 
 test("the version is shown, and a library's full terms open and close", async () => {

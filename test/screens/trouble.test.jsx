@@ -1,4 +1,4 @@
-import { press, renderApp, words } from '../support/renderApp';
+import { pass, press, renderApp, words } from '../support/renderApp';
 
 const NOT_LOADED = '記録を読みこめませんでした';
 
@@ -25,6 +25,7 @@ test('damaged records are given up only after a confirmation', async () => {
   await press('はじめから やりなおす');
   expect(storage.files).toEqual({ 'records-b': { document: 'damaged' } });
   await press('削除する');
+  await pass(0.01);
   expect(words()).toContain('わかりました');
 });
 

@@ -9,21 +9,31 @@ import Phrases from '../ui/Phrases';
 
 const EraseDialog = ({ onCancel }) => {
   const { eraseEverything } = useActions();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState('asking');
+  const isWorking = status === 'working';
 
-  const handleErase = () => setHasFailed(!eraseEverything());
+  // Years of files take a while to wipe, and nothing is drawn meanwhile.
+  const handleErase = () => {
+    setStatus('working');
+    setTimeout(() => eraseEverything() || setStatus('failed'));
+  };
 
   return (
     <Dialog
       title={erasing.question}
       picture={<Emblem icon={icons.bin} tone="danger" />}
-      main={{ kind: 'danger', label: erasing.confirm, onPress: handleErase }}
+      main={{
+        kind: 'danger',
+        label: isWorking ? erasing.working : erasing.confirm,
+        disabled: isWorking,
+        onPress: handleErase,
+      }}
       quiet={{ onPress: onCancel }}
     >
       <Phrases isCentered tone="inkSoft">
         {erasing.consequence}
       </Phrases>
-      {hasFailed && <Note isProblem>{erasing.failed}</Note>}
+      {status === 'failed' && <Note isProblem>{erasing.failed}</Note>}
     </Dialog>
   );
 };

@@ -43,7 +43,8 @@ export const flush = file => {
 
 /** Empties files, and writes over the first page, which `clearAll` leaves. */
 export const wipe = (storage, names) => {
-  const files = names.flatMap(name => openExisting(storage, name) ?? []);
+  const found = names.map(name => openExisting(storage, name));
+  const files = found.filter(Boolean);
   // All are cleared first, which makes room for the filler on a full disk.
   files.forEach(file => file.clearAll());
   files.forEach(file => {
@@ -52,6 +53,6 @@ export const wipe = (storage, names) => {
   });
   // A file that has lost its `.crc` is said not to exist, but keeps its bytes.
   names
-    .filter(name => !storage.exists(name))
+    .filter((name, index) => !found[index])
     .forEach(name => storage.remove(name));
 };

@@ -1,11 +1,13 @@
+import memoizeOne from 'memoize-one';
 import { addMonths, monthOf } from '../../utils/calendar';
 import { range } from '../../utils/numbers';
 import { flush, openExisting, put, wipe } from './files';
 import { FIRST_MONTH, isSession, MONTH_COUNT } from './shape';
 
 // MMKV cannot list its files, so clearing tries each month a clock can show.
-export const everyMonth = () =>
-  range(MONTH_COUNT).map(months => addMonths(FIRST_MONTH, months));
+export const everyMonth = memoizeOne(() =>
+  range(MONTH_COUNT).map(months => addMonths(FIRST_MONTH, months)),
+);
 
 const parseRow = text => {
   try {
