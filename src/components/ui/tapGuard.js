@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useIsPreloaded } from '../../context/preloading';
 
-const SETTLE_MS = 350;
+export const SETTLE_MS = 350;
 
 let isSettled = true;
 let frame = null;
