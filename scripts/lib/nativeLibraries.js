@@ -74,7 +74,7 @@ const nativeLibraries = [
   ],
   ['OkHttp', /okhttp/, APACHE],
   ['Okio', /\.okio/, APACHE],
-  ['Pika', /pika-api/, 'MIT'],
+  ['Pika', /pika-api/, 'MIT', 'Copyright (c) 2026 Lukasz Kosmaty'],
   [
     'SocketRocket',
     /SocketRocket/,
@@ -82,7 +82,7 @@ const nativeLibraries = [
     'Copyright (c) 2016-present, Facebook, Inc.',
   ],
   ['SoLoader', /soloader/, APACHE],
-  ['Yoga', /yoga/i, 'MIT', META],
+  ['Yoga', /yoga/i, 'MIT', 'Copyright (c) Facebook, Inc. and its affiliates.'],
   ['Zstandard', /zstd/, BSD, META],
   ['zstd-kmp', /zstd-kmp/, APACHE],
 ].map(([name, declaredAs, licence, copyright]) => ({
