@@ -86,3 +86,13 @@ test('the note about a withdrawn permission outlasts a restart', async ({
   await app.shows('通知が オフになっています');
   await expect(app.control('リマインダー', 'switch')).not.toBeChecked();
 });
+
+test('a time being picked outlasts a change of text size', async ({ app }) => {
+  await app.open({ settings: { remindersOn: true } });
+  await app.press('設定');
+  await app.press(/^おわり/);
+  await app.press('20時', 'radio');
+  await app.phone('setTextScale', 2);
+  await app.pass(1);
+  await expect(app.control('20時', 'radio')).toBeChecked();
+});

@@ -1,22 +1,19 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { range } from '../../utils/numbers';
 import { useColumns } from './useColumns';
 
-/** A few tiles. More than fit on a screen belong in a `LongGrid`. */
-const Grid = ({ columns, largeTextColumns, gap = 'gap-2', children }) => {
+/**
+ * A few tiles, which keep their state when the columns change. More than fit on
+ * a screen belong in a `LongGrid`.
+ */
+const Grid = ({ columns, largeTextColumns, gap = 8, children }) => {
   const across = useColumns(columns, largeTextColumns);
-  const cells = Children.toArray(children);
+  // A hair short of the row, or rounding could wrap its last cell.
+  const cell = { width: `${99.99 / across}%`, padding: gap / 2 };
   return (
-    <View className={gap}>
-      {range(Math.ceil(cells.length / across)).map(row => (
-        <View key={row} className={`flex-row ${gap}`}>
-          {range(across).map(column => (
-            <View key={column} className="flex-1">
-              {cells[row * across + column]}
-            </View>
-          ))}
-        </View>
+    <View className="flex-row flex-wrap" style={{ margin: -gap / 2 }}>
+      {Children.map(children, tile => (
+        <View style={cell}>{tile}</View>
       ))}
     </View>
   );

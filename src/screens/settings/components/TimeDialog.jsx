@@ -20,7 +20,7 @@ const RESTING = {
 
 const Choices = ({ unit, values, columns, value, isResting, onChange }) => (
   <View role="radiogroup" aria-label={unit}>
-    <Grid columns={columns} largeTextColumns={columns / 2} gap="gap-0">
+    <Grid columns={columns} largeTextColumns={columns / 2} gap={0}>
       {values.map(option => (
         <Chip
           key={option}

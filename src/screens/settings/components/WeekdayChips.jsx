@@ -16,7 +16,7 @@ const WeekdayChips = ({ chosen, onChange }) => {
     <Grid
       columns={width >= ONE_ROW_FROM_WIDTH ? 7 : 4}
       largeTextColumns={4}
-      gap="gap-0"
+      gap={0}
     >
       {dates.weekdays.map((name, weekday) => (
         <Chip
