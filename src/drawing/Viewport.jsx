@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { Sharpness } from './Cel';
 import { fitting, transformOf } from './matrices';
 import Mover, { AT_ORIGIN } from './Mover';
@@ -8,7 +8,14 @@ import Mover, { AT_ORIGIN } from './Mover';
 const LIKELY_SIZE = 300;
 
 const Following = ({ box, width, height, children }) => {
-  const matrix = useDerivedValue(() => fitting(box.value, width, height));
+  const size = useSharedValue([width, height]);
+  const matrix = useDerivedValue(() => fitting(box.value, ...size.value));
+
+  // A size that the worklet captured would reach the view a frame late.
+  useLayoutEffect(() => {
+    size.value = [width, height];
+  }, [height, size, width]);
+
   return <Mover matrix={matrix}>{children}</Mover>;
 };
 

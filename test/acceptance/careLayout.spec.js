@@ -1,4 +1,5 @@
-import { eyeLevel } from '../../src/constants/wording/care';
+import { props } from '../../src/character/guides/props';
+import { eyeLevel, player } from '../../src/constants/wording/care';
 import { routines } from '../../src/content/routines';
 import { expect, life, test } from './app';
 
@@ -15,6 +16,10 @@ const words = (page, text) => page.getByLabel(text, { exact: true }).first();
 
 const edgesOf = locator =>
   locator.evaluate(element => element.getBoundingClientRect().toJSON());
+
+const SIDED = routines.find(
+  ({ category, steps }) => category === 'neck' && steps[0].side === 'right',
+);
 
 const NOTCHED = { left: 44, right: 44, bottom: 20 };
 
@@ -77,6 +82,25 @@ for (const [width, height, scale, insets] of [
       }
     });
 
+    test('the word of the moment leaves 右 and 左 in view', async ({
+      app,
+      page,
+    }) => {
+      await app.press('ケアをえらぶ');
+      await app.press(/^首/);
+      await app.press(new RegExp(`^${SIDED.title}`));
+      await app.pass(9);
+      for (const { side, durationSec } of SIDED.steps.slice(0, 2)) {
+        const strokes = props[side].shapes[0].children.at(-1);
+        const sign = await edgesOf(page.locator(`[d="${strokes.d}"]`));
+        const word = await edgesOf(words(page, player.hold).locator('..'));
+        expect(
+          Math.max(sign.left - word.right, word.left - sign.right),
+        ).toBeGreaterThan(0);
+        await app.pass(durationSec);
+      }
+    });
+
     test('目線チャレンジ shows figure, hint, gauge and timer together', async ({
       app,
       page,
@@ -120,3 +144,18 @@ for (const days of [0, 400]) {
     expect(face.width).toBeGreaterThanOrEqual(170);
   });
 }
+
+test('the preloaded Player has めぶまる at full size in its first frame', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.locator('[aria-label="やめる"]').waitFor({ state: 'attached' });
+  await app.pass(1);
+  await app.press('今日の1分');
+  await page.clock.runFor(16);
+  const first = await edgesOf(head(page));
+  await app.pass(1);
+  const { width } = await edgesOf(head(page));
+  expect(first.width / width).toBeCloseTo(1, 1);
+});

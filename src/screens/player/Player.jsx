@@ -95,6 +95,7 @@ const Player = ({ navigation, route }) => {
               word={word}
               round={round}
               rounds={rounds}
+              side={step.side}
               isPaused={playback.status === 'paused'}
             />
           </>

@@ -5,16 +5,26 @@ import Icon from '../../../components/ui/Icon';
 import { icons } from '../../../constants/icons';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge } from '../../../context/display';
+import { useIsTextLarge, useWindow } from '../../../context/display';
+
+// Large words would reach the 右 or 左 on the desk.
+const CLEAR_OF = {
+  right: 'items-start',
+  left: 'items-end',
+  none: 'items-center',
+};
 
 /** Lies over the picture, and says what to do this moment, or that time has stopped. */
-const PhaseWord = ({ word, round, rounds, isPaused }) => {
+const PhaseWord = ({ word, round, rounds, side, isPaused }) => {
+  const { fontScale } = useWindow();
   // At its usual size, large text would hide めぶまる's shoulders.
-  const [variant, countVariant, padding] = useIsTextLarge()
-    ? ['tiny', 'tiny', 'px-3']
-    : ['heading', 'label', 'px-4 py-1'];
+  const [variant, countVariant, padding, place] = useIsTextLarge()
+    ? [fontScale > 1.5 ? 'tiny' : 'strong', 'tiny', 'px-3', CLEAR_OF[side]]
+    : ['heading', 'label', 'px-4 py-1', CLEAR_OF.none];
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-end pb-1">
+    <View
+      className={`pointer-events-none absolute inset-0 justify-end px-2 pb-1 ${place}`}
+    >
       {isPaused && (
         <View className="absolute inset-0 rounded-dialog bg-page-top opacity-50" />
       )}
