@@ -27,6 +27,7 @@ test('what release 1.0.0 left in a browser opens, grows and can be deleted', asy
   await app.press('設定');
   await app.press('すべてのデータを削除');
   await app.press('削除する');
+  await app.pass(0.5);
   await app.shows('わかりました');
   expect(await keys()).toEqual(['records-a\\document', 'records-b\\document']);
 });

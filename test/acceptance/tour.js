@@ -115,6 +115,7 @@ export const tour = async (app, page, visit) => {
   await leave();
   await enter('delete', 'すべてのデータを削除');
   await app.press('削除する');
+  await app.pass(0.5);
 
   await app.press('わかりました');
   await page.evaluate(() =>

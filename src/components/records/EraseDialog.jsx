@@ -6,11 +6,14 @@ import Dialog from '../ui/Dialog';
 import Emblem from '../ui/Emblem';
 import Note from '../ui/Note';
 import Phrases from '../ui/Phrases';
+import { useTapHold } from '../ui/tapGuard';
 
 const EraseDialog = ({ onCancel }) => {
   const { eraseEverything } = useActions();
   const [status, setStatus] = useState('asking');
   const isWorking = status === 'working';
+
+  useTapHold(isWorking);
 
   // Years of files take a while to wipe, and nothing is drawn meanwhile.
   const handleErase = () => {
