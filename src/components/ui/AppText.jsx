@@ -2,18 +2,8 @@ import { memo, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { withPhrasesJoined } from '../../utils/phrases';
 import { IsLabelled } from './Labelled';
+import { VARIANTS } from './textVariants';
 import { useFittedType } from './useFittedType';
-
-const VARIANTS = {
-  title: { size: 'title', classes: 'font-maru-bold text-title' },
-  cue: { size: 'cue', classes: 'font-maru-bold text-cue' },
-  heading: { size: 'lead', classes: 'font-maru-bold text-lead' },
-  strong: { size: 'body', classes: 'font-maru-bold text-body' },
-  body: { size: 'body', classes: 'font-maru text-body' },
-  label: { size: 'caption', classes: 'font-maru-bold text-caption' },
-  caption: { size: 'caption', classes: 'font-maru text-caption' },
-  tiny: { size: 'tiny', classes: 'font-maru text-tiny' },
-};
 
 const TONES = {
   ink: 'text-ink',

@@ -1,6 +1,6 @@
-import { useIsTextLarge } from '../../context/display';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useCompactVariant } from './textVariants';
 import Touchable from './Touchable';
 
 const KINDS = {
@@ -31,7 +31,7 @@ const Button = ({
   onPress,
 }) => {
   const { surface, tone, variant } = KINDS[disabled ? 'disabled' : kind];
-  const rowVariant = useIsTextLarge() ? 'strong' : variant;
+  const rowVariant = useCompactVariant(variant, 'strong');
   const shape = isSquare ? 'h-16 w-[68px] gap-1' : 'flex-row gap-2 px-3 py-2';
   return (
     <Touchable

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useIsTextLarge } from '../../context/display';
 import Phrases from './Phrases';
+import { useCompactVariant } from './textVariants';
 
 const Headline = ({ title, detail, style }) => (
   <View className="justify-center" style={style}>
@@ -9,7 +9,7 @@ const Headline = ({ title, detail, style }) => (
     </Phrases>
     <Phrases
       isCentered
-      variant={useIsTextLarge() ? 'caption' : 'body'}
+      variant={useCompactVariant('body', 'caption')}
       tone="inkSoft"
     >
       {detail}

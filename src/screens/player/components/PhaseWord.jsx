@@ -2,10 +2,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Icon from '../../../components/ui/Icon';
+import { useCompactVariant } from '../../../components/ui/textVariants';
 import { icons } from '../../../constants/icons';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge, useWindow } from '../../../context/display';
+import { useIsTextLarge } from '../../../context/display';
 
 // Large words would reach the 右 or 左 on the desk.
 const CLEAR_OF = {
@@ -16,11 +17,12 @@ const CLEAR_OF = {
 
 /** Lies over the picture, and says what to do this moment, or that time has stopped. */
 const PhaseWord = ({ word, round, rounds, side, isPaused }) => {
-  const { fontScale } = useWindow();
   // At its usual size, large text would hide めぶまる's shoulders.
-  const [variant, countVariant, padding, place] = useIsTextLarge()
-    ? [fontScale > 1.5 ? 'tiny' : 'strong', 'tiny', 'px-3', CLEAR_OF[side]]
-    : ['heading', 'label', 'px-4 py-1', CLEAR_OF.none];
+  const variant = useCompactVariant('heading', 'strong', 'label', 'tiny');
+  const countVariant = useCompactVariant('label', 'tiny');
+  const [padding, place] = useIsTextLarge()
+    ? ['px-3', CLEAR_OF[side]]
+    : ['px-4 py-1', CLEAR_OF.none];
   return (
     <View
       className={`pointer-events-none absolute inset-0 justify-end px-2 pb-1 ${place}`}

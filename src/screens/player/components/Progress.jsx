@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Labelled from '../../../components/ui/Labelled';
 import Meter from '../../../components/ui/Meter';
+import { useCompactVariant } from '../../../components/ui/textVariants';
 import { player } from '../../../constants/wording/care';
 import { common } from '../../../constants/wording/common';
-import { useIsTextLarge } from '../../../context/display';
 import { clamp } from '../../../utils/numbers';
 
 /** How far the routine has come, in steps and in time. */
 const Progress = ({ steps, position, playback: { elapsedMs, totalMs } }) => {
-  const variant = useIsTextLarge() ? 'tiny' : 'caption';
+  const variant = useCompactVariant('caption', 'tiny');
   const number = position.index + 1;
   const stepsDone =
     number - position.leftMs / 1000 / steps[position.index].durationSec;

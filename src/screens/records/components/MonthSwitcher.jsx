@@ -4,6 +4,7 @@ import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import RoundButton from '../../../components/ui/RoundButton';
+import { useCompactVariant } from '../../../components/ui/textVariants';
 import { icons } from '../../../constants/icons';
 import { recordWords } from '../../../constants/wording/collection';
 import { dates } from '../../../constants/wording/common';
@@ -19,6 +20,7 @@ const MonthSwitcher = ({ month, today, onChange }) => {
   const { listMonths } = useActions();
   const { tallies } = useSelected(selectRecords);
   const isTextLarge = useIsTextLarge();
+  const variant = useCompactVariant('heading', 'strong', 'label');
   const [offered, setOffered] = useState(null);
   const ends = [tallies.firstCareDate, tallies.latestCareDate, today]
     .filter(Boolean)
@@ -50,10 +52,7 @@ const MonthSwitcher = ({ month, today, onChange }) => {
           }`}
           onPress={() => setOffered(months())}
         >
-          <AppText
-            variant={isTextLarge ? 'label' : 'heading'}
-            className="shrink"
-          >
+          <AppText variant={variant} className="shrink">
             {dates.month(month)}
           </AppText>
           {!isTextLarge && <Icon icon={icons.down} tone="inkSoft" size={12} />}
