@@ -129,7 +129,7 @@ export const steadyShapes = (pose, { stage, outfit }) => {
 /** How full each bar is, in whole percent. */
 export const barsDrawn = scope =>
   propsOfEach('View', scope)
-    .filter(({ style }) => /%$/.test(style?.width))
+    .filter(({ className, style }) => className && /%$/.test(style?.width))
     .map(({ style }) => Math.round(parseFloat(style.width)));
 
 /** How full each ring is, in whole percent. */

@@ -2,6 +2,10 @@ const { flatten } = require('./fabric');
 
 const LAYERS = /^RNSScreen$|ModalHostView$/;
 
+// A preloaded screen comes last, and is inactive.
+const isShownLayer = ({ name, props }) =>
+  LAYERS.test(name) && props.activityState !== 0;
+
 const textOf = view =>
   flatten(view)
     .map(({ props }) => props.text ?? '')
@@ -14,7 +18,7 @@ const isControl = ({ fiber }) => fiber.memoizedProps.onClick;
 
 /** Someone who sees the topmost screen or dialog of `phone`, and touches it. */
 const userOf = phone => {
-  const top = () => phone.views().findLast(view => LAYERS.test(view.name));
+  const top = () => phone.views().findLast(isShownLayer);
 
   const find = (name, isOfKind) => {
     const found = flatten(top()).find(
