@@ -53,10 +53,8 @@ export const createMemoryStorage = (files = {}) => {
     const clearAll = () =>
       change(
         () => {
-          disk.deadBytes = (textOf(files[name], PAGE) + disk.deadBytes).slice(
-            0,
-            PAGE,
-          );
+          const bytes = textOf(files[name], PAGE) + disk.deadBytes;
+          disk.deadBytes = bytes.slice(0, PAGE);
           disk.written = 0;
           disk.lastCompaction = {};
           files[name] = {};
