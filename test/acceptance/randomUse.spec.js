@@ -54,7 +54,9 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
     unbiased: true,
   });
   const seen = new Set();
-  await app.open(life({ days: 60 }));
+  const unseen = () => DEEP_CONTROLS.filter(label => !seen.has(label));
+  const records = life({ days: 60 });
+  await app.open(records);
 
   for (const step of steps) {
     await app.settle();
@@ -69,6 +71,10 @@ test(`${ACTIONS} random actions meet no error and no dead end`, async ({
     } else if (step[0] === 'wait') {
       await app.pass(65);
     }
+    // Lists fill at their own pace, so a walk may delete the past that a deep control needs.
+    if (labels.includes('わかりました') && unseen().length > 0) {
+      await app.open(records);
+    }
   }
-  expect(DEEP_CONTROLS.filter(label => !seen.has(label))).toEqual([]);
+  expect(unseen()).toEqual([]);
 });
