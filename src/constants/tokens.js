@@ -23,6 +23,7 @@ export const palettes = {
     waterTint: '#E6F0FB',
     duskTint: '#F0EAFC',
     danger: '#B91C1C',
+    dangerBright: '#EF4444',
     dangerTint: '#FEE2E2',
   },
   dark: {
@@ -48,6 +49,7 @@ export const palettes = {
     waterTint: '#17304D',
     duskTint: '#2E2850',
     danger: '#F87171',
+    dangerBright: '#EF4444',
     dangerTint: '#3B1A1F',
   },
 };

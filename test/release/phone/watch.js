@@ -3,6 +3,11 @@ const holdsNaN = value =>
     ? Object.values(value ?? {}).some(holdsNaN)
     : /NaN|Infinity/.test(value);
 
+// Native code reads each entry of a list, such as a gradient's colours, unchecked.
+const hasGap = value =>
+  Array.isArray(value) &&
+  value.some(entry => entry === undefined || entry === null);
+
 /** The props of a view's React element, and of each one around it. */
 const propsAround = fiber =>
   fiber ? [fiber.memoizedProps ?? {}, ...propsAround(fiber.return)] : [];
@@ -37,10 +42,16 @@ const createWatch = code => {
     }
   };
 
-  const onProps = (view, props) =>
-    Object.keys(props)
-      .filter(name => holdsNaN(props[name]))
-      .forEach(name => report(`${view.name} has NaN in ${name}`));
+  const onProps = (view, props) => {
+    for (const [name, value] of Object.entries(props)) {
+      if (holdsNaN(value)) {
+        report(`${view.name} has NaN in ${name}`);
+      }
+      if (hasGap(value)) {
+        report(`${view.name} has a gap in ${name}`);
+      }
+    }
+  };
 
   const onAnimatedProps = (view, props) => {
     onProps(view, props);
