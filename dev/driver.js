@@ -1,5 +1,6 @@
+import { SETTLE_MS } from '../src/components/ui/tapGuard';
+
 const FRAME_MS = 16;
-const HOLD_MS = 350;
 
 /** Drives the preview as a user would. A stopped clock moves only when told to. */
 export const driverOf = page => {
@@ -21,7 +22,7 @@ export const driverOf = page => {
   const settle = async () => {
     while (!(await page.evaluate(() => window.takesTaps()))) {
       await page.clock.fastForward(FRAME_MS);
-      await page.clock.fastForward(HOLD_MS);
+      await page.clock.fastForward(SETTLE_MS);
     }
   };
 

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { WIDGET_LINK } from '../../src/constants/links';
 import { common } from '../../src/constants/wording/common';
-import { pass, press, renderApp, words } from '../support/renderApp';
+import {
+  comeBackAt,
+  pass,
+  press,
+  renderApp,
+  words,
+} from '../support/renderApp';
 import { failWrites } from '../support/testPhone';
 
 const LEAD_IN = 'まもなく はじまります';
@@ -75,13 +81,11 @@ test.each([
 ])(
   'a session is left on 10 March at 09:00: a tap at %s shows %s',
   async (wall, shown) => {
-    const { phone, setClock } = await renderApp();
+    const app = await renderApp();
     await press('じっくり2分');
     await pass(5);
-    await act(async () => phone.setAppState('background'));
-    setClock(wall);
-    await act(async () => phone.setAppState('active'));
-    await tap(phone);
+    await comeBackAt(app, wall);
+    await tap(app.phone);
     expect(words()).toContain(shown);
   },
 );

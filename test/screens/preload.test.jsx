@@ -5,6 +5,7 @@ import { player } from '../../src/constants/wording/care';
 import { dailyRoutineOn } from '../../src/content/routines';
 import PlayerHeader from '../../src/screens/player/components/PlayerHeader';
 import {
+  comeBackAt,
   pass,
   press,
   pressAtOnce,
@@ -18,12 +19,6 @@ const [firstStep] = dailyRoutineOn('2027-03-10').steps;
 // A Player keeps one handler for as long as it lives, which tells it from another.
 const players = () =>
   screen.UNSAFE_queryAllByType(PlayerHeader).map(({ props }) => props.onStop);
-
-const comeBackAt = async ({ phone, setClock }, wall) => {
-  await act(async () => phone.setAppState('background'));
-  setClock(wall);
-  await act(async () => phone.setAppState('active'));
-};
 
 test.each([
   ['its button', () => press('今日の1分')],

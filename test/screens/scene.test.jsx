@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import Sky from '../../src/components/scene/Sky';
 import { drawn, placings, scenesDrawn } from '../support/pictures';
-import { pass, press, renderApp } from '../support/renderApp';
+import { comeBackAt, pass, press, renderApp } from '../support/renderApp';
 
 const openAt = wall => renderApp({ prepare: ({ setClock }) => setClock(wall) });
 
@@ -27,10 +27,7 @@ test('night falls on a Home left open, and turns the status bar light there only
 });
 
 test('the scene has caught up when the app comes back', async () => {
-  const { phone, setClock } = await renderApp();
-  await act(async () => phone.setAppState('background'));
-  setClock('2027-09-15T21:00');
-  await act(async () => phone.setAppState('active'));
+  await comeBackAt(await renderApp(), '2027-09-15T21:00');
   expect(scenesDrawn(undefined, '2027-09-15T21:00')).toEqual([0]);
 });
 

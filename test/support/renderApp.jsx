@@ -63,5 +63,12 @@ export const press = async (name, role) => {
   await pressAtOnce(name, role);
 };
 
+/** Leaves the app, and returns to it when the clock reads `wall`. */
+export const comeBackAt = async ({ phone, setClock }, wall) => {
+  await act(async () => phone.setAppState('background'));
+  setClock(wall);
+  await act(async () => phone.setAppState('active'));
+};
+
 /** All the words in view. */
 export const words = () => wordsIn(screen.UNSAFE_root);
