@@ -7,9 +7,9 @@ import Mover, { AT_ORIGIN } from './Mover';
 
 const LIKELY_SIZE = 300;
 
-const Following = ({ box, width, height, children }) => {
+const Following = ({ liveBox, width, height, children }) => {
   const size = useSharedValue([width, height]);
-  const matrix = useDerivedValue(() => fitting(box.value, ...size.value));
+  const matrix = useDerivedValue(() => fitting(liveBox.value, ...size.value));
 
   // A size that the worklet captured would reach the view a frame late.
   useLayoutEffect(() => {
@@ -24,7 +24,7 @@ const Fitted = ({ box, liveBox, children, ...size }) => {
   return (
     <Sharpness value={matrix[0]}>
       {liveBox ? (
-        <Following box={liveBox} {...size}>
+        <Following liveBox={liveBox} {...size}>
           {children}
         </Following>
       ) : (
@@ -43,8 +43,9 @@ const Fitted = ({ box, liveBox, children, ...size }) => {
  */
 const Viewport = ({ isUnseen, ...props }) => {
   const ref = useRef(null);
-  const [width, setWidth] = useState(isUnseen ? LIKELY_SIZE : 0);
-  const [height, setHeight] = useState(width);
+  const unmeasured = isUnseen ? LIKELY_SIZE : 0;
+  const [width, setWidth] = useState(unmeasured);
+  const [height, setHeight] = useState(unmeasured);
 
   const measure = () => {
     const { offsetWidth, offsetHeight } = ref.current ?? {};
